@@ -1,0 +1,4 @@
+export * from './calendarDate';
+export * from './deadline';
+export * from './reminder';
+export * from './zoneConverter';

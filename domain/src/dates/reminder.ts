@@ -1,0 +1,17 @@
+import { addDaysToDate, countDaysBetween } from './calendarDate';
+import { getDeadlineDate, isTimedDeadline, moveDeadlineToDate } from './deadline';
+import type { ZoneConverter } from './zoneConverter';
+
+/** Between two timed deadlines the reminder keeps its lead time; otherwise it keeps its wall-clock time. */
+export function moveReminderWithDeadline(
+  reminderAt: string,
+  previousDeadline: string,
+  nextDeadline: string,
+  zone: ZoneConverter,
+): string {
+  if (isTimedDeadline(previousDeadline) && isTimedDeadline(nextDeadline)) {
+    return new Date(Date.parse(reminderAt) + Date.parse(nextDeadline) - Date.parse(previousDeadline)).toISOString();
+  }
+  const dayCount = countDaysBetween(getDeadlineDate(previousDeadline, zone), getDeadlineDate(nextDeadline, zone));
+  return moveDeadlineToDate(reminderAt, addDaysToDate(zone.toWallClock(reminderAt).date, dayCount), zone);
+}

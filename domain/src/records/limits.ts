@@ -1,0 +1,20 @@
+/** Text limits count code points. Size limits count decimal bytes. */
+export const LIMITS = {
+  taskNameLength: 500,
+  noteLength: 20_000,
+  projectNameLength: 100,
+  tagNameLength: 40,
+  templateNameLength: 100,
+  templateTaskCount: 500,
+  templateOffsetDays: 3650,
+  displayNameLength: 100,
+  commentLength: 10_000,
+  tagsPerRecord: 100,
+  timeNeededMin: 1440,
+  repeatInterval: 99,
+  pushChangeCount: 500,
+  pushBytes: 2_000_000,
+  pullPageRecordCount: 1000,
+  fileBytes: 100_000_000,
+  deletedRetentionDays: 30,
+} as const;

@@ -1,0 +1,55 @@
+import type { z } from 'zod';
+
+import type { ZoneConverter } from '../dates/zoneConverter';
+import type { EntityName, RecordsByEntity } from '../records/entities';
+import { type Change, type ChangeContext, ChangeRejection, type RecordReader } from './change';
+
+// Each function returns a value that a reducer needs, or throws the ChangeRejection for its absence.
+
+export function parsePatch<Patch>(patchSchema: z.ZodType<Patch>, change: Change): Patch {
+  const result = patchSchema.safeParse(change.op === 'delete' ? { deleted: true } : change.payload);
+  if (result.success) return result.data;
+  const problems = result.error.issues.map((issue) => `${['payload', ...issue.path].join('.')}: ${issue.message}`);
+  throw new ChangeRejection('invalid', problems.slice(0, 3).join('; '));
+}
+
+export function requireField<Value>(value: Value | undefined, field: string): Value {
+  if (value === undefined) throw new ChangeRejection('invalid', `payload.${field} is required for a new record`);
+  return value;
+}
+
+export function requireRecord<Entity extends EntityName>(
+  reader: RecordReader,
+  entity: Entity,
+  id: string,
+): RecordsByEntity[Entity] {
+  const record = reader.getRecord(entity, id);
+  if (!record) throw new ChangeRejection('not_found', `${entity} ${id} does not exist`);
+  return record;
+}
+
+export function requireUndeletedRecord<Entity extends EntityName>(
+  reader: RecordReader,
+  entity: Entity,
+  id: string,
+): RecordsByEntity[Entity] {
+  const record = requireRecord(reader, entity, id);
+  if (record.deleted) throw new ChangeRejection('not_found', `${entity} ${id} is deleted`);
+  return record;
+}
+
+/** The record that `change` modifies, or `undefined` when `change` creates one. */
+export function findTargetRecord<Entity extends EntityName>(
+  reader: RecordReader,
+  entity: Entity,
+  change: Change,
+): RecordsByEntity[Entity] | undefined {
+  const mustExist = change.isEdit === true || change.op === 'delete';
+  return mustExist ? requireRecord(reader, entity, change.entityId) : reader.getRecord(entity, change.entityId);
+}
+
+export function requireZoneConverter(context: ChangeContext, timeZone: string): ZoneConverter {
+  const zone = context.getZoneConverter(timeZone);
+  if (!zone) throw new ChangeRejection('invalid', `timeZone must be an IANA time zone, received ${timeZone}`);
+  return zone;
+}
