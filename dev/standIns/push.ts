@@ -1,0 +1,19 @@
+import type { Push, PushMessage } from '../../src/services/push';
+
+export interface MemoryPush extends Push {
+  receiveMessage(message: PushMessage): void;
+}
+
+export function createMemoryPush(pushToken: string | null): MemoryPush {
+  const listeners = new Set<(message: PushMessage) => void>();
+  return {
+    registerDevice: async () => pushToken,
+    onReceive(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+    receiveMessage(message) {
+      for (const listener of listeners) listener(message);
+    },
+  };
+}

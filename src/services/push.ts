@@ -1,0 +1,15 @@
+export interface PushMessage {
+  kind: 'reminder' | 'assignment' | 'comment';
+  taskId: string;
+  /** For a reminder, equal to the id of the locally scheduled notification. */
+  notificationId: string;
+  title: string;
+  body: string;
+}
+
+export interface Push {
+  /** Resolves to this device's push token, or to `null` when the build has no push transport. */
+  registerDevice(): Promise<string | null>;
+  /** Returns the unsubscribe function. */
+  onReceive(listener: (message: PushMessage) => void): () => void;
+}
