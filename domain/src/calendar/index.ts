@@ -1,1 +1,2 @@
-export {};
+export * from './calendarDays';
+export * from './timeline';
