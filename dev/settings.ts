@@ -5,7 +5,9 @@ import type { PermissionStatus } from '../src/services/permission';
 export interface DevSettings {
   /** Overrides `EXPO_PUBLIC_API_URL`. Read at start-up. */
   apiUrl: string | null;
+  /** Shows the handle that opens the dev menu. */
   isDevMenuVisible: boolean;
+  isDevMenuOpen: boolean;
   isOnline: boolean;
   /** Read at start-up. */
   textScale: number;
@@ -27,6 +29,7 @@ export type DevSettingsStore = StoreApi<DevSettings>;
 const DEFAULT_DEV_SETTINGS: DevSettings = {
   apiUrl: null,
   isDevMenuVisible: true,
+  isDevMenuOpen: false,
   isOnline: true,
   textScale: 1,
   notificationPermission: 'undetermined',
@@ -41,6 +44,10 @@ const DEFAULT_DEV_SETTINGS: DevSettings = {
 
 export function createDevSettingsStore(overrides: Partial<DevSettings> = {}): DevSettingsStore {
   return createStore(() => ({ ...DEFAULT_DEV_SETTINGS, ...overrides }));
+}
+
+export function getDevApiUrl(settings: DevSettingsStore): string {
+  return settings.getState().apiUrl ?? process.env.EXPO_PUBLIC_API_URL ?? 'http://localhost:3000';
 }
 
 type PermissionSetting = Extract<keyof DevSettings, `${string}Permission`>;
