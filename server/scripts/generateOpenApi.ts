@@ -1,0 +1,7 @@
+import { writeFile } from 'node:fs/promises';
+
+import { createOpenApiDocument } from '../src/http/openApi';
+import { routes } from '../src/routes';
+
+const document = createOpenApiDocument(routes);
+await writeFile(new URL('../openapi.json', import.meta.url), `${JSON.stringify(document, null, 2)}\n`);

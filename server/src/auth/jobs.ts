@@ -1,0 +1,3 @@
+import type { Job } from '../jobs/defineJob';
+
+export const authJobs: Job[] = [];

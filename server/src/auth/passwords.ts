@@ -1,0 +1,13 @@
+import { hash, verify } from '@node-rs/argon2';
+
+/** Argon2id with the library's defaults: 19 MiB, 2 iterations. Normalising lets any keyboard type the password. */
+export function hashPassword(password: string): Promise<string> {
+  return hash(password.normalize('NFKC'));
+}
+
+/** Takes as long without a `passwordHash`, so that timing does not reveal which addresses have an account. */
+export async function verifyPassword(passwordHash: string | null | undefined, password: string): Promise<boolean> {
+  if (passwordHash) return verify(passwordHash, password.normalize('NFKC'));
+  await hashPassword(password);
+  return false;
+}

@@ -1,0 +1,29 @@
+import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
+import { Pool, type PoolClient } from 'pg';
+import type { Logger } from 'pino';
+
+import type { Config } from '../config';
+
+export type Database = NodePgDatabase;
+
+export function createPool(config: Pick<Config, 'databaseUrl' | 'databasePoolSize'>, logger: Logger): Pool {
+  const pool = new Pool({
+    connectionString: config.databaseUrl,
+    max: config.databasePoolSize,
+    application_name: 'daymark',
+    connectionTimeoutMillis: 10_000,
+    idleTimeoutMillis: 300_000,
+    lock_timeout: 10_000,
+    idle_in_transaction_session_timeout: 60_000,
+  });
+  // Without these listeners, a lost connection would end the process. The pool replaces the connection.
+  pool.on('connect', (client) =>
+    client.on('error', (error) => logger.warn({ err: error }, 'Database connection lost')),
+  );
+  pool.on('error', (error) => logger.debug({ err: error }, 'Idle database connection removed'));
+  return pool;
+}
+
+export function createDatabase(client: Pool | PoolClient): Database {
+  return drizzle({ client, casing: 'snake_case' });
+}

@@ -1,0 +1,43 @@
+import type { JWTVerifyGetKey } from 'jose';
+import type { Pool } from 'pg';
+import type { Logger } from 'pino';
+
+import type { ReceiptVerifier } from './billing/receiptVerifier';
+import type { Clock } from './clock';
+import type { Config } from './config';
+import { createDatabase, createPool, type Database } from './database/connection';
+import type { FileStorage } from './files/fileStorage';
+import type { Mailer } from './mail/mailer';
+import type { PushSender } from './reminders/pushSender';
+import { createSyncNotifier, type SyncNotifier } from './sync/notifier';
+
+/** What differs between production, development and tests. An entry point passes these in. */
+export interface Adapters {
+  clock: Clock;
+  logger: Logger;
+  mailer: Mailer;
+  fileStorage: FileStorage;
+  googleKeySet: JWTVerifyGetKey;
+  /** Without one, no receipt is accepted. */
+  receiptVerifier?: ReceiptVerifier;
+  /** Without one, devices learn of reminders only by sync. */
+  pushSender?: PushSender;
+}
+
+export interface Dependencies extends Adapters {
+  config: Config;
+  pool: Pool;
+  db: Database;
+  syncNotifier: SyncNotifier;
+}
+
+export async function openDependencies(config: Config, adapters: Adapters): Promise<Dependencies> {
+  const pool = createPool(config, adapters.logger);
+  const syncNotifier = await createSyncNotifier({ config, pool, logger: adapters.logger });
+  return { ...adapters, config, pool, db: createDatabase(pool), syncNotifier };
+}
+
+export async function closeDependencies({ syncNotifier, pool }: Dependencies): Promise<void> {
+  await syncNotifier.close();
+  await pool.end();
+}

@@ -1,0 +1,29 @@
+import { randomUUID } from 'node:crypto';
+
+import type { User } from '@daymark/domain';
+import supertest from 'supertest';
+
+export const TEST_PASSWORD = 'correct horse battery';
+
+export function createTestEmail(): string {
+  return `${randomUUID()}@example.com`;
+}
+
+export function createAuthenticatedApi(url: string, token: string) {
+  return supertest.agent(url).auth(token, { type: 'bearer' });
+}
+
+/** Registers through the API. `api` sends requests with the new session. */
+export async function registerUser(
+  { url }: { url: string },
+  overrides: Partial<Pick<User, 'email' | 'displayName' | 'timeZone'>> = {},
+) {
+  const response = await supertest(url)
+    .post('/auth/register')
+    .send({ email: createTestEmail(), password: TEST_PASSWORD, displayName: 'Ada', timeZone: 'UTC', ...overrides })
+    .expect(201);
+  const { token, user } = response.body as { token: string; user: User };
+  return { ...user, token, api: createAuthenticatedApi(url, token) };
+}
+
+export type TestUser = Awaited<ReturnType<typeof registerUser>>;
