@@ -1,0 +1,55 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { createThemedStyles, radii, spacing } from '../theme';
+import { Button, type ButtonProps } from './Button';
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+
+export interface EmptyStateProps {
+  icon: IconName;
+  title: string;
+  message: string;
+  action?: ButtonProps;
+  children?: ReactNode;
+}
+
+export function EmptyState({ icon, title, message, action, children }: EmptyStateProps) {
+  const styles = useStyles();
+  return (
+    <View style={styles.container}>
+      <View style={styles.tile}>
+        <Icon name={icon} size={38} color="accentText" />
+      </View>
+      <Text role="heading" variant="heading" isCentered>
+        {title}
+      </Text>
+      <Text color="textSecondary" isCentered>
+        {message}
+      </Text>
+      {action && <Button size="small" style={styles.action} {...action} />}
+      {children}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  container: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm,
+    paddingVertical: spacing.xxl,
+    paddingHorizontal: spacing.xxl + spacing.sm,
+  },
+  tile: {
+    width: 88,
+    height: 88,
+    marginBottom: spacing.sm,
+    borderRadius: radii.tile,
+    alignItems: 'center',
+    justifyContent: 'center',
+    backgroundColor: colors.accentTint,
+  },
+  action: { marginTop: spacing.sm, paddingHorizontal: spacing.xl },
+}));

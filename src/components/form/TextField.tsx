@@ -1,0 +1,111 @@
+import { type ReactNode, type Ref, useState } from 'react';
+import { type StyleProp, TextInput, type TextInputProps, View, type ViewStyle } from 'react-native';
+
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { createThemedStyles, fonts, radii, sizes, spacing, useTheme } from '../../theme';
+import { Icon, type IconName } from '../Icon';
+import { IconButton } from '../IconButton';
+import { useControlFill } from '../surface';
+import { Text } from '../Text';
+
+export interface TextFieldProps extends Omit<TextInputProps, 'style'> {
+  label: string;
+  /** Keeps the label for screen readers only. */
+  isLabelHidden?: boolean;
+  /** Shown opposite the label, such as a link. */
+  labelAccessory?: ReactNode;
+  icon?: IconName;
+  trailing?: ReactNode;
+  hint?: string;
+  error?: string;
+  style?: StyleProp<ViewStyle>;
+  ref?: Ref<TextInput>;
+}
+
+/** With `secureTextEntry`, it adds a button that reveals the text. */
+export function TextField(props: TextFieldProps) {
+  const { label, isLabelHidden, labelAccessory, icon, trailing, hint, error, style, ...inputProps } = props;
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const backgroundColor = useControlFill();
+  const [isFocused, setIsFocused] = useState(false);
+  const [isRevealed, setIsRevealed] = useState(false);
+  useAnnouncement(error);
+
+  return (
+    <View style={[styles.field, style]}>
+      {!isLabelHidden && (
+        <View style={styles.labelRow}>
+          <Text variant="metadataStrong" color="textSecondary">
+            {label}
+          </Text>
+          {labelAccessory && <View style={styles.labelAccessory}>{labelAccessory}</View>}
+        </View>
+      )}
+      <View style={[styles.box, { backgroundColor }, isFocused && styles.focusedBox, !!error && styles.invalidBox]}>
+        {icon && <Icon name={icon} size={20} color="textTertiary" />}
+        <TextInput
+          aria-label={label}
+          placeholderTextColor={colors.textTertiary}
+          cursorColor={colors.text}
+          maxFontSizeMultiplier={2}
+          {...inputProps}
+          secureTextEntry={inputProps.secureTextEntry && !isRevealed}
+          onFocus={(event) => {
+            setIsFocused(true);
+            inputProps.onFocus?.(event);
+          }}
+          onBlur={(event) => {
+            setIsFocused(false);
+            inputProps.onBlur?.(event);
+          }}
+          style={[styles.input, inputProps.multiline && styles.multilineInput]}
+        />
+        {inputProps.secureTextEntry && (
+          <IconButton
+            icon={isRevealed ? 'eye-off-outline' : 'eye-outline'}
+            label={isRevealed ? 'Hide typed text' : 'Show typed text'}
+            color="textSecondary"
+            size={21}
+            onPress={() => setIsRevealed(!isRevealed)}
+          />
+        )}
+        {trailing}
+      </View>
+      {error || hint ? (
+        <Text role={error ? 'alert' : undefined} variant="metadata" color={error ? 'danger' : 'textSecondary'}>
+          {error || hint}
+        </Text>
+      ) : null}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  field: { gap: spacing.xs + 2 },
+  labelRow: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', zIndex: 1 },
+  labelAccessory: { marginVertical: -spacing.lg },
+  box: {
+    minHeight: sizes.button,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingStart: spacing.md + 2,
+    paddingEnd: spacing.xs,
+    borderRadius: radii.chip + 2,
+    borderWidth: 2,
+    borderColor: 'transparent',
+  },
+  focusedBox: { borderColor: colors.primary },
+  invalidBox: { borderColor: colors.danger },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    paddingVertical: spacing.md,
+    paddingHorizontal: 0,
+    fontFamily: fonts.regular,
+    fontSize: 16,
+    color: colors.text,
+  },
+  multilineInput: { minHeight: 112, textAlignVertical: 'top' },
+}));
