@@ -31,3 +31,13 @@ export function addMonthsToDate(date: string, monthCount: number, dayOfMonth = g
   result.setUTCDate(Math.min(dayOfMonth, result.getUTCDate()));
   return result.toISOString().slice(0, 10);
 }
+
+/** The first date on or after `date` that falls on the ISO `weekday`. */
+export function getUpcomingWeekdayDate(date: string, weekday: number): string {
+  return addDaysToDate(date, (weekday - getIsoWeekday(date) + 7) % 7);
+}
+
+/** The Monday after `date`. */
+export function getNextWeekStartDate(date: string): string {
+  return addDaysToDate(getWeekStartDate(date), 7);
+}

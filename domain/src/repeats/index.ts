@@ -1,1 +1,3 @@
 export * from './nextOccurrence';
+export * from './previewDeadlines';
+export * from './reschedule';

@@ -1,0 +1,58 @@
+import type { Project } from '../records/project';
+import type { DateContext } from './readDate';
+import { readDuration } from './readDuration';
+import { type NamedRecord, readReference } from './readReference';
+import { readSchedule, type Schedule } from './readSchedule';
+import { getWord, type Reading } from './tokens';
+
+export type QuickAddProject = Pick<Project, 'id' | 'name' | 'shared' | 'members'>;
+
+export type PhraseMeaning =
+  | { kind: 'schedule'; schedule: Schedule }
+  | { kind: 'timeNeeded'; minutes: number }
+  | { kind: 'project' | 'category' | 'assignee'; id: string }
+  | { kind: 'star' };
+
+/** The words from `startIndex` up to, but not including, `endIndex`. */
+export interface Phrase extends Reading<PhraseMeaning> {
+  startIndex: number;
+}
+
+export interface PhraseContext extends DateContext {
+  projects: readonly NamedRecord[];
+  categories: readonly NamedRecord[];
+  members: readonly NamedRecord[];
+}
+
+const REFERENCE_SIGILS = new Map([
+  ['+', { kind: 'project', collection: 'projects' } as const],
+  ['#', { kind: 'category', collection: 'categories' } as const],
+  ['@', { kind: 'assignee', collection: 'members' } as const],
+]);
+
+function readPhrase(words: readonly string[], index: number, context: PhraseContext): Reading<PhraseMeaning> | null {
+  const word = getWord(words, index);
+  if (word === '!') return { value: { kind: 'star' }, endIndex: index + 1 };
+
+  const sigil = word.length > 1 ? REFERENCE_SIGILS.get(word.charAt(0)) : undefined;
+  if (sigil) {
+    const reference = readReference(words, index, context[sigil.collection]);
+    return reference && { ...reference, value: { kind: sigil.kind, id: reference.value.id } };
+  }
+  const duration = readDuration(words, index);
+  if (duration) return { ...duration, value: { kind: 'timeNeeded', minutes: duration.value } };
+  const schedule = readSchedule(words, index, context);
+  return schedule && { ...schedule, value: { kind: 'schedule', schedule: schedule.value } };
+}
+
+/** Every phrase that the grammar accepts, in text order and without overlaps, regardless of the words around it. */
+export function findPhrases(words: readonly string[], context: PhraseContext): Phrase[] {
+  const phrases: Phrase[] = [];
+  let index = 0;
+  while (index < words.length) {
+    const reading = readPhrase(words, index, context);
+    if (reading) phrases.push({ ...reading, startIndex: index });
+    index = reading?.endIndex ?? index + 1;
+  }
+  return phrases;
+}

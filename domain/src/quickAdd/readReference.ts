@@ -1,0 +1,56 @@
+import { getWord, type Reading } from './tokens';
+
+export interface NamedRecord {
+  id: string;
+  name: string;
+}
+
+const MAX_NAME_WORD_COUNT = 6;
+
+/** Ignores case, accents and separators, so that `+cafe-launch` finds "Café launch". */
+export function normalizeName(name: string): string {
+  return name
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f\s_.,;:!?-]/g, '')
+    .toLowerCase();
+}
+
+/** The parser runs on every keystroke, and unchanged records keep their identity. */
+const normalizedNames = new WeakMap<NamedRecord, string>();
+
+function getNormalizedName(record: NamedRecord): string {
+  let name = normalizedNames.get(record);
+  if (name === undefined) {
+    name = normalizeName(record.name);
+    normalizedNames.set(record, name);
+  }
+  return name;
+}
+
+export function filterByNamePrefix<Named extends NamedRecord>(records: readonly Named[], prefix: string): Named[] {
+  const normalizedPrefix = normalizeName(prefix);
+  return records.filter((record) => getNormalizedName(record).startsWith(normalizedPrefix));
+}
+
+/**
+ * Reads the record that the word at `index` names after its one-character sigil: the longest whole name, which may
+ * span words, or else the only name with that prefix.
+ */
+export function readReference<Named extends NamedRecord>(
+  words: readonly string[],
+  index: number,
+  records: readonly Named[],
+): Reading<Named> | null {
+  const prefix = normalizeName(getWord(words, index).slice(1));
+  const candidates = prefix === '' ? [] : filterByNamePrefix(records, prefix);
+  const [firstCandidate] = candidates;
+  if (firstCandidate === undefined) return null;
+
+  for (let endIndex = Math.min(words.length, index + MAX_NAME_WORD_COUNT); endIndex > index; endIndex -= 1) {
+    const name = normalizeName(words.slice(index, endIndex).join('').slice(1));
+    const [value, ...homonyms] = candidates.filter((record) => getNormalizedName(record) === name);
+    if (value !== undefined) return homonyms.length === 0 ? { value, endIndex } : null;
+  }
+  // `#42` and `+1` are numbers unless they are a whole name.
+  return candidates.length === 1 && !/^\d+$/.test(prefix) ? { value: firstCandidate, endIndex: index + 1 } : null;
+}

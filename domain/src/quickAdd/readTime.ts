@@ -1,0 +1,78 @@
+import { getWord, type Reading } from './tokens';
+
+export interface TimeOfDay {
+  /** `HH:mm` */
+  time: string;
+  /** True for text that is a time only beside a date: `at 5`, `3:16`, `morning`. */
+  requiresDate: boolean;
+}
+
+export const DAY_PART_TIMES = new Map([
+  ['morning', '09:00'],
+  ['afternoon', '14:00'],
+  ['evening', '19:00'],
+  ['night', '20:00'],
+]);
+
+const CLOCK_PATTERN = /^(\d{1,2})(?:([:.])([0-5]\d))?(?:([ap])\.?m\.?)?$/;
+const MERIDIEM_PATTERN = /^([ap])\.?m\.?$/;
+
+/** Without am or pm, the hours 1 to 6 mean the afternoon. */
+const LAST_ASSUMED_AFTERNOON_HOUR = 6;
+
+function getDayPartMeridiem(word: string): string | undefined {
+  if (word === 'morning') return 'a';
+  return word === 'tonight' || DAY_PART_TIMES.has(word) ? 'p' : undefined;
+}
+
+/** `pm`, `p.m.`, `o'clock` or `in the evening` after the digits. The value is `a`, `p` or unknown. */
+function readSuffix(words: readonly string[], index: number): Reading<string | undefined> {
+  const word = getWord(words, index);
+  const meridiem = MERIDIEM_PATTERN.exec(word)?.[1];
+  if (meridiem !== undefined || /^o['’]clock$/.test(word)) return { value: meridiem, endIndex: index + 1 };
+  const isDayPart = word === 'in' && getWord(words, index + 1) === 'the';
+  const value = isDayPart ? getDayPartMeridiem(getWord(words, index + 2)) : undefined;
+  return { value, endIndex: value === undefined ? index : index + 3 };
+}
+
+function readClockTime(words: readonly string[], startIndex: number): Reading<TimeOfDay> | null {
+  const firstWord = getWord(words, startIndex);
+  const hasPreposition = firstWord === 'at' || firstWord === 'by' || firstWord === '@';
+  const index = hasPreposition ? startIndex + 1 : startIndex;
+  const word = getWord(words, index);
+  if (word === 'noon' || word === 'midday') {
+    return { value: { time: '12:00', requiresDate: !hasPreposition }, endIndex: index + 1 };
+  }
+
+  const clockMatch = CLOCK_PATTERN.exec(word);
+  if (clockMatch === null) return null;
+  const [, hourText = '', separator, minuteText = '00', attachedMeridiem] = clockMatch;
+  const { value: statedMeridiem, endIndex } = attachedMeridiem
+    ? { value: attachedMeridiem, endIndex: index + 1 }
+    : readSuffix(words, index + 1);
+  const hasMarker = statedMeridiem !== undefined || endIndex > index + 1;
+  const hasColon = separator === ':';
+  if (!hasMarker && !hasColon && !hasPreposition) return null;
+
+  let hour = Number(hourText);
+  const isTwelveHourValue = hour >= 1 && hour <= 12;
+  if (hour > 23 || (statedMeridiem !== undefined && !isTwelveHourValue)) return null;
+  const meridiem =
+    statedMeridiem ?? getDayPartMeridiem(getWord(words, startIndex - 1)) ?? getDayPartMeridiem(getWord(words, endIndex));
+  if (meridiem !== undefined && isTwelveHourValue) hour = (hour % 12) + (meridiem === 'p' ? 12 : 0);
+  else if (hour <= LAST_ASSUMED_AFTERNOON_HOUR && !hourText.startsWith('0')) hour += 12;
+
+  const time = `${String(hour).padStart(2, '0')}:${minuteText}`;
+  return { value: { time, requiresDate: !hasMarker && !(hasColon && hasPreposition) }, endIndex };
+}
+
+/** `at 3pm`, `15:30`, `noon`, `evening` or `evening at 7`. */
+export function readTime(words: readonly string[], index: number): Reading<TimeOfDay> | null {
+  const dayPartTime = DAY_PART_TIMES.get(getWord(words, index));
+  if (dayPartTime === undefined) return readClockTime(words, index);
+  const clockTime = readClockTime(words, index + 1);
+  return {
+    value: { time: clockTime?.value.time ?? dayPartTime, requiresDate: true },
+    endIndex: clockTime?.endIndex ?? index + 1,
+  };
+}
