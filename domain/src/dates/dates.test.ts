@@ -55,9 +55,12 @@ describe('deadlines', () => {
 describe('deviceZoneConverter', () => {
   const processZone = createTestZone(Intl.DateTimeFormat().resolvedOptions().timeZone);
 
-  it.each(['2027-01-11T23:30:00.000Z', '2027-07-01T00:15:00.000Z'])('reads %s in the zone of the process', (instant) => {
-    expect(deviceZoneConverter.toWallClock(instant)).toEqual(processZone.toWallClock(instant));
-  });
+  it.each(['2027-01-11T23:30:00.000Z', '2027-07-01T00:15:00.000Z'])(
+    'reads %s in the zone of the process',
+    (instant) => {
+      expect(deviceZoneConverter.toWallClock(instant)).toEqual(processZone.toWallClock(instant));
+    },
+  );
 
   it.each([
     ['an ordinary time', { date: '2027-01-11', time: '10:00' }],

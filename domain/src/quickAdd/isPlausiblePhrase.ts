@@ -34,7 +34,8 @@ function isSubjectOfTask({ startIndex, endIndex }: Phrase, tokens: readonly Toke
   if (SUBJECT_MARKERS.has(previous.word)) return true;
   if (WEEKDAYS.has(word)) return parseOrdinalDay(previous.word) !== undefined;
   // "USA Today" and "Tomorrow Never Dies" are titles.
-  const hasCapitalizedNeighbor = (startIndex > 1 && isCapitalized(text, previous)) || isCapitalized(text, tokens[endIndex]);
+  const hasCapitalizedNeighbor =
+    (startIndex > 1 && isCapitalized(text, previous)) || isCapitalized(text, tokens[endIndex]);
   return isSingleWord && isCapitalized(text, tokens[startIndex]) && hasCapitalizedNeighbor;
 }
 
@@ -48,10 +49,12 @@ function isAdverbial({ startIndex, endIndex, value }: Phrase, tokens: readonly T
   return startIndex === 0 && (ADVERBIAL_OPENERS.has(word) || hasDateAndTime);
 }
 
-function endsClause({ endIndex }: Phrase, tokens: readonly Token[], nextPhrase: Phrase | undefined): boolean {
+function endsClause({ endIndex, value }: Phrase, tokens: readonly Token[], nextPhrase: Phrase | undefined): boolean {
   const next = tokens[endIndex];
   if (next === undefined || tokens[endIndex - 1]?.hasPunctuation) return true;
-  if (nextPhrase?.value.kind === 'schedule' && nextPhrase.startIndex === endIndex + 1 && RANGE_WORDS.has(next.word)) {
+  // Two schedules in a row are a range or a rule that the grammar lacks: "Monday to Friday", "every 2nd Monday".
+  const followingIndex = RANGE_WORDS.has(next.word) ? endIndex + 1 : endIndex;
+  if (value.kind === 'schedule' && nextPhrase?.value.kind === 'schedule' && nextPhrase.startIndex === followingIndex) {
     return false;
   }
   // A sigil counts even while the word after it is still being typed.

@@ -101,7 +101,10 @@ export function parseQuickAdd(text: string, context: QuickAddContext): QuickAddR
 
   // The members that `@name` may choose depend on the project, which the text may name after it.
   if (text.includes('@')) {
-    const members = listMembers(projects, collectFields(candidates, clock, context).fields.projectId ?? context.projectId);
+    const members = listMembers(
+      projects,
+      collectFields(candidates, clock, context).fields.projectId ?? context.projectId,
+    );
     candidates = findMatches(text, { ...phraseContext, members }, rejectedPhrases);
   }
 

@@ -16,7 +16,10 @@ function readCompactAmount(words: readonly string[], index: number): Reading<num
   const match = COMPACT_PATTERN.exec(getWord(words, index));
   if (match === null) return null;
   const [, hourText = '0', extraMinuteText, minuteText] = match;
-  return { value: (parseDecimal(hourText) ?? 0) * 60 + Number(extraMinuteText ?? minuteText ?? 0), endIndex: index + 1 };
+  return {
+    value: (parseDecimal(hourText) ?? 0) * 60 + Number(extraMinuteText ?? minuteText ?? 0),
+    endIndex: index + 1,
+  };
 }
 
 function readAmount(words: readonly string[], index: number): Reading<number> | null {

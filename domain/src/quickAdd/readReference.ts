@@ -46,10 +46,18 @@ export function readReference<Named extends NamedRecord>(
   const [firstCandidate] = candidates;
   if (firstCandidate === undefined) return null;
 
-  for (let endIndex = Math.min(words.length, index + MAX_NAME_WORD_COUNT); endIndex > index; endIndex -= 1) {
-    const name = normalizeName(words.slice(index, endIndex).join('').slice(1));
-    const [value, ...homonyms] = candidates.filter((record) => getNormalizedName(record) === name);
-    if (value !== undefined) return homonyms.length === 0 ? { value, endIndex } : null;
+  let wholeNameMatch: Reading<Named[]> | undefined;
+  let name = prefix;
+  for (let endIndex = index + 1; endIndex <= index + MAX_NAME_WORD_COUNT; endIndex += 1) {
+    const value = candidates.filter((record) => getNormalizedName(record) === name);
+    if (value.length > 0) wholeNameMatch = { value, endIndex };
+    const nextWord = normalizeName(getWord(words, endIndex));
+    name += nextWord;
+    if (nextWord === '' || !candidates.some((record) => getNormalizedName(record).startsWith(name))) break;
+  }
+  if (wholeNameMatch) {
+    const [value, homonym] = wholeNameMatch.value;
+    return value && !homonym ? { value, endIndex: wholeNameMatch.endIndex } : null;
   }
   // `#42` and `+1` are numbers unless they are a whole name.
   return candidates.length === 1 && !/^\d+$/.test(prefix) ? { value: firstCandidate, endIndex: index + 1 } : null;

@@ -58,7 +58,9 @@ function readClockTime(words: readonly string[], startIndex: number): Reading<Ti
   const isTwelveHourValue = hour >= 1 && hour <= 12;
   if (hour > 23 || (statedMeridiem !== undefined && !isTwelveHourValue)) return null;
   const meridiem =
-    statedMeridiem ?? getDayPartMeridiem(getWord(words, startIndex - 1)) ?? getDayPartMeridiem(getWord(words, endIndex));
+    statedMeridiem ??
+    getDayPartMeridiem(getWord(words, startIndex - 1)) ??
+    getDayPartMeridiem(getWord(words, endIndex));
   if (meridiem !== undefined && isTwelveHourValue) hour = (hour % 12) + (meridiem === 'p' ? 12 : 0);
   else if (hour <= LAST_ASSUMED_AFTERNOON_HOUR && !hourText.startsWith('0')) hour += 12;
 

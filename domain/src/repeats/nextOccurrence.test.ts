@@ -24,7 +24,12 @@ describe('stepping', () => {
   it('returns to 29 February in the next leap year', () => {
     const task = buildRepeatingTask('2024-02-29', { freq: 'yearly' });
 
-    expect(previewDeadlines(task, utc, { maxCount: 4 })).toEqual(['2025-02-28', '2026-02-28', '2027-02-28', '2028-02-29']);
+    expect(previewDeadlines(task, utc, { maxCount: 4 })).toEqual([
+      '2025-02-28',
+      '2026-02-28',
+      '2027-02-28',
+      '2028-02-29',
+    ]);
   });
 
   it('ignores dayOfMonth once the deadline is not the last day of its month', () => {
@@ -128,7 +133,8 @@ describe('agreement with RFC 5545', () => {
     // RFC 5545 skips a month that lacks the day, where Daymark clamps it.
     .filter(({ deadline, freq }) => freq === 'daily' || freq === 'weekly' || getDayOfMonth(deadline) <= 28)
     .map(({ deadline, freq, interval, extraWeekdays, untilDayCount }) => {
-      const weekdays = freq === 'weekly' && extraWeekdays ? [...new Set([getIsoWeekday(deadline), ...extraWeekdays])] : null;
+      const weekdays =
+        freq === 'weekly' && extraWeekdays ? [...new Set([getIsoWeekday(deadline), ...extraWeekdays])] : null;
       const until = untilDayCount === null ? null : addDaysToDate(deadline, untilDayCount);
       const reference = new RRule({
         dtstart: new Date(deadline),

@@ -22,7 +22,12 @@ it('moves the reminder with the deadline', () => {
 it('clears the reminder and the repeat with the deadline', () => {
   const task = { ...monthlyTask, reminderAt: '2027-02-01T09:00:00.000Z' };
 
-  expect(createReschedulePatch(task, null, utc)).toEqual({ deadline: null, hasTime: false, reminderAt: null, repeat: null });
+  expect(createReschedulePatch(task, null, utc)).toEqual({
+    deadline: null,
+    hasTime: false,
+    reminderAt: null,
+    repeat: null,
+  });
 });
 
 it('keeps the series on the 1st when only this occurrence moves', () => {
