@@ -11,6 +11,8 @@ export function createPool(config: Pick<Config, 'databaseUrl' | 'databasePoolSiz
     connectionString: config.databaseUrl,
     max: config.databasePoolSize,
     application_name: 'daymark',
+    // Queries that are issued together share one round trip.
+    pipeline: true,
     connectionTimeoutMillis: 10_000,
     idleTimeoutMillis: 300_000,
     lock_timeout: 10_000,

@@ -20,16 +20,16 @@ export type PageContent = Omit<MailContent, 'to' | 'replyTo' | 'subject'>;
 
 // Mail clients drop style sheets, so the styles are inline.
 const STYLES = {
-  body: 'margin:0;padding:32px 16px;background:#F6F4EF;color:#1B1D22;font:16px/1.5 Inter,-apple-system,Roboto,sans-serif',
+  body: 'margin:0;padding:32px 16px;background:#EEF2F3;color:#11191C;font:16px/1.5 Inter,-apple-system,Roboto,sans-serif',
   column: 'max-width:480px;margin:0 auto',
   brand: 'margin:0 0 16px;font-size:18px;font-weight:700',
-  card: 'padding:28px;border-radius:16px;background:#FFFFFF;overflow-wrap:anywhere',
+  card: 'padding:28px;border-radius:18px;background:#FFFFFF;overflow-wrap:anywhere',
   heading: 'margin:0 0 12px;font-size:24px;line-height:1.25',
   paragraph: 'margin:0 0 12px;white-space:pre-line',
-  code: 'margin:20px 0;padding:16px;border-radius:12px;background:#F6F4EF;font:700 28px ui-monospace,Menlo,monospace;letter-spacing:4px;text-align:center',
+  code: 'margin:20px 0;padding:16px;border-radius:12px;background:#D2F8EA;font:700 28px ui-monospace,Menlo,monospace;letter-spacing:4px;text-align:center',
   action:
-    'display:inline-block;margin:8px 0;padding:12px 24px;border-radius:24px;background:#1B1D22;color:#FFFFFF;font-weight:600;text-decoration:none',
-  footnote: 'margin:16px 0 0;color:#5C606B;font-size:13px',
+    'display:inline-block;margin:8px 0;padding:12px 24px;border-radius:16px;background:#11191C;color:#FFFFFF;font-weight:600;text-decoration:none',
+  footnote: 'margin:16px 0 0;color:#4A575D;font-size:13px',
 };
 
 /** The one HTML layout, for mails and for the pages that their links open. */

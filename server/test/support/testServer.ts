@@ -36,6 +36,7 @@ export async function startTestServer({ environment, logger }: TestServerOptions
   const { dependencies } = standIns;
   const server = await startServer(createApp(dependencies), dependencies, { shouldRunJobs: false });
   const url = `http://127.0.0.1:${server.port}`;
+  dependencies.config.publicUrl = url;
 
   return {
     ...standIns,
