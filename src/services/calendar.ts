@@ -11,8 +11,8 @@ export interface DeviceCalendar {
   hasCalendar(calendarId: string): Promise<boolean>;
   /** Resolves to the id of a new, empty calendar. */
   createCalendar(): Promise<string>;
-  /** Deletes the app's calendar with its events, including one that an earlier installation left. */
-  deleteCalendars(): Promise<void>;
+  /** Deletes the calendar `knownCalendarId` with its events, and any that an earlier installation left. */
+  deleteCalendars(knownCalendarId?: string): Promise<void>;
   /** Updates the event `eventId`, or creates one if there is none. Resolves to the event's id. */
   saveEvent(calendarId: string, event: CalendarEvent, eventId?: string): Promise<string>;
   /** Does nothing when the event no longer exists. */

@@ -13,3 +13,9 @@ export interface Push {
   /** Returns the unsubscribe function. */
   onReceive(listener: (message: PushMessage) => void): () => void;
 }
+
+/** For a build without a push transport: a device learns of reminders by sync and schedules them itself. */
+export const PUSH_WITHOUT_TRANSPORT: Push = {
+  registerDevice: async () => null,
+  onReceive: () => () => {},
+};

@@ -1,0 +1,18 @@
+import NetInfo from '@react-native-community/netinfo';
+
+import type { Connectivity } from '../connectivity';
+
+export function createNetInfoConnectivity(apiUrl: string): Connectivity {
+  // The default reachability check calls Google, which says nothing about this server.
+  NetInfo.configure({
+    useNativeReachability: false,
+    reachabilityUrl: `${apiUrl}/health`,
+    reachabilityTest: async (response) => response.ok,
+  });
+
+  return {
+    // Either field is null until it is known, and a request may be attempted meanwhile.
+    subscribe: (listener) =>
+      NetInfo.addEventListener((state) => listener(state.isConnected !== false && state.isInternetReachable !== false)),
+  };
+}
