@@ -27,6 +27,8 @@ export const repeatRuleSchema = z.strictObject({
   timeZone: timeZoneSchema,
   /** The intended day after a shorter month clamped it. Applies while the deadline is a month's last day. */
   dayOfMonth: z.int().min(1).max(31).nullish(),
+  /** The intended `HH:mm` after a daylight-saving gap moved it. Applies while it resolves to the deadline. */
+  timeOfDay: z.iso.time({ precision: -1 }).nullish(),
   /** The deadline to step from after only this occurrence was rescheduled. */
   originalDeadline: deadlineSchema.nullish(),
   /** Absent means `schedule`. */
