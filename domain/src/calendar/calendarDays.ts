@@ -1,8 +1,15 @@
 import { addDaysToDate } from '../dates/calendarDate';
-import { isTimedDeadline } from '../dates/deadline';
+import { getDeadlineDate, isTimedDeadline } from '../dates/deadline';
 import type { ZoneConverter } from '../dates/zoneConverter';
-import type { Task } from '../records/task';
-import { listPreviewDates, type PreviewRange } from './repeatPreviews';
+import type { RepeatRule, Task } from '../records/task';
+import { previewDeadlines } from '../repeats/previewDeadlines';
+
+export interface CalendarRange {
+  startDate: string;
+  /** Inclusive. */
+  endDate: string;
+  today: string;
+}
 
 export interface CalendarEntry {
   task: Task;
@@ -32,10 +39,22 @@ function getLocalDeadline(deadline: string, zone: ZoneConverter): { date: string
   return isTimedDeadline(deadline) ? zone.toWallClock(deadline) : { date: deadline, time: null };
 }
 
+/** The dates in `range`, from today on, of the occurrences that follow the one due at `deadline`. */
+function listPreviewDates(deadline: string, repeat: RepeatRule, range: CalendarRange, zone: ZoneConverter): string[] {
+  const { today, endDate } = range;
+  const startDate = range.startDate > today ? range.startDate : today;
+  const deadlineDate = getDeadlineDate(deadline, zone);
+  // An overdue task that repeats from its completion is previewed as if it were completed today.
+  const originDate = repeat.recurrenceMode === 'completion' && deadlineDate < today ? today : deadlineDate;
+  return previewDeadlines({ deadline: originDate, repeat }, zone, { startDate, endDate }).map((previewDeadline) =>
+    getDeadlineDate(previewDeadline, zone),
+  );
+}
+
 /** One element for each date of `range`, with the open tasks due on it and the previews of their repeats. */
 export function selectCalendarDays(
   openTasks: readonly Task[],
-  range: PreviewRange,
+  range: CalendarRange,
   zone: ZoneConverter,
 ): CalendarDay[] {
   const daysByDate = new Map<string, CalendarDay>();
@@ -63,7 +82,7 @@ export function selectCalendarDays(
     if (repeat === null) continue;
     const scheduledDeadline = repeat.originalDeadline ?? deadline;
     if (scheduledDeadline >= upperBound && deadline >= upperBound) continue;
-    const previewDates = listPreviewDates(task, range, zone);
+    const previewDates = listPreviewDates(deadline, repeat, range, zone);
     if (previewDates.length === 0) continue;
     const { time } = getLocalDeadline(scheduledDeadline, zone);
     for (const date of previewDates) addEntry(date, { task, time, isPreview: true });
