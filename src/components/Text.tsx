@@ -1,6 +1,6 @@
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
-import { type ColorRole, fonts, type TextVariant, typography, useTheme } from '../theme';
+import { type ColorRole, fonts, type TextVariant, typography, useTextScale, useTheme } from '../theme';
 
 export interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -14,11 +14,19 @@ const MAX_TEXT_SCALE = 2;
 
 export function Text({ variant = 'body', color = 'text', isCentered, style, ...props }: TextProps) {
   const { colors } = useTheme();
+  const textScale = useTextScale();
   const variantStyle = typography[variant];
+  const maxScale = variantStyle.fontFamily === fonts.display ? MAX_TITLE_SCALE : MAX_TEXT_SCALE;
+  const scale = props.allowFontScaling === false ? 1 : Math.min(textScale, maxScale);
   return (
     <NativeText
-      maxFontSizeMultiplier={variantStyle.fontFamily === fonts.display ? MAX_TITLE_SCALE : MAX_TEXT_SCALE}
-      style={[variantStyle, { color: colors[color] }, isCentered && { textAlign: 'center' }, style]}
+      maxFontSizeMultiplier={maxScale}
+      style={[
+        variantStyle,
+        { color: colors[color], fontSize: variantStyle.fontSize * scale, lineHeight: variantStyle.lineHeight * scale },
+        isCentered && { textAlign: 'center' },
+        style,
+      ]}
       {...props}
     />
   );

@@ -27,20 +27,38 @@ const DATE_STYLES = {
 
 export type DateStyle = keyof typeof DATE_STYLES;
 
+interface FormatLocale {
+  languageTag: string;
+  uses24HourClock: boolean;
+}
+
 // Constructing a formatter is slow on Hermes, so each is created once. They format wall-clock values as UTC,
 // which keeps them correct after the device changes its time zone.
-const dateFormatters: Partial<Record<DateStyle, Intl.DateTimeFormat>> = {};
+let dateFormatters: Partial<Record<DateStyle, Intl.DateTimeFormat>> = {};
 let timeFormatter: Intl.DateTimeFormat | undefined;
+let locale: FormatLocale | undefined;
+
+/** Until this is called, formats follow the JavaScript engine's default locale. */
+export function setFormatLocale(nextLocale: FormatLocale): void {
+  locale = nextLocale;
+  dateFormatters = {};
+  timeFormatter = undefined;
+}
 
 /** Formats a `YYYY-MM-DD` date in the device's locale. */
 export function formatDate(date: string, style: DateStyle): string {
-  dateFormatters[style] ??= new Intl.DateTimeFormat(undefined, { ...DATE_STYLES[style], timeZone: 'UTC' });
+  dateFormatters[style] ??= new Intl.DateTimeFormat(locale?.languageTag, { ...DATE_STYLES[style], timeZone: 'UTC' });
   return dateFormatters[style].format(new Date(date));
 }
 
 /** Formats an `HH:mm` time in the device's locale. */
 export function formatClockTime(time: string): string {
-  timeFormatter ??= new Intl.DateTimeFormat(undefined, { timeStyle: 'short', timeZone: 'UTC' });
+  timeFormatter ??= new Intl.DateTimeFormat(locale?.languageTag, {
+    hour: locale?.uses24HourClock ? '2-digit' : 'numeric',
+    minute: '2-digit',
+    hourCycle: locale && (locale.uses24HourClock ? 'h23' : 'h12'),
+    timeZone: 'UTC',
+  });
   return timeFormatter.format(new Date(`1970-01-01T${time}:00Z`));
 }
 

@@ -2,7 +2,7 @@ import { type ReactNode, type Ref, useState } from 'react';
 import { type StyleProp, TextInput, type TextInputProps, View, type ViewStyle } from 'react-native';
 
 import { useAnnouncement } from '../../hooks/useAnnouncement';
-import { createThemedStyles, fonts, radii, sizes, spacing, useTheme } from '../../theme';
+import { createThemedStyles, fonts, radii, sizes, spacing, typography, useTextScale, useTheme } from '../../theme';
 import { Icon, type IconName } from '../Icon';
 import { IconButton } from '../IconButton';
 import { useControlFill } from '../surface';
@@ -27,6 +27,7 @@ export function TextField(props: TextFieldProps) {
   const { label, isLabelHidden, labelAccessory, icon, trailing, hint, error, style, ...inputProps } = props;
   const styles = useStyles();
   const { colors } = useTheme();
+  const fontSize = typography.rowRegular.fontSize * useTextScale();
   const backgroundColor = useControlFill();
   const [isFocused, setIsFocused] = useState(false);
   const [isRevealed, setIsRevealed] = useState(false);
@@ -59,7 +60,7 @@ export function TextField(props: TextFieldProps) {
             setIsFocused(false);
             inputProps.onBlur?.(event);
           }}
-          style={[styles.input, inputProps.multiline && styles.multilineInput]}
+          style={[styles.input, { fontSize }, inputProps.multiline && styles.multilineInput]}
         />
         {inputProps.secureTextEntry && (
           <IconButton
@@ -104,7 +105,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     paddingVertical: spacing.md,
     paddingHorizontal: 0,
     fontFamily: fonts.regular,
-    fontSize: 16,
     color: colors.text,
   },
   multilineInput: { minHeight: 112, textAlignVertical: 'top' },

@@ -1,0 +1,7 @@
+import type { RouteTable } from '../../navigation/routeTable';
+
+export type AuthParamList = {
+  SignIn: undefined;
+};
+
+export const authRoutes: RouteTable<AuthParamList> = {};

@@ -1,0 +1,7 @@
+import type { RouteTable } from '../../navigation/routeTable';
+
+export type ReportParamList = {
+  Reports: undefined;
+};
+
+export const reportRoutes: RouteTable<ReportParamList> = {};

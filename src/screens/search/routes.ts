@@ -1,0 +1,7 @@
+import type { RouteTable } from '../../navigation/routeTable';
+
+export type SearchParamList = {
+  Search: undefined;
+};
+
+export const searchRoutes: RouteTable<SearchParamList> = {};

@@ -1,0 +1,7 @@
+import type { RouteTable } from '../../navigation/routeTable';
+
+export type SettingsParamList = {
+  Settings: undefined;
+};
+
+export const settingsRoutes: RouteTable<SettingsParamList> = {};

@@ -1,0 +1,8 @@
+import type { RouteTable } from '../../navigation/routeTable';
+
+export type TagParamList = {
+  Tags: undefined;
+  Category: { categoryId: string };
+};
+
+export const tagRoutes: RouteTable<TagParamList> = {};

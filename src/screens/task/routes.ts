@@ -1,0 +1,7 @@
+import type { RouteTable } from '../../navigation/routeTable';
+
+export type TaskParamList = {
+  TaskDetail: { taskId: string };
+};
+
+export const taskRoutes: RouteTable<TaskParamList> = {};

@@ -1,0 +1,7 @@
+import type { RouteTable } from '../../navigation/routeTable';
+
+export type TemplateParamList = {
+  Templates: undefined;
+};
+
+export const templateRoutes: RouteTable<TemplateParamList> = {};

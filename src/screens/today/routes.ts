@@ -1,0 +1,7 @@
+import type { RouteTable } from '../../navigation/routeTable';
+
+export type TodayParamList = {
+  FitMyDay: undefined;
+};
+
+export const todayRoutes: RouteTable<TodayParamList> = {};
