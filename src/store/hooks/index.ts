@@ -1,0 +1,7 @@
+export * from './recordHooks';
+export * from './syncHooks';
+export * from './timeHooks';
+export * from './useServerAction';
+export * from './useServerQuery';
+export * from './useSession';
+export * from './useWorkspace';

@@ -1,0 +1,58 @@
+import { deviceZoneConverter } from '@daymark/domain';
+import { useSyncExternalStore } from 'react';
+import { AppState } from 'react-native';
+
+import { useWorkspace } from './useWorkspace';
+
+const MINUTE_MS = 60_000;
+
+const listeners = new Set<() => void>();
+let stopTicker: (() => void) | undefined;
+
+/** Notifies `listeners` at the start of each minute, and on a change of app state, because timers pause. */
+function startTicker(): () => void {
+  const scheduleTick = () => setTimeout(notifyListeners, MINUTE_MS - (Date.now() % MINUTE_MS));
+  let timer = scheduleTick();
+  function notifyListeners() {
+    clearTimeout(timer);
+    timer = scheduleTick();
+    for (const listener of listeners) listener();
+  }
+  const subscription = AppState.addEventListener('change', notifyListeners);
+  return () => {
+    clearTimeout(timer);
+    subscription.remove();
+  };
+}
+
+function subscribeToMinutes(listener: () => void): () => void {
+  if (listeners.size === 0) stopTicker = startTicker();
+  listeners.add(listener);
+  return () => {
+    listeners.delete(listener);
+    if (listeners.size === 0) stopTicker?.();
+  };
+}
+
+function getMinuteStart(timeMs: number): string {
+  return new Date(timeMs - (timeMs % MINUTE_MS)).toISOString();
+}
+
+/** The start of the current minute on the device's clock. */
+export function useNow(): string {
+  return useSyncExternalStore(subscribeToMinutes, () => getMinuteStart(Date.now()));
+}
+
+/** The current calendar date in the device's time zone. */
+export function useToday(): string {
+  return useSyncExternalStore(subscribeToMinutes, () => deviceZoneConverter.toWallClock(new Date().toISOString()).date);
+}
+
+/** The start of the current minute on the server's clock. Plan rules take this, so that both sides agree. */
+export function useServerNow(): string {
+  const workspace = useWorkspace();
+  const getSnapshot = () => getMinuteStart(Date.parse(workspace.getServerNow()));
+  // A pull may correct the clock.
+  useSyncExternalStore(workspace.store.subscribe, getSnapshot);
+  return useSyncExternalStore(subscribeToMinutes, getSnapshot);
+}

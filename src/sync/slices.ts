@@ -1,0 +1,20 @@
+const SLICE_DURATION_MS = 10;
+
+/** Long synchronous work. It may be interrupted at each `yield`. */
+export type SlicedJob = Generator<void, void, void>;
+
+/** Runs `job` in short slices, so that input and rendering run in between. Stops when `signal` aborts. */
+export async function runInSlices(job: SlicedJob, signal: AbortSignal, onSliceEnd?: () => void): Promise<void> {
+  while (!signal.aborted) {
+    const deadline = Date.now() + SLICE_DURATION_MS;
+    try {
+      do {
+        if (job.next().done) return;
+      } while (Date.now() < deadline);
+    } finally {
+      onSliceEnd?.();
+    }
+    await new Promise((resolve) => setTimeout(resolve, 0));
+  }
+  throw new Error('the job was aborted before its last slice');
+}
