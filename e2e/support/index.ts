@@ -1,0 +1,4 @@
+export * from './fixtures';
+export * from './gestures';
+export * from './screenshots';
+export type { TestServer, TestUser } from './testServer';
