@@ -3,7 +3,7 @@ import { z } from 'zod';
 
 import type { QueuedCapture } from '../captureSources';
 
-/** plugins/ios/AddTaskIntent.swift writes one `<id>.json` file here per task. */
+/** plugins/swift/AddTaskIntent.swift writes one `<id>.json` file here per task. */
 const QUEUE_DIRECTORY_NAME = 'capture-queue';
 
 const queuedCaptureSchema = z.object({ id: z.uuid(), text: z.string(), createdAt: z.iso.datetime() });
