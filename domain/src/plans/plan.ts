@@ -2,9 +2,11 @@ import type { Account, Plan } from '../records/account';
 
 export const PLAN_LIMITS = {
   trialDays: 30,
+  trialNoticeDays: 7,
   freeActiveProjectCount: 3,
   freeStorageBytes: 100_000_000,
   minTeamSeats: 10,
+  maxTeamSeats: 10_000,
 } as const;
 
 export type PlanState = Pick<Account, 'trialEndsAt' | 'subscriptionPlan' | 'subscriptionStatus' | 'paidUntil' | 'team'>;
