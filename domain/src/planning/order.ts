@@ -37,11 +37,33 @@ export interface ManuallyOrdered {
   createdAt: string;
 }
 
-/** Manual order. Records that were never moved have an empty `sortKey` and come first, newest on top. */
+const BASE_62_DIGITS = '0123456789ABCDEFGHIJKLMNOPQRSTUVWXYZabcdefghijklmnopqrstuvwxyz';
+const TIMESTAMP_DIGIT_COUNT = 8;
+/** In a fractional index, this head introduces a negative integer of eight digits. */
+const TIMESTAMP_HEAD = 'S';
+
+/** A valid fractional index that falls as `createdAt` rises. The id breaks ties; a fraction must not end in 0. */
+function createDefaultSortKey({ id, createdAt }: ManuallyOrdered): string {
+  let remainder = Math.max(0, Date.parse(createdAt));
+  let digits = '';
+  while (digits.length < TIMESTAMP_DIGIT_COUNT) {
+    digits = BASE_62_DIGITS.charAt(61 - (remainder % 62)) + digits;
+    remainder = Math.floor(remainder / 62);
+  }
+  return `${TIMESTAMP_HEAD}${digits}${id.slice(-12)}1`;
+}
+
+const defaultSortKeys = new WeakMap<ManuallyOrdered, string>();
+
+/** A record that was never moved gets its key from `createdAt`, so that moving another next to it is one change. */
+export function getEffectiveSortKey(record: ManuallyOrdered): string {
+  if (record.sortKey !== '') return record.sortKey;
+  const sortKey = defaultSortKeys.get(record) ?? createDefaultSortKey(record);
+  defaultSortKeys.set(record, sortKey);
+  return sortKey;
+}
+
+/** Manual order. Records that were never moved are ordered newest first. */
 export function compareBySortKey(first: ManuallyOrdered, second: ManuallyOrdered): number {
-  return (
-    compareText(first.sortKey, second.sortKey) ||
-    compareText(second.createdAt, first.createdAt) ||
-    compareText(first.id, second.id)
-  );
+  return compareText(getEffectiveSortKey(first), getEffectiveSortKey(second)) || compareText(first.id, second.id);
 }
