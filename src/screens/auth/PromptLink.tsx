@@ -1,0 +1,25 @@
+import { StyleSheet, View } from 'react-native';
+
+import { Button, type ButtonProps } from '../../components/Button';
+import { Text } from '../../components/Text';
+import { spacing } from '../../theme';
+
+/** A question with the link that answers it. */
+export function PromptLink({ prompt, ...buttonProps }: { prompt: string } & ButtonProps) {
+  return (
+    <View style={styles.row}>
+      <Text color="textSecondary">{prompt}</Text>
+      <Button variant="link" size="small" {...buttonProps} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'center',
+    columnGap: spacing.xs,
+  },
+});

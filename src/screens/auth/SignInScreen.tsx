@@ -1,0 +1,105 @@
+import { emailSchema } from '@daymark/domain';
+import { useNavigation } from '@react-navigation/native';
+import { FormikProvider, useFormik } from 'formik';
+import { useRef } from 'react';
+import { type TextInput, View } from 'react-native';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { z } from 'zod';
+
+import { AppMark } from '../../components/AppMark';
+import { Banner } from '../../components/Banner';
+import { Button } from '../../components/Button';
+import { createValidator } from '../../components/form/createValidator';
+import { SurfaceContext } from '../../components/surface';
+import { Text } from '../../components/Text';
+import { useAsyncAction, useSession } from '../../store/hooks';
+import { createThemedStyles, sizes, spacing } from '../../theme';
+import { ButtonGroup } from './ButtonGroup';
+import { FailureBanner } from './FailureBanner';
+import { EmailField, PasswordField } from './fields';
+import { GoogleButton } from './GoogleButton';
+import { PromptLink } from './PromptLink';
+
+const formSchema = z.object({ email: emailSchema, password: z.string().min(1, 'Enter your password.') });
+const FAILURE_MESSAGES = { invalid_credentials: 'That e-mail and password don’t match.' };
+
+/** Keeps the Sign in button above the keyboard while the password is typed. */
+const KEYBOARD_CLEARANCE = 112;
+
+export function SignInScreen() {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const navigation = useNavigation();
+  const { signIn, expiredEmail } = useSession();
+  const { runAction, isRunning, failure } = useAsyncAction(signIn, FAILURE_MESSAGES);
+  const passwordRef = useRef<TextInput>(null);
+  const form = useFormik({
+    initialValues: { email: expiredEmail ?? '', password: '' },
+    validate: createValidator(formSchema),
+    onSubmit: (values) => runAction(formSchema.parse(values)),
+  });
+  const { email } = form.values;
+
+  return (
+    <SurfaceContext value="card">
+      <View style={[styles.screen, { paddingTop: insets.top }]}>
+        <KeyboardAwareScrollView
+          bottomOffset={KEYBOARD_CLEARANCE}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}
+        >
+          <AppMark />
+          <View style={styles.introduction}>
+            <Text role="heading" variant="hero">
+              Make your day{'\n'}add up.
+            </Text>
+            <Text variant="rowRegular" color="textSecondary">
+              Tasks, projects and the time they take. On every device, with or without signal.
+            </Text>
+          </View>
+          {expiredEmail !== null && (
+            <Banner isInline message="You were signed out. Sign in again, and any changes waiting here will sync." />
+          )}
+          <FormikProvider value={form}>
+            <EmailField onSubmitEditing={() => passwordRef.current?.focus()} />
+            <PasswordField
+              ref={passwordRef}
+              onSubmitEditing={form.submitForm}
+              labelAccessory={
+                <Button
+                  variant="link"
+                  size="small"
+                  label="Forgot password?"
+                  onPress={() => navigation.navigate('RequestReset', { email })}
+                />
+              }
+            />
+          </FormikProvider>
+          <FailureBanner failure={failure} onRetry={form.submitForm} />
+          <ButtonGroup>
+            <Button label="Sign in" isLoading={isRunning} onPress={form.submitForm} />
+            <GoogleButton isDisabled={isRunning} />
+          </ButtonGroup>
+          <PromptLink
+            prompt="New to Daymark?"
+            label="Create an account"
+            onPress={() => navigation.navigate('CreateAccount', { email })}
+          />
+        </KeyboardAwareScrollView>
+      </View>
+    </SurfaceContext>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  screen: { flex: 1, backgroundColor: colors.card },
+  content: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    gap: spacing.lg,
+    paddingTop: spacing.lg,
+    paddingHorizontal: sizes.pageInset,
+  },
+  introduction: { gap: spacing.sm, marginTop: spacing.md, marginBottom: spacing.lg },
+}));
