@@ -1,0 +1,30 @@
+import { deviceZoneConverter as zone } from '@daymark/domain';
+import { buildTask } from '@daymark/domain/testing';
+
+import { summarizeProject } from './projectSummary';
+
+const TODAY = '2027-01-11';
+
+describe('summarizeProject', () => {
+  it('counts only open tasks as remaining, overdue or next', () => {
+    const tasks = [
+      buildTask({ deadline: '2027-01-04', timeNeededMin: 60, completedAt: '2027-01-04T10:00:00.000Z' }),
+      buildTask({ deadline: TODAY, timeNeededMin: 30 }),
+      buildTask({ name: 'Send the invoice', deadline: '2027-01-08', timeNeededMin: 20 }),
+      buildTask(),
+    ];
+
+    expect(summarizeProject(tasks, TODAY, zone)).toMatchObject({
+      openCount: 3,
+      completedCount: 1,
+      overdueCount: 1,
+      progress: 0.25,
+      remainingMin: 50,
+      nextTask: { name: 'Send the invoice' },
+    });
+  });
+
+  it('gives an empty project no progress', () => {
+    expect(summarizeProject([], TODAY, zone).progress).toBe(0);
+  });
+});
