@@ -1,0 +1,49 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
+
+import { formatCount } from '../format';
+import { useSyncStatus } from '../store/hooks';
+import { sizes, spacing } from '../theme';
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+function describeDelay({ isOnline, phase, pendingCount }: ReturnType<typeof useSyncStatus>): string | undefined {
+  const waitingText = pendingCount > 0 ? ` · ${formatCount(pendingCount, 'change')} waiting` : '';
+  if (!isOnline) return `Offline${waitingText}`;
+  if (phase === 'retrying') return `Reconnecting${waitingText}`;
+  return phase === 'storage_full' ? 'Phone storage is full' : undefined;
+}
+
+function StatusLine({ icon, text, isError }: { icon: IconName; text: string; isError?: boolean }) {
+  const color = isError ? 'danger' : 'textSecondary';
+  return (
+    <View style={styles.line}>
+      <Icon name={icon} size={16} color={color} />
+      <Text variant="subtitle" color={color} aria-live="polite" style={styles.text}>
+        {text}
+      </Text>
+    </View>
+  );
+}
+
+/** For a screen's header. Shows nothing while sync works. */
+export function SyncStatusLabel() {
+  const navigation = useNavigation();
+  const status = useSyncStatus();
+  if (status.rejectedCount > 0) {
+    return (
+      <Touchable onPress={() => navigation.navigate('RejectedChanges')} style={styles.target}>
+        <StatusLine icon="alert-circle" text={`Couldn’t sync ${formatCount(status.rejectedCount, 'change')}`} isError />
+      </Touchable>
+    );
+  }
+  const delayText = describeDelay(status);
+  return delayText ? <StatusLine icon="cloud-offline-outline" text={delayText} /> : null;
+}
+
+const styles = StyleSheet.create({
+  line: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, flexShrink: 1 },
+  text: { flexShrink: 1 },
+  target: { minHeight: sizes.touchTarget, marginVertical: -spacing.md, justifyContent: 'center', flexShrink: 1 },
+});

@@ -1,0 +1,57 @@
+import { type ChangeDraft, ChangeRejection, type RejectionCode } from '@daymark/domain';
+import { useNavigation } from '@react-navigation/native';
+import { useCallback } from 'react';
+
+import { useOverlay } from '../components/overlay/useOverlay';
+import { useServices } from '../services/ServicesContext';
+import { describeFailure } from '../store/failure';
+import { useWorkspace } from '../store/hooks';
+
+const UPGRADE_REASONS: Partial<Record<RejectionCode, 'project_limit' | 'sharing'>> = {
+  project_limit: 'project_limit',
+  plan_required: 'sharing',
+};
+
+const REJECTION_MESSAGES: Partial<Record<RejectionCode, string>> = {
+  invalid: 'That can’t be saved. Check what you entered.',
+  read_only: 'You can view this, but not change it.',
+  not_found: 'That has been deleted or is no longer shared with you.',
+};
+
+/** Returns false when nothing was saved; the user has then been told why. `undoMessage` shows the undo bar. */
+export type Commit = (drafts: readonly ChangeDraft[], options?: { undoMessage?: string }) => boolean;
+
+export function useCommit(): Commit {
+  const workspace = useWorkspace();
+  const navigation = useNavigation();
+  const { showToast } = useOverlay();
+  const { haptics } = useServices();
+
+  return useCallback(
+    (drafts, { undoMessage } = {}) => {
+      function reportRefusal(error: unknown): void {
+        haptics.playFeedback('warning');
+        const code = error instanceof ChangeRejection ? error.code : undefined;
+        const reason = code && UPGRADE_REASONS[code];
+        if (reason) navigation.navigate('Upgrade', { reason });
+        else showToast((code && REJECTION_MESSAGES[code]) ?? describeFailure(error).message);
+      }
+
+      function tryCommit(changeDrafts: readonly ChangeDraft[]): ChangeDraft[] | undefined {
+        try {
+          return workspace.commitChanges(changeDrafts).undoDrafts;
+        } catch (error) {
+          reportRefusal(error);
+          return undefined;
+        }
+      }
+
+      const undoDrafts = tryCommit(drafts);
+      if (undoDrafts?.length && undoMessage) {
+        showToast({ message: undoMessage, action: { label: 'Undo', onPress: () => tryCommit(undoDrafts) } });
+      }
+      return undoDrafts !== undefined;
+    },
+    [haptics, navigation, showToast, workspace],
+  );
+}

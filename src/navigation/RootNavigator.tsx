@@ -1,0 +1,51 @@
+import { DarkTheme, DefaultTheme, NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
+import { StatusBar } from 'expo-status-bar';
+import { useMemo, useState } from 'react';
+
+import { OverlayHost } from '../components/overlay/OverlayHost';
+import { createOverlayStore } from '../components/overlay/overlayStore';
+import { OverlayContext } from '../components/overlay/useOverlay';
+import { authRoutes } from '../screens/auth/routes';
+import { useSession } from '../store/hooks';
+import { sizes, useTheme } from '../theme';
+import { workspaceRoutes } from './routes';
+import { renderStackScreens, Stack } from './stack';
+import { TabNavigator } from './TabNavigator';
+
+function useNavigationTheme() {
+  const { isDark, colors } = useTheme();
+  return useMemo(() => {
+    const baseTheme = isDark ? DarkTheme : DefaultTheme;
+    return { ...baseTheme, colors: { ...baseTheme.colors, background: colors.page, card: colors.card } };
+  }, [isDark, colors]);
+}
+
+export function RootNavigator({ onReady }: { onReady: () => void }) {
+  const { status } = useSession();
+  const theme = useNavigationTheme();
+  const navigationRef = useNavigationContainerRef();
+  const [overlayStore] = useState(() =>
+    createOverlayStore(() => (navigationRef.isReady() ? navigationRef.getRootState().routes.at(-1)?.key : undefined)),
+  );
+  if (status === 'loading') return null;
+
+  return (
+    <OverlayContext value={overlayStore}>
+      <StatusBar style={theme.dark ? 'light' : 'dark'} />
+      <NavigationContainer ref={navigationRef} theme={theme} onReady={onReady}>
+        <Stack.Navigator
+          screenOptions={{ headerShown: false }}
+          screenLayout={({ route, children }) => (
+            <OverlayHost routeKey={route.key} bottomBarHeight={route.name === 'Tabs' ? sizes.tabBar : 0}>
+              {children}
+            </OverlayHost>
+          )}
+        >
+          {renderStackScreens(
+            status === 'signedIn' ? { Tabs: { component: TabNavigator }, ...workspaceRoutes } : authRoutes,
+          )}
+        </Stack.Navigator>
+      </NavigationContainer>
+    </OverlayContext>
+  );
+}

@@ -1,0 +1,84 @@
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { View } from 'react-native';
+
+import { Icon, type IconName } from '../components/Icon';
+import { Text } from '../components/Text';
+import { Touchable } from '../components/Touchable';
+import { createThemedStyles, radii, sizes, spacing } from '../theme';
+import type { TabParamList } from './routes';
+
+const TAB_ICONS: Record<keyof TabParamList, { active: IconName; inactive: IconName }> = {
+  Inbox: { active: 'file-tray', inactive: 'file-tray-outline' },
+  Today: { active: 'sunny', inactive: 'sunny-outline' },
+  Calendar: { active: 'calendar-clear', inactive: 'calendar-clear-outline' },
+  Projects: { active: 'albums', inactive: 'albums-outline' },
+  More: { active: 'menu', inactive: 'menu-outline' },
+};
+
+const TOP_PADDING = 5;
+
+export function TabBar({ state, navigation, insets, onAddPress }: BottomTabBarProps & { onAddPress: () => void }) {
+  const styles = useStyles();
+  const bottomPadding = Math.max(insets.bottom - TOP_PADDING, TOP_PADDING);
+
+  function selectTab({ key, name }: { key: string; name: string }, isActive: boolean): void {
+    // Listeners of this event scroll a list to the top and pop a nested stack.
+    const event = navigation.emit({ type: 'tabPress', target: key, canPreventDefault: true });
+    if (!isActive && !event.defaultPrevented) navigation.navigate(name);
+  }
+
+  return (
+    <View style={[styles.bar, { paddingBottom: bottomPadding }]}>
+      <View role="tablist" style={styles.tabs}>
+        {state.routes.map((route, index) => {
+          const isActive = index === state.index;
+          const icons = TAB_ICONS[route.name as keyof TabParamList];
+          const color = isActive ? 'text' : 'textTertiary';
+          return (
+            <Touchable
+              key={route.key}
+              role="tab"
+              aria-label={route.name}
+              aria-selected={isActive}
+              accessibilityShowsLargeContentViewer
+              accessibilityLargeContentTitle={route.name}
+              onPress={() => selectTab(route, isActive)}
+              style={styles.tab}
+            >
+              <Icon name={isActive ? icons.active : icons.inactive} size={24} color={color} />
+              <Text variant={isActive ? 'captionStrong' : 'caption'} color={color} allowFontScaling={false}>
+                {route.name}
+              </Text>
+            </Touchable>
+          );
+        })}
+      </View>
+      <Touchable feedback="scale" aria-label="Add task" onPress={onAddPress} style={styles.addButton}>
+        <Icon name="add" size={30} color="primaryIcon" />
+      </Touchable>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  bar: {
+    flexDirection: 'row',
+    gap: spacing.sm,
+    paddingTop: TOP_PADDING,
+    paddingStart: spacing.xs,
+    paddingEnd: spacing.md + 2,
+    borderTopWidth: 1,
+    borderTopColor: colors.separator,
+    backgroundColor: colors.card,
+  },
+  tabs: { flex: 1, flexDirection: 'row' },
+  tab: { flex: 1, alignItems: 'center', paddingTop: spacing.xs, gap: 2 },
+  addButton: {
+    width: sizes.tabBar,
+    height: sizes.tabBar,
+    borderRadius: radii.card,
+    alignItems: 'center',
+    justifyContent: 'center',
+    backgroundColor: colors.primary,
+  },
+}));

@@ -1,0 +1,44 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useNavigation } from '@react-navigation/native';
+import { useCallback, useRef } from 'react';
+
+import { type QuickAddDefaults, SetQuickAddDefaultsContext } from '../hooks/useQuickAddDefaults';
+import { calendarTabRoutes } from '../screens/calendar/routes';
+import { MoreScreen } from '../screens/more/MoreScreen';
+import { projectTabRoutes } from '../screens/projects/routes';
+import type { TabParamList } from './routes';
+import { SignedInEffects } from './SignedInEffects';
+import { renderStackScreens, Stack } from './stack';
+import { TabBar } from './TabBar';
+
+const Tab = createBottomTabNavigator<TabParamList>();
+
+function ProjectsNavigator() {
+  return (
+    <Stack.Navigator screenOptions={{ headerShown: false }}>{renderStackScreens(projectTabRoutes)}</Stack.Navigator>
+  );
+}
+
+export function TabNavigator() {
+  const navigation = useNavigation();
+  const quickAddDefaults = useRef<QuickAddDefaults>({});
+  const setQuickAddDefaults = useCallback((defaults: QuickAddDefaults) => {
+    quickAddDefaults.current = defaults;
+  }, []);
+
+  return (
+    <SetQuickAddDefaultsContext value={setQuickAddDefaults}>
+      <Tab.Navigator
+        screenOptions={{ headerShown: false, freezeOnBlur: true }}
+        tabBar={(props) => (
+          <TabBar {...props} onAddPress={() => navigation.navigate('QuickAdd', quickAddDefaults.current)} />
+        )}
+      >
+        {calendarTabRoutes.Calendar && <Tab.Screen name="Calendar" component={calendarTabRoutes.Calendar.component} />}
+        {projectTabRoutes.ProjectList && <Tab.Screen name="Projects" component={ProjectsNavigator} />}
+        <Tab.Screen name="More" component={MoreScreen} />
+      </Tab.Navigator>
+      <SignedInEffects />
+    </SetQuickAddDefaultsContext>
+  );
+}
