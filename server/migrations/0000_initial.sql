@@ -40,8 +40,81 @@ CREATE TABLE "rate_limits" (
 	"expire" bigint
 );
 --> statement-breakpoint
+CREATE TABLE "project_tags" (
+	"project_id" uuid NOT NULL,
+	"tag_id" uuid NOT NULL,
+	CONSTRAINT "project_tags_project_id_tag_id_pk" PRIMARY KEY("project_id","tag_id")
+);
+--> statement-breakpoint
+CREATE TABLE "records" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"scope_id" uuid NOT NULL,
+	"version" bigint NOT NULL,
+	"entity" text NOT NULL,
+	"task_id" uuid,
+	"deleted_at" timestamp with time zone,
+	"project_id" uuid,
+	"assignee_id" uuid,
+	"completed_at" timestamp with time zone,
+	"completed_by_id" uuid,
+	"deadline_date" date,
+	"deadline_at" timestamp with time zone,
+	"time_needed_min" integer,
+	"byte_count" integer GENERATED ALWAYS AS (octet_length(data::text)) STORED NOT NULL,
+	"data" json NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "removals" (
+	"scope_id" uuid NOT NULL,
+	"entity_id" uuid NOT NULL,
+	"version" bigint NOT NULL,
+	"entity" text NOT NULL,
+	CONSTRAINT "removals_scope_id_entity_id_pk" PRIMARY KEY("scope_id","entity_id")
+);
+--> statement-breakpoint
+CREATE TABLE "scope_members" (
+	"user_id" uuid NOT NULL,
+	"scope_id" uuid NOT NULL,
+	"role" text NOT NULL,
+	CONSTRAINT "scope_members_user_id_scope_id_pk" PRIMARY KEY("user_id","scope_id")
+);
+--> statement-breakpoint
+CREATE TABLE "scopes" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"kind" text NOT NULL,
+	"version" bigint DEFAULT 0 NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "sync_clients" (
+	"user_id" uuid NOT NULL,
+	"client_id" uuid NOT NULL,
+	"last_change_id" bigint NOT NULL,
+	"rejections" json NOT NULL,
+	CONSTRAINT "sync_clients_user_id_client_id_pk" PRIMARY KEY("user_id","client_id")
+);
+--> statement-breakpoint
+CREATE TABLE "sync_cursors" (
+	"session_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"sequence_number" bigint GENERATED ALWAYS AS IDENTITY (sequence name "sync_cursors_sequence_number_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"versions" json NOT NULL,
+	CONSTRAINT "sync_cursors_session_id_id_pk" PRIMARY KEY("session_id","id")
+);
+--> statement-breakpoint
 ALTER TABLE "accounts" ADD CONSTRAINT "accounts_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "accounts" ADD CONSTRAINT "accounts_team_id_accounts_id_fk" FOREIGN KEY ("team_id") REFERENCES "public"."accounts"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "scope_members" ADD CONSTRAINT "scope_members_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "scope_members" ADD CONSTRAINT "scope_members_scope_id_scopes_id_fk" FOREIGN KEY ("scope_id") REFERENCES "public"."scopes"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sync_clients" ADD CONSTRAINT "sync_clients_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sync_cursors" ADD CONSTRAINT "sync_cursors_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "accounts_team_id_index" ON "accounts" USING btree ("team_id");--> statement-breakpoint
-CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");
+CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "project_tags_tag_id_index" ON "project_tags" USING btree ("tag_id");--> statement-breakpoint
+CREATE INDEX "records_scope_id_version_index" ON "records" USING btree ("scope_id","version");--> statement-breakpoint
+CREATE INDEX "records_task_id_index" ON "records" USING btree ("task_id") WHERE task_id is not null;--> statement-breakpoint
+CREATE INDEX "records_deleted_at_index" ON "records" USING btree ("deleted_at") WHERE deleted_at is not null;--> statement-breakpoint
+CREATE INDEX "records_scope_id_entity_index" ON "records" USING btree ("scope_id","entity") WHERE entity <> 'task';--> statement-breakpoint
+CREATE INDEX "records_project_id_completed_at_index" ON "records" USING btree ("project_id","completed_at") WHERE project_id is not null and deleted_at is null;--> statement-breakpoint
+CREATE INDEX "removals_scope_id_version_index" ON "removals" USING btree ("scope_id","version");--> statement-breakpoint
+CREATE INDEX "scope_members_scope_id_index" ON "scope_members" USING btree ("scope_id");

@@ -47,7 +47,7 @@ function assertRepeatIsValid({ repeat, deadline }: Task, context: ChangeContext)
 }
 
 /** Recomputes the fields that no change writes directly. */
-function deriveFields(previous: Task, merged: Task, context: ChangeContext): Task {
+function deriveFields(previous: Task, merged: Task, isReschedule: boolean, context: ChangeContext): Task {
   const task = { ...merged, hasTime: isTimedDeadline(merged.deadline) };
   if (task.deadline === null) task.repeat = null;
   if (task.projectId !== previous.projectId) {
@@ -58,7 +58,11 @@ function deriveFields(previous: Task, merged: Task, context: ChangeContext): Tas
   }
   if (task.completedAt !== previous.completedAt) task.completedById = task.completedAt && context.userId;
   if (task.assigneeId !== previous.assigneeId) task.assignedById = task.assigneeId && context.userId;
-  if (task.reminderAt !== previous.reminderAt) task.reminderOwnerId = task.reminderAt && context.userId;
+  if (task.reminderAt !== previous.reminderAt) {
+    // A reminder that moves with its deadline still belongs to the user who set it.
+    const keptOwnerId = isReschedule ? previous.reminderOwnerId : null;
+    task.reminderOwnerId = task.reminderAt && (keptOwnerId ?? context.userId);
+  }
   return task;
 }
 
@@ -78,7 +82,7 @@ export function applyTaskChange(change: Change, context: ChangeContext): EntityR
   const merged = existing ? mergePatch<Task>(existing, patch, change.createdAt) : { ...previous, ...patch };
   if (merged.repeat !== previous.repeat) assertRepeatIsValid(merged, context);
 
-  const task = deriveFields(previous, merged, context);
+  const task = deriveFields(previous, merged, patch.deadline !== undefined, context);
   const writes: EntityRecord[] = [{ entity: 'task', record: task }];
   if (!existing) return writes;
 

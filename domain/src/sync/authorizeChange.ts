@@ -7,7 +7,13 @@ import type { Template } from '../records/template';
 import { applyChange } from './applyChange';
 import { type Change, type ChangeContext, ChangeRejection } from './change';
 import { requireRecord } from './preconditions';
-import { canActivateProject, getProjectAccess, isProjectActive, type ProjectAccess } from './projectAccess';
+import {
+  canActivateProject,
+  getProjectAccess,
+  isArchivedImportTarget,
+  isProjectActive,
+  type ProjectAccess,
+} from './projectAccess';
 
 export interface AuthorizationContext extends ChangeContext {
   now: string;
@@ -61,6 +67,12 @@ function authorizeAssignee({ projectId, assigneeId }: Task, context: Authorizati
   throw new ChangeRejection('invalid', `assigneeId must be a member of a shared project, received ${assigneeId}`);
 }
 
+function authorizeTaskAddition(projectId: string, isNewTask: boolean, context: AuthorizationContext): void {
+  if (requirePermission('canEdit', projectId, context)?.canAddTasks) return;
+  if (isNewTask && isArchivedImportTarget(requireRecord(context, 'project', projectId))) return;
+  throw new ChangeRejection('project_limit', PROJECT_LIMIT_MESSAGE);
+}
+
 function authorizeTask(task: Task, context: AuthorizationContext): void {
   const previous = context.getRecord('task', task.id);
   const sourceAccess = previous && requirePermission('canEdit', previous.projectId, context);
@@ -68,8 +80,7 @@ function authorizeTask(task: Task, context: AuthorizationContext): void {
     if (sourceAccess && !sourceAccess.canManage && task.createdById !== context.userId) {
       throw new ChangeRejection('read_only', `only its creator or the project's owner may move task ${task.id}`);
     }
-    const targetAccess = requirePermission('canEdit', task.projectId, context);
-    if (targetAccess?.canAddTasks === false) throw new ChangeRejection('project_limit', PROJECT_LIMIT_MESSAGE);
+    if (task.projectId !== null) authorizeTaskAddition(task.projectId, previous === undefined, context);
   }
   if (task.assigneeId !== previous?.assigneeId) authorizeAssignee(task, context);
 }

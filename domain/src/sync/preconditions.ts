@@ -6,11 +6,16 @@ import { type Change, type ChangeContext, ChangeRejection, type RecordReader } f
 
 // Each function returns a value that a reducer needs, or throws the ChangeRejection for its absence.
 
+/** A message quotes unknown field names, whose length the sender chooses. */
+const MAX_MESSAGE_LENGTH = 500;
+
 export function parsePatch<Patch>(patchSchema: z.ZodType<Patch>, change: Change): Patch {
   const result = patchSchema.safeParse(change.op === 'delete' ? { deleted: true } : change.payload);
   if (result.success) return result.data;
-  const problems = result.error.issues.map((issue) => `${['payload', ...issue.path].join('.')}: ${issue.message}`);
-  throw new ChangeRejection('invalid', problems.slice(0, 3).join('; '));
+  const problems = result.error.issues
+    .slice(0, 3)
+    .map((issue) => `${['payload', ...issue.path].join('.')}: ${issue.message}`);
+  throw new ChangeRejection('invalid', problems.join('; ').slice(0, MAX_MESSAGE_LENGTH));
 }
 
 export function requireField<Value>(value: Value | undefined, field: string): Value {

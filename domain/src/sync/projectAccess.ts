@@ -39,6 +39,11 @@ export function isOverProjectLimit(projects: readonly Project[], account: Accoun
   return selectOwnedActiveProjects(projects, account.ownerId).length > PLAN_LIMITS.freeActiveProjectCount;
 }
 
+/** True for a project that an import created archived because of the project limit. It accepts its imported tasks. */
+export function isArchivedImportTarget(project: Project): boolean {
+  return project.status === 'archived' && project.isArchivedByPlanLimit && project.fieldUpdatedAt.status === undefined;
+}
+
 export function getProjectRole(project: Project, userId: string): ProjectRole | null {
   if (project.ownerId === userId) return 'owner';
   return project.members.find((member) => member.userId === userId)?.role ?? null;

@@ -7,6 +7,8 @@ import { accounts, users } from '../auth/tables';
 import { addMilliseconds, DAY_MS } from '../clock';
 import type { Transaction } from '../database/transaction';
 import { ApiError } from '../http/errors';
+import { createScope } from '../sync/scopes';
+import { writeRecords } from '../sync/writeRecords';
 
 export interface NewUser {
   email: string;
@@ -56,6 +58,10 @@ export async function createUser(transaction: Transaction, newUser: NewUser): Pr
     storageBytes: 0,
     storageLimitBytes: null,
   };
-  void account;
+  await createScope(transaction, { id: userId, kind: 'user', ownerId: userId });
+  await writeRecords(transaction, [
+    { entity: 'user', record: user },
+    { entity: 'account', record: account },
+  ]);
   return user;
 }

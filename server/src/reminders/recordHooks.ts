@@ -1,0 +1,3 @@
+import type { RecordHook } from '../sync/recordWrite';
+
+export const runReminderRecordHook: RecordHook = async () => {};

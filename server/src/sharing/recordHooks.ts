@@ -1,0 +1,3 @@
+import type { RecordHook } from '../sync/recordWrite';
+
+export const runSharingRecordHook: RecordHook = async () => {};

@@ -1,0 +1,112 @@
+import { type Change, ChangeRejection, LIMITS, REJECTION_STATUSES } from '@daymark/domain';
+
+import { runInTransaction, type Transaction } from '../database/transaction';
+import type { Dependencies } from '../dependencies';
+import { ApiError } from '../http/errors';
+import { createInitialRequest, evaluateChanges } from './applyChanges';
+import type { Actor } from './changeBatch';
+import { commitWrites } from './commitWrites';
+import { LockedRecords } from './lockedRecords';
+import { awaitPipeline } from './pipeline';
+import { IdConflictError } from './recordWrite';
+import { changeSchema, type PushedChange, type PushRequest, type PushResponse, type Rejection } from './schemas';
+
+type NumberedChange = Change & { id: number };
+
+/** The client's progress has the shape of a response. */
+type ClientState = PushResponse;
+
+function createRejection(changeId: number, { code, message }: ChangeRejection): Rejection {
+  return { changeId, status: REJECTION_STATUSES[code], code, message };
+}
+
+function parseChanges(pushedChanges: readonly PushedChange[]): { changes: NumberedChange[]; malformed: Rejection[] } {
+  const changes: NumberedChange[] = [];
+  const malformed: Rejection[] = [];
+  let previousId = 0;
+  for (const pushedChange of pushedChanges) {
+    const { id } = pushedChange;
+    if (id <= previousId)
+      throw new ApiError(400, 'invalid', `change ids must rise, received ${id} after ${previousId}`);
+    previousId = id;
+    const { data, error } = changeSchema.safeParse(pushedChange);
+    if (data) {
+      changes.push({ ...data, id });
+    } else {
+      const message = `${error.issues[0]?.path.join('.')}: ${error.issues[0]?.message}`;
+      malformed.push(createRejection(id, new ChangeRejection('invalid', message)));
+    }
+  }
+  return { changes, malformed };
+}
+
+async function readClientState({ client }: Transaction, userId: string, clientId: string): Promise<ClientState> {
+  const { rows } = await client.query<{ lastChangeId: string; rejections: Rejection[] }>({
+    name: 'sync_read_client',
+    text: 'SELECT last_change_id AS "lastChangeId", rejections FROM sync_clients WHERE user_id = $1 AND client_id = $2',
+    values: [userId, clientId],
+  });
+  return { lastChangeId: Number(rows[0]?.lastChangeId ?? 0), rejections: rows[0]?.rejections ?? [] };
+}
+
+function writeClientState({ client }: Transaction, userId: string, clientId: string, state: ClientState) {
+  return client.query({
+    name: 'sync_write_client',
+    text: `INSERT INTO sync_clients (user_id, client_id, last_change_id, rejections) VALUES ($1, $2, $3, $4)
+      ON CONFLICT (user_id, client_id) DO UPDATE SET last_change_id = $3, rejections = $4`,
+    values: [userId, clientId, state.lastChangeId, JSON.stringify(state.rejections)],
+  });
+}
+
+async function applyPush(transaction: Transaction, actor: Actor, request: PushRequest): Promise<PushResponse> {
+  const { userId } = actor;
+  const { changes, malformed } = parseChanges(request.changes);
+  const stored = new LockedRecords(transaction, userId);
+  // The load locks the user's scope, which keeps their other pushes from the client's row.
+  const [, previousState] = await awaitPipeline([
+    stored.load(createInitialRequest(actor, changes)),
+    readClientState(transaction, userId, request.clientId),
+  ]);
+  if (!stored.lockedScopeIds.has(userId)) throw new ApiError(401, 'unauthorized', 'The account was deleted');
+
+  const pushedIds = new Set(request.changes.map(({ id }) => id));
+  const repeatedRejections = previousState.rejections.filter(({ changeId }) => pushedIds.has(changeId));
+  const lastChangeId = request.changes.at(-1)?.id ?? 0;
+  if (lastChangeId <= previousState.lastChangeId) return { ...previousState, rejections: repeatedRejections };
+
+  const newChanges = changes.filter(({ id }) => id > previousState.lastChangeId);
+  const evaluation = await evaluateChanges(stored, actor, newChanges, transaction.now);
+  const rejections = [
+    ...repeatedRejections,
+    ...malformed.filter(({ changeId }) => changeId > previousState.lastChangeId),
+    ...newChanges.flatMap(({ id }, index) => {
+      const rejection = evaluation.rejections[index];
+      return rejection ? createRejection(id, rejection) : [];
+    }),
+  ].sort((left, right) => left.changeId - right.changeId);
+
+  // A push starts at the oldest unacknowledged change, so the client has received every earlier rejection.
+  const state = { lastChangeId, rejections };
+  await awaitPipeline([
+    writeClientState(transaction, userId, request.clientId, state),
+    commitWrites(transaction, evaluation.writes, userId),
+  ]);
+  return state;
+}
+
+/** Applies each change exactly once: the client's `lastChangeId` commits together with the records. */
+export async function pushChanges(
+  dependencies: Dependencies,
+  actor: Actor,
+  request: PushRequest,
+): Promise<PushResponse> {
+  if (request.changes.length > LIMITS.pushChangeCount) {
+    const message = `changes must hold at most ${LIMITS.pushChangeCount} items, received ${request.changes.length}`;
+    throw new ApiError(413, 'payload_too_large', message);
+  }
+  const attemptPush = () => runInTransaction(dependencies, (transaction) => applyPush(transaction, actor, request));
+  return attemptPush().catch((error: unknown) => {
+    if (error instanceof IdConflictError) return attemptPush();
+    throw error;
+  });
+}
