@@ -29,7 +29,7 @@ export function TabNavigator() {
   return (
     <SetQuickAddDefaultsContext value={setQuickAddDefaults}>
       <Tab.Navigator
-        screenOptions={{ headerShown: false, freezeOnBlur: true }}
+        screenOptions={{ headerShown: false }}
         tabBar={(props) => (
           <TabBar {...props} onAddPress={() => navigation.navigate('QuickAdd', quickAddDefaults.current)} />
         )}
