@@ -10,6 +10,13 @@ export function loadBrowserSettings(): DevSettingsStore {
   settings.subscribe(({ isOnline, isDevMenuOpen, ...persistedSettings }) => {
     localStorage.setItem(STORAGE_KEY, JSON.stringify(persistedSettings));
   });
+  settings.subscribe((current, previous) => {
+    const hasPermissionChanged =
+      current.notificationPermission !== previous.notificationPermission ||
+      current.calendarPermission !== previous.calendarPermission;
+    // On a phone, the app returns to the foreground after a permission changes.
+    if (hasPermissionChanged) document.dispatchEvent(new Event('visibilitychange'));
+  });
   window.addEventListener('online', () => settings.setState({ isOnline: true }));
   window.addEventListener('offline', () => settings.setState({ isOnline: false }));
   return settings;

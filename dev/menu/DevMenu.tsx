@@ -2,11 +2,19 @@ import type { ReactNode } from 'react';
 import { Pressable, ScrollView, StyleSheet, Text, View } from 'react-native';
 import { useStore } from 'zustand';
 
+import type { Services } from '../../src/services/services';
 import type { DevSettingsStore } from '../settings';
 import { DevButton } from './DevButton';
 import { DevMenuSection, SettingSection } from './DevMenuSection';
+import { TestLoginSection } from './TestLoginSection';
 
-export function DevMenu({ settings, children }: { settings: DevSettingsStore; children?: ReactNode }) {
+interface DevMenuProps {
+  services: Services;
+  settings: DevSettingsStore;
+  children?: ReactNode;
+}
+
+export function DevMenu({ services, settings, children }: DevMenuProps) {
   const { isDevMenuOpen, isDevMenuVisible } = useStore(settings);
 
   if (!isDevMenuOpen) {
@@ -15,7 +23,7 @@ export function DevMenu({ settings, children }: { settings: DevSettingsStore; ch
         <Pressable
           role="button"
           aria-label="Dev menu"
-          hitSlop={24}
+          hitSlop={{ bottom: 40 }}
           onPress={() => settings.setState({ isDevMenuOpen: true })}
           style={styles.handle}
         >
@@ -35,6 +43,7 @@ export function DevMenu({ settings, children }: { settings: DevSettingsStore; ch
             onPress={() => settings.setState({ isDevMenuOpen: false, isDevMenuVisible: !isDevMenuVisible })}
           />
         </DevMenuSection>
+        <TestLoginSection services={services} onSignIn={() => settings.setState({ isDevMenuOpen: false })} />
         <SettingSection
           settings={settings}
           name="billingOutcome"

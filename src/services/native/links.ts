@@ -21,10 +21,12 @@ function requestAndroidShare() {
 }
 
 export function createLinkSource(): CaptureSources['subscribeToLinks'] {
-  let hasDeliveredLaunchLink = false;
+  let hasDeliveredLaunchAction = false;
 
   return (listener) => {
     function handleUrl(url: string | null) {
+      // expo-linking holds the latest link until it is cleared, so one that arrives while signed out waits for sign-in.
+      Linking.clearInitialURL();
       if (url?.startsWith(SHARE_URL_PREFIX)) ShareIntentModule?.getShareIntent(url);
       else if (url) listener(url);
     }
@@ -44,11 +46,9 @@ export function createLinkSource(): CaptureSources['subscribeToLinks'] {
       }),
     ];
 
-    if (!hasDeliveredLaunchLink) {
-      hasDeliveredLaunchLink = true;
-      handleUrl(Linking.getLinkingURL());
-      handleQuickAction(QuickActions.initial);
-    }
+    handleUrl(Linking.getLinkingURL());
+    if (!hasDeliveredLaunchAction) handleQuickAction(QuickActions.initial);
+    hasDeliveredLaunchAction = true;
     requestAndroidShare();
 
     return () => subscriptions.forEach((subscription) => subscription?.remove());

@@ -1,0 +1,127 @@
+import { createStore } from 'zustand/vanilla';
+
+import { setFormatLocale } from '../../format';
+import type { NotificationResponse } from '../../services/notifications';
+import type { Services } from '../../services/services';
+import { CalendarExporter } from '../calendarExport/CalendarExporter';
+import { type AppLink, parseAppLink } from '../capture/links';
+import { saveQueuedCaptures } from '../capture/saveQueuedCaptures';
+import { completeFromNotification } from '../reminders/completeFromNotification';
+import { PushRegistration } from '../reminders/PushRegistration';
+import { ReminderScheduler } from '../reminders/ReminderScheduler';
+import { runHeadless } from '../session/runHeadless';
+import { getSessionStore } from '../session/sessionStore';
+import type { Workspace } from '../workspace';
+
+interface Connection {
+  workspace: Workspace;
+  pushRegistration: PushRegistration;
+  unsubscribeFunctions: (() => void)[];
+}
+
+/** For work that no screen waits for, and that the next change, launch or background task repeats. */
+function logFailure(error: unknown): void {
+  console.warn('Updating the device failed', error);
+}
+
+/** Connects the signed-in workspace to notifications, the calendar and the assistant, with or without a screen. */
+export class DeviceRuntime {
+  readonly reminders: ReminderScheduler;
+  readonly calendarExport: CalendarExporter;
+  /** The link that the app opens as soon as a signed-in user can see it. */
+  readonly pendingLinkStore = createStore<{ link: AppLink | undefined }>(() => ({ link: undefined }));
+  private connection: Connection | undefined;
+
+  constructor(private readonly services: Services) {
+    const getWorkspace = () => this.connection?.workspace ?? null;
+    this.reminders = new ReminderScheduler(services.notifications, getWorkspace);
+    this.calendarExport = new CalendarExporter(services, getWorkspace);
+
+    setFormatLocale(services.getLocale());
+    services.notifications.setResponseHandler((response) => this.handleResponse(response).catch(logFailure));
+    services.backgroundTask.setHandler(() =>
+      this.runInBackground((workspace) => saveQueuedCaptures(workspace, services)),
+    );
+
+    const sessionStore = getSessionStore(services);
+    sessionStore.addSignOutListener(() => this.disconnectWorkspace());
+    sessionStore.store.subscribe(({ workspace }) => this.connectWorkspace(workspace));
+    this.connectWorkspace(sessionStore.store.getState().workspace);
+  }
+
+  openLink(url: string): void {
+    const link = parseAppLink(url);
+    if (link) this.pendingLinkStore.setState({ link });
+  }
+
+  /** Picks up what changed outside the app: permissions, the assistant's queue, delivered reminders. Never rejects. */
+  async refreshDevice(): Promise<void> {
+    if (!this.connection) return;
+    const { workspace, pushRegistration } = this.connection;
+    await Promise.all([
+      pushRegistration.registerToken().catch(logFailure),
+      saveQueuedCaptures(workspace, this.services).catch(logFailure),
+      this.updateOutputs(),
+    ]);
+  }
+
+  private async updateOutputs(): Promise<void> {
+    await Promise.all([this.reminders.updateSchedule().catch(logFailure), this.calendarExport.updateEvents()]);
+  }
+
+  private async runInBackground(action: (workspace: Workspace) => Promise<void>): Promise<void> {
+    await runHeadless(this.services, action);
+    await this.updateOutputs();
+  }
+
+  private async handleResponse(response: NotificationResponse): Promise<void> {
+    const { action, notificationId, taskId } = response;
+    if (action === 'open') return this.pendingLinkStore.setState({ link: { kind: 'task', taskId } });
+
+    await this.services.notifications.cancelNotification(notificationId);
+    await this.runInBackground((workspace) =>
+      action === 'snooze'
+        ? this.reminders.snoozeReminder(workspace, notificationId)
+        : completeFromNotification(workspace, this.services.notifications, response),
+    );
+  }
+
+  private connectWorkspace(workspace: Workspace | null): void {
+    if (!workspace || workspace === this.connection?.workspace) return;
+    this.removeSubscriptions();
+    this.connection = {
+      workspace,
+      pushRegistration: new PushRegistration(this.services.push, workspace),
+      unsubscribeFunctions: [
+        workspace.subscribe((updates) => {
+          if (updates.some(({ entity }) => entity === 'task' || entity === 'project')) void this.updateOutputs();
+        }),
+        workspace.store.subscribe(({ isOnline, hasLoaded }, previous) => {
+          if ((isOnline && !previous.isOnline) || (hasLoaded && !previous.hasLoaded)) void this.refreshDevice();
+        }),
+        this.services.push.onReceive((message) => this.reminders.receivePush(workspace, message).catch(logFailure)),
+      ],
+    };
+    void this.refreshDevice();
+  }
+
+  private async disconnectWorkspace(): Promise<void> {
+    const tokenRemoval = this.connection?.pushRegistration.removeToken();
+    this.removeSubscriptions();
+    this.connection = undefined;
+    await Promise.allSettled([tokenRemoval, this.updateOutputs()]);
+  }
+
+  private removeSubscriptions(): void {
+    for (const unsubscribe of this.connection?.unsubscribeFunctions ?? []) unsubscribe();
+  }
+}
+
+const runtimes = new WeakMap<Services, DeviceRuntime>();
+
+/** The first call registers the background handlers, so an entry point makes it before the system can deliver an event. */
+export function getDeviceRuntime(services: Services): DeviceRuntime {
+  const runtime = runtimes.get(services) ?? new DeviceRuntime(services);
+  runtimes.set(services, runtime);
+  return runtime;
+}
