@@ -99,3 +99,20 @@ export const syncMetadataSchema = z.object({
   deleted: z.boolean(),
 });
 export type SyncMetadata = z.infer<typeof syncMetadataSchema>;
+
+export const MAILED_CODE_LENGTH = 8;
+
+/** A reset or verification code, typed or pasted in any case. */
+export const mailedCodeSchema = z
+  .string()
+  .trim()
+  .toUpperCase()
+  .length(MAILED_CODE_LENGTH, `Enter the ${MAILED_CODE_LENGTH} characters from the e-mail.`);
+
+export const PAIRING_CODE_LENGTH = 6;
+
+/** The code that a watch displays, typed in any case and with any spaces. */
+export const pairingCodeSchema = z
+  .string()
+  .overwrite((code) => code.replace(/\s/g, '').toUpperCase())
+  .length(PAIRING_CODE_LENGTH, `Enter the ${PAIRING_CODE_LENGTH} characters on your watch.`);
