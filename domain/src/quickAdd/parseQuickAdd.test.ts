@@ -88,6 +88,12 @@ describe('deadlines', () => {
     expect(parseQuickAdd(text, context)).toMatchObject({ name, fields: { deadline } });
   });
 
+  it('puts a time without a date on the default date', () => {
+    const { fields } = parseQuickAdd('Call at 9am', { ...context, defaultDate: '2027-01-20' });
+
+    expect(fields.deadline).toBe('2027-01-20T09:00:00.000Z');
+  });
+
   it('resolves the date and time in the zone of the context', () => {
     const zone = createTestZone('Pacific/Pago_Pago');
 

@@ -13,6 +13,8 @@ export interface ScheduleContext {
   timeZone: string;
   /** The year of a date that names none. Without it, such a date is the next one from today on. */
   defaultYear?: number;
+  /** The date of a time or repeat that names none, where that is after today. */
+  defaultDate?: string;
 }
 
 export interface ScheduleFields {
@@ -37,7 +39,9 @@ export function resolveSchedule(schedule: Schedule, clock: WallClock, context: S
   }
 
   const hasTimePassed = timeOfDay !== undefined && timeOfDay.time <= clock.time;
-  const startDate = schedule.date ?? (hasTimePassed ? addDaysToDate(clock.date, 1) : clock.date);
+  const earliestDate = hasTimePassed ? addDaysToDate(clock.date, 1) : clock.date;
+  const { defaultDate = earliestDate } = context;
+  const startDate = schedule.date ?? (defaultDate > earliestDate ? defaultDate : earliestDate);
   const date = pattern ? getFirstOccurrenceDate(startDate, pattern) : startDate;
   const fields = timeOfDay
     ? { deadline: context.zone.toInstant({ date, time: timeOfDay.time }), hasTime: true }
