@@ -1,3 +1,5 @@
 import type { Route } from '../http/defineRoute';
+import { pairingRoutes } from './pairingRoutes';
+import { taskRoutes } from './taskRoutes';
 
-export const watchRoutes: Route[] = [];
+export const watchRoutes: Route[] = [...pairingRoutes, ...taskRoutes];
