@@ -3,12 +3,14 @@ import { z } from 'zod';
 
 import { defineRoute, type Route } from '../../src/http/defineRoute';
 import type { StandIns } from '../standInDependencies';
+import { createBillingRoutes } from './billing';
 import { createMailboxRoutes } from './mailbox';
 
 /** The routes that control the stand-ins. */
-export function createDevRoutes({ mailbox, google, pushRecorder, setTime }: StandIns): Route[] {
+export function createDevRoutes({ mailbox, store, google, pushRecorder, setTime }: StandIns): Route[] {
   return [
     ...createMailboxRoutes(mailbox),
+    ...createBillingRoutes(store),
     defineRoute({
       method: 'post',
       path: '/dev/clock',

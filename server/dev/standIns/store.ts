@@ -12,6 +12,7 @@ export function createStoreStandIn(): StoreStandIn {
   const receiptsByAccountId = new Map<string, string>();
   const subscriptionsByReceipt = new Map<string, VerifiedSubscription>();
   return {
+    managementUrl: null,
     issueReceipt(subscription) {
       const receipt = receiptsByAccountId.get(subscription.accountId) ?? randomUUID();
       receiptsByAccountId.set(subscription.accountId, receipt);

@@ -1,3 +1,5 @@
 import type { Job } from '../jobs/defineJob';
+import { refreshUsageJob } from './storageUsage';
+import { trialNoticeJob } from './trialNotice';
 
-export const accountJobs: Job[] = [];
+export const accountJobs: Job[] = [refreshUsageJob, trialNoticeJob];

@@ -1,4 +1,4 @@
-import { index, integer, pgTable, text, uuid, type AnyPgColumn } from 'drizzle-orm/pg-core';
+import { index, integer, pgTable, primaryKey, text, uuid, type AnyPgColumn } from 'drizzle-orm/pg-core';
 
 import { instant } from '../database/columns';
 
@@ -55,4 +55,18 @@ export const sessions = pgTable(
     createdAt: instant().notNull(),
   },
   (table) => [index().on(table.userId)],
+);
+
+/** A user has at most one valid code for each purpose. */
+export const mailedCodes = pgTable(
+  'mailed_codes',
+  {
+    userId: uuid()
+      .notNull()
+      .references(() => users.id, { onDelete: 'cascade' }),
+    purpose: text({ enum: ['reset', 'verification'] }).notNull(),
+    codeHash: text().notNull(),
+    expiresAt: instant().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.userId, table.purpose] })],
 );

@@ -12,6 +12,8 @@ export interface VerifiedSubscription {
 }
 
 export interface ReceiptVerifier {
+  /** The store's page for changing or cancelling a subscription. */
+  managementUrl: string | null;
   /** `undefined` when the store does not recognise `receipt`. */
   verifyReceipt(receipt: string): Promise<VerifiedSubscription | undefined>;
 }
