@@ -26,7 +26,10 @@ export const billingRoutes: Route[] = [
       managementUrl: z.string().nullable(),
     }),
     async handle({ session }, dependencies) {
-      const { subscriptionPlan, subscriptionStatus, billingPeriod } = await readAccount(dependencies, session.accountId);
+      const { subscriptionPlan, subscriptionStatus, billingPeriod } = await readAccount(
+        dependencies,
+        session.accountId,
+      );
       const store = billingPeriod === 'none' ? undefined : dependencies.receiptVerifier;
       return { planId: subscriptionPlan, subscriptionStatus, managementUrl: store?.managementUrl ?? null };
     },

@@ -8,8 +8,12 @@ import { runInTransaction, type Transaction } from '../database/transaction';
 import type { Dependencies } from '../dependencies';
 import { ApiError } from '../http/errors';
 import { lockRecord } from '../sync/readRecords';
+import { openTeam } from './openTeam';
 
-type Subscription = Pick<AccountRow, 'subscriptionPlan' | 'subscriptionStatus' | 'billingPeriod' | 'paidUntil' | 'seats'>;
+type Subscription = Pick<
+  AccountRow,
+  'subscriptionPlan' | 'subscriptionStatus' | 'billingPeriod' | 'paidUntil' | 'seats'
+>;
 
 const NO_SUBSCRIPTION: Subscription = {
   subscriptionPlan: null,

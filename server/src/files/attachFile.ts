@@ -57,7 +57,8 @@ async function assertCanAttach(transaction: Transaction, userId: string, comment
   }
 }
 
-async function measureAvailableBytes(transaction: Transaction, accountId: string): Promise<number> {
+/** `Infinity` on a plan without a limit. */
+export async function measureAvailableBytes(transaction: Transaction, accountId: string): Promise<number> {
   const account = await readAccount(transaction, accountId);
   const limitBytes = getStorageLimitBytes(getEffectivePlan(account, transaction.now));
   return limitBytes === null ? Infinity : limitBytes - (await measureStorageBytes(transaction, account.ownerId));

@@ -52,7 +52,8 @@ async function storeUpload(
     );
   } catch (error) {
     // After any other error the commit may have succeeded, so only the expiry job may delete the content.
-    if (error instanceof ApiError || error instanceof ChangeRejection) await discardStagedFile(dependencies, stagedFile);
+    if (error instanceof ApiError || error instanceof ChangeRejection)
+      await discardStagedFile(dependencies, stagedFile);
     throw error;
   }
 }

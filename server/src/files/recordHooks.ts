@@ -12,8 +12,12 @@ import { storedFiles } from './tables';
 
 async function deleteContents(transaction: Transaction, attachmentIds: string[]): Promise<void> {
   if (attachmentIds.length === 0) return;
-  const rows = await transaction.db.delete(storedFiles).where(isAnyOf(storedFiles.attachmentId, attachmentIds)).returning();
-  if (rows.length > 0) await enqueueJob(transaction, deleteFilesJob, { storageKeys: rows.map((row) => row.storageKey) });
+  const rows = await transaction.db
+    .delete(storedFiles)
+    .where(isAnyOf(storedFiles.attachmentId, attachmentIds))
+    .returning();
+  if (rows.length > 0)
+    await enqueueJob(transaction, deleteFilesJob, { storageKeys: rows.map((row) => row.storageKey) });
 }
 
 async function refreshOwnersUsage(transaction: Transaction, scopeIds: string[]): Promise<void> {
@@ -34,6 +38,8 @@ export const runFileRecordHook: RecordHook = async (transaction, writes) => {
 
   const deletedIds = attachmentWrites.filter(({ next }) => !next || next.deleted).map(({ id }) => id);
   await deleteContents(transaction, deletedIds);
-  const scopeIds = attachmentWrites.flatMap(({ previous, next }) => [previous?.scopeId ?? [], next?.scopeId ?? []].flat());
+  const scopeIds = attachmentWrites.flatMap(({ previous, next }) =>
+    [previous?.scopeId ?? [], next?.scopeId ?? []].flat(),
+  );
   await refreshOwnersUsage(transaction, scopeIds);
 };

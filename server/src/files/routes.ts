@@ -23,7 +23,9 @@ export const fileRoutes: Route[] = [
     path: '/files',
     summary: 'Attach a file to the user’s comment. A repeated attachmentId succeeds and counts once',
     auth: 'user',
-    multipartBody: uploadFieldsSchema.extend({ file: z.string().meta({ contentMediaType: 'application/octet-stream' }) }),
+    multipartBody: uploadFieldsSchema.extend({
+      file: z.string().meta({ contentMediaType: 'application/octet-stream' }),
+    }),
     status: 201,
     response: z.object({ attachment: attachmentSchema }),
     errors: { 403: '`read_only`', 404: '`not_found`', 413: '`storage_full` or `file_too_large`' },
