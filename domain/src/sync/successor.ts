@@ -1,7 +1,7 @@
 import { v5 as createUuidV5 } from 'uuid';
 
 import type { EntityRecord } from '../records/entities';
-import type { Task } from '../records/task';
+import { type ChecklistItem, type Task, taskFieldsSchema } from '../records/task';
 import { createNextOccurrence } from '../repeats/nextOccurrence';
 import type { ChangeContext, RecordReader } from './change';
 import { createSyncMetadata } from './mergePatch';
@@ -11,6 +11,8 @@ import { requireZoneConverter } from './preconditions';
 export const SUCCESSOR_CREATED_AT = '1970-01-01T00:00:00.000Z';
 
 const SUCCESSOR_NAMESPACE = '6f0f4d1e-5c0b-4c55-9a57-0d6a7e3b8c21';
+
+const storableOccurrenceSchema = taskFieldsSchema.pick({ deadline: true, reminderAt: true });
 
 /** Deterministic, so that two devices that complete one task create the same successor. */
 export function getSuccessorId(id: string): string {
@@ -25,6 +27,20 @@ function isUnedited(successor: Task, reader: RecordReader): boolean {
   return [successor, ...children].every((record) => record.updatedAt === SUCCESSOR_CREATED_AT);
 }
 
+/** The task's checklist, unticked. A copy from an earlier completion whose source is gone is deleted. */
+function copyChecklist(task: Task, successorId: string, reader: RecordReader): ChecklistItem[] {
+  const itemsById = new Map<string, ChecklistItem>();
+  for (const item of reader.listTaskChildren('checklistItem', successorId)) {
+    itemsById.set(item.id, { ...item, scopeId: task.scopeId, deleted: true });
+  }
+  for (const item of reader.listTaskChildren('checklistItem', task.id)) {
+    if (item.deleted) continue;
+    const metadata = createSyncMetadata(getSuccessorId(item.id), task.scopeId, SUCCESSOR_CREATED_AT);
+    itemsById.set(metadata.id, { ...item, ...metadata, taskId: successorId, isChecked: false });
+  }
+  return [...itemsById.values()];
+}
+
 /** The writes that follow the completion of `task`. */
 export function createSuccessor(task: Task, context: ChangeContext): EntityRecord[] {
   if (task.repeat === null || task.deleted) return [];
@@ -36,22 +52,13 @@ export function createSuccessor(task: Task, context: ChangeContext): EntityRecor
   }
 
   const occurrence = createNextOccurrence(task, requireZoneConverter(context, task.repeat.timeZone));
-  if (occurrence === null) return [];
-  const createMetadata = (id: string) => createSyncMetadata(id, task.scopeId, SUCCESSOR_CREATED_AT);
-  const successor = { ...task, ...occurrence, ...createMetadata(successorId), completedAt: null, completedById: null };
-  const checklistItems = context
-    .listTaskChildren('checklistItem', task.id)
-    .filter((item) => !item.deleted || existing)
-    .map((item) => ({
-      ...item,
-      ...createMetadata(getSuccessorId(item.id)),
-      taskId: successorId,
-      isChecked: false,
-      deleted: item.deleted,
-    }));
+  // A series ends at the last supported year.
+  if (occurrence === null || !storableOccurrenceSchema.safeParse(occurrence).success) return [];
+  const metadata = createSyncMetadata(successorId, task.scopeId, SUCCESSOR_CREATED_AT);
+  const successor = { ...task, ...occurrence, ...metadata, completedAt: null, completedById: null };
   return [
     { entity: 'task', record: successor },
-    ...checklistItems.map((record) => ({ entity: 'checklistItem' as const, record })),
+    ...copyChecklist(task, successorId, context).map((record) => ({ entity: 'checklistItem' as const, record })),
   ];
 }
 
