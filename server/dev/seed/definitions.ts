@@ -14,6 +14,13 @@ export const SEED_USER_NAMES = {
   finn: 'Finn Baker',
 } as const;
 export type SeedUserKey = keyof typeof SEED_USER_NAMES;
+export const SEED_USER_KEYS = Object.keys(SEED_USER_NAMES) as SeedUserKey[];
+
+export interface SeedFile {
+  fileName: string;
+  mime: string;
+  content: string;
+}
 
 /** Days are relative to the clock's date. Categories and labels are referred to by name. */
 export interface SeedTask {
@@ -30,7 +37,7 @@ export interface SeedTask {
   repeat?: Pick<RepeatRule, 'freq'> & Partial<RepeatRule>;
   source?: Task['source'];
   checklist?: { name: string; isChecked?: boolean }[];
-  comments?: { author: SeedUserKey; hoursAgo: number; body: string }[];
+  comments?: { author: SeedUserKey; hoursAgo: number; body: string; file?: SeedFile }[];
   completedDaysAgo?: number;
   deletedDaysAgo?: number;
 }

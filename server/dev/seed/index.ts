@@ -1,10 +1,16 @@
-import { eq } from 'drizzle-orm';
+import { inArray } from 'drizzle-orm';
 
-import { createUser } from '../../src/account/createUser';
 import { hashPassword } from '../../src/auth/passwords';
 import { users } from '../../src/auth/tables';
+import { setPlan } from '../../src/billing/subscription';
 import { runInTransaction } from '../../src/database/transaction';
 import type { Dependencies } from '../../src/dependencies';
+import { SEED_USER_KEYS } from './definitions';
+import { createSeedUsers, getSeedEmail } from './seedUsers';
+import { seedWorkspace } from './seedWorkspace';
+import { FINN_WORKSPACE } from './workspaces/finn';
+import { MAYA_WORKSPACE } from './workspaces/maya';
+import { ROSA_WORKSPACE } from './workspaces/rosa';
 
 export interface TestLogin {
   email: string;
@@ -12,16 +18,28 @@ export interface TestLogin {
   description: string;
 }
 
-const TRIAL_LOGIN: TestLogin = { email: 'maya@daymark.test', password: 'daymark-dev', description: 'trial' };
+const PASSWORD = 'daymark-dev';
 
-/** Creates the test logins unless they exist, and returns them. */
+const TEST_LOGINS: TestLogin[] = [
+  { email: getSeedEmail('maya'), password: PASSWORD, description: 'team owner' },
+  { email: getSeedEmail('rosa'), password: PASSWORD, description: 'team member' },
+  { email: getSeedEmail('finn'), password: PASSWORD, description: 'free plan' },
+];
+
+/** Creates the test users and their data unless they exist, and returns the logins worth trying. */
 export async function seedDevelopmentData(dependencies: Dependencies): Promise<TestLogin[]> {
-  const { email, password } = TRIAL_LOGIN;
-  if ((await dependencies.db.$count(users, eq(users.email, email))) === 0) {
-    const passwordHash = await hashPassword(password);
-    await runInTransaction(dependencies, (transaction) =>
-      createUser(transaction, { email, passwordHash, displayName: 'Maya Okafor', timeZone: 'UTC' }),
-    );
-  }
-  return [TRIAL_LOGIN];
+  // Deleting one test account must not make the next start seed the others again.
+  const seededUserCount = await dependencies.db.$count(users, inArray(users.email, SEED_USER_KEYS.map(getSeedEmail)));
+  if (seededUserCount > 0) return TEST_LOGINS;
+
+  const passwordHash = await hashPassword(PASSWORD);
+  await runInTransaction(dependencies, async (transaction) => {
+    const seedUsers = await createSeedUsers(transaction, passwordHash);
+    for (const workspace of [MAYA_WORKSPACE, ROSA_WORKSPACE, FINN_WORKSPACE]) {
+      await seedWorkspace(transaction, workspace, seedUsers);
+    }
+    // Last, because the free plan refuses tasks for Finn's archived project.
+    await setPlan(transaction, seedUsers.finn.accountId, 'free');
+  });
+  return TEST_LOGINS;
 }

@@ -10,7 +10,7 @@ import {
   draftEdit,
 } from '@daymark/domain';
 
-import type { SeedProject, SeedTask, SeedUserKey, SeedWorkspace } from './definitions';
+import type { SeedFile, SeedProject, SeedTask, SeedUserKey, SeedWorkspace } from './definitions';
 
 export interface SeedContext {
   now: string;
@@ -23,6 +23,8 @@ export interface SeedContext {
 export interface SeedChange {
   author: SeedUserKey;
   change: Change;
+  /** Attached to the comment that `change` creates. */
+  file?: SeedFile;
 }
 
 export interface WorkspaceChanges {
@@ -65,7 +67,8 @@ export function createWorkspaceChanges(workspace: SeedWorkspace, context: SeedCo
   }
 
   function createChange(draft: ChangeDraft, createdAt: string, author = owner): SeedChange {
-    return { author, change: { ...draft, createdAt } };
+    const payload = Object.fromEntries(Object.entries(draft.payload).filter(([, value]) => value !== undefined));
+    return { author, change: { ...draft, payload, createdAt } };
   }
 
   /** Earlier than every other change, and rising with `index`, so that creation order is definition order. */
@@ -101,9 +104,12 @@ export function createWorkspaceChanges(workspace: SeedWorkspace, context: SeedCo
       const payload = { ...item, taskId, sortKey: createSortKey(itemIndex) };
       changes.push(createChange(draftCreation('checklistItem', randomUUID(), payload), createdAt));
     });
-    for (const { author, hoursAgo, body } of task.comments ?? []) {
+    for (const { author, hoursAgo, body, file } of task.comments ?? []) {
       const postedAt = new Date(Date.parse(context.now) - hoursAgo * MILLISECONDS_PER_HOUR).toISOString();
-      changes.push(createChange(draftCreation('comment', randomUUID(), { taskId, body }), postedAt, author));
+      changes.push({
+        ...createChange(draftCreation('comment', randomUUID(), { taskId, body }), postedAt, author),
+        file,
+      });
     }
     if (task.completedDaysAgo !== undefined) {
       const completedAt = getPastInstant(task.completedDaysAgo);

@@ -19,7 +19,17 @@ export const WEBSITE_LAUNCH: SeedProject = {
       comments: [
         { author: 'rosa', hoursAgo: 26, body: 'First draft is in the shared folder. Is the intro too long?' },
         { author: 'maya', hoursAgo: 23, body: 'A little. Could we lead with the customer quote?' },
-        { author: 'rosa', hoursAgo: 1, body: 'Second draft is ready. Shorter intro.' },
+        {
+          author: 'rosa',
+          hoursAgo: 1,
+          body: 'Second draft is attached. Shorter intro.',
+          file: {
+            fileName: 'homepage-v2.txt',
+            mime: 'text/plain',
+            content:
+              'Furniture that moves in with you.\n\nDesks and shelves that assemble without tools, delivered in two days.\n',
+          },
+        },
       ],
     },
     {
@@ -35,7 +45,18 @@ export const WEBSITE_LAUNCH: SeedProject = {
       dueInDays: 1,
       timeNeededMin: 45,
       assignee: 'tariq',
-      comments: [{ author: 'tariq', hoursAgo: 5, body: 'Exporting at twice the size for sharp screens.' }],
+      comments: [
+        {
+          author: 'tariq',
+          hoursAgo: 5,
+          body: 'Exporting at twice the size for sharp screens. This is the list.',
+          file: {
+            fileName: 'photo-list.csv',
+            mime: 'text/csv',
+            content: 'Product,Photos\nStanding desk,6\nOak shelf,4\nDesk lamp,3\n',
+          },
+        },
+      ],
     },
     { name: 'Design review with Tariq', dueInDays: 1, time: '11:00', timeNeededMin: 90, assignee: 'maya' },
     { name: 'Test the checkout', dueInDays: 3, timeNeededMin: 150, categories: ['Testing'], assignee: 'rosa' },
