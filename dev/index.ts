@@ -2,6 +2,8 @@ import { registerRootComponent } from 'expo';
 import { createElement } from 'react';
 
 import { getDeviceRuntime } from '../src/store/device/DeviceRuntime';
+import { createStandInWatchServices } from '../watch/dev/services';
+import { WatchPreview } from '../watch/dev/WatchPreview';
 import { createDevControls } from './browser/controls';
 import { PreviewApp } from './browser/PreviewApp';
 import { createBrowserServices } from './browser/services';
@@ -9,7 +11,13 @@ import { loadBrowserSettings } from './browser/settings';
 
 const settings = loadBrowserSettings();
 const services = createBrowserServices(settings);
-getDeviceRuntime(services);
 window.daymarkDev = createDevControls(settings, services);
 
-registerRootComponent(() => createElement(PreviewApp, { services, settings }));
+const watchShape = new URLSearchParams(location.search).get('watch');
+if (watchShape === null) {
+  getDeviceRuntime(services);
+  registerRootComponent(() => createElement(PreviewApp, { services, settings }));
+} else {
+  const watchServices = createStandInWatchServices(services, settings, watchShape !== 'square');
+  registerRootComponent(() => createElement(WatchPreview, { services: watchServices }));
+}

@@ -1,7 +1,10 @@
 import type { RouteTable } from '../../navigation/routeTable';
+import { WatchPairingScreen } from './WatchPairingScreen';
 
 export type WatchPairingParamList = {
   WatchPairing: undefined;
 };
 
-export const watchPairingRoutes: RouteTable<WatchPairingParamList> = {};
+export const watchPairingRoutes: RouteTable<WatchPairingParamList> = {
+  WatchPairing: { component: WatchPairingScreen },
+};

@@ -1,0 +1,70 @@
+import { Formik, type FormikHelpers } from 'formik';
+import { Keyboard } from 'react-native';
+import { z } from 'zod';
+
+import { Banner } from '../../components/Banner';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { createValidator } from '../../components/form/createValidator';
+import { FormField } from '../../components/form/FormField';
+import { useOverlay } from '../../components/overlay/useOverlay';
+import { Text } from '../../components/Text';
+import { useServerAction } from '../../store/hooks';
+
+const pairingFormSchema = z.object({
+  code: z
+    .string()
+    .overwrite((code) => code.replace(/[\s-]/g, '').toUpperCase())
+    .length(6, 'Enter the 6 characters that your watch shows.'),
+});
+type PairingValues = z.infer<typeof pairingFormSchema>;
+const validatePairing = createValidator(pairingFormSchema);
+
+export function PairingForm({ onPaired }: { onPaired: () => void }) {
+  const { showToast } = useOverlay();
+  const pairing = useServerAction((api, body: PairingValues) => api.POST('/watch/devices', { body }), {
+    not_found: 'That code is wrong or has expired. Check your watch and try again.',
+  });
+  const codeError = pairing.failure?.code === 'not_found' ? pairing.failure.message : undefined;
+
+  async function pairWatch(values: PairingValues, { resetForm }: FormikHelpers<PairingValues>) {
+    const { isSuccess } = await pairing.runAction(pairingFormSchema.parse(values));
+    if (!isSuccess) return;
+    Keyboard.dismiss();
+    resetForm();
+    showToast('Your watch is paired.');
+    onPaired();
+  }
+
+  return (
+    <Formik initialValues={{ code: '' }} validate={validatePairing} onSubmit={pairWatch}>
+      {({ submitForm }) => (
+        <Card header={{ title: 'Pair a watch', color: 'teal' }} isPadded>
+          <Text color="textSecondary">
+            Open Daymark on your Apple Watch or Wear OS watch, and enter the code that it shows.
+          </Text>
+          <FormField
+            name="code"
+            label="Code"
+            error={codeError}
+            autoCapitalize="characters"
+            autoComplete="off"
+            autoCorrect={false}
+            returnKeyType="go"
+            onChange={pairing.clearFailure}
+            onSubmitEditing={() => void submitForm()}
+          />
+          {pairing.failure && !codeError && (
+            <Banner
+              isInline
+              tone="error"
+              message={pairing.failure.message}
+              action={pairing.failure.canRetry ? { label: 'Retry', onPress: () => void submitForm() } : undefined}
+            />
+          )}
+          <Button label="Pair watch" isLoading={pairing.isRunning} onPress={() => void submitForm()} />
+        </Card>
+      )}
+    </Formik>
+  );
+}

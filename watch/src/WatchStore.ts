@@ -1,0 +1,145 @@
+import { createStore } from 'zustand/vanilla';
+
+import { type ApiClient, createApiClient } from '../../src/api/client';
+import type { paths } from '../../src/api/generated/schema';
+import { ResponseError, sendRequest } from '../../src/api/request';
+import { readJson, writeJson } from '../../src/db/jsonStore';
+import type { KeyValueStore } from '../../src/services/storage';
+import { createSerialTask } from '../../src/store/device/serialTask';
+import type { WatchServices } from './services';
+
+const TOKEN_KEY = 'watchToken';
+const DATA_KEY = 'data';
+
+export type WatchTask = paths['/watch/today']['get']['responses'][200]['content']['application/json']['tasks'][number];
+
+/** The server accepts each of these more than once, so a lost response only means sending it again. */
+type QueuedAction =
+  | { kind: 'complete'; id: string; text: string; completedAt: string }
+  | { kind: 'create'; id: string; text: string; createdAt: string; timeZone: string };
+
+/** Stored as one value, so that the list and the queue change together. */
+interface WatchData {
+  /** `null` until the first download. */
+  tasks: WatchTask[] | null;
+  queue: QueuedAction[];
+  /** The actions that the server refused, until the user has seen them. */
+  refusedActions: QueuedAction[];
+}
+
+export interface WatchState extends WatchData {
+  status: 'loading' | 'unpaired' | 'paired';
+  hasSyncFailed: boolean;
+}
+
+const EMPTY_DATA: WatchData = { tasks: null, queue: [], refusedActions: [] };
+
+function isRefusal(error: unknown): boolean {
+  return error instanceof ResponseError && error.status < 500 && ![401, 408, 429].includes(error.status);
+}
+
+function sendAction(api: ApiClient, action: QueuedAction): Promise<unknown> {
+  if (action.kind === 'create') {
+    const { kind, ...body } = action;
+    return sendRequest((signal) => api.POST('/watch/tasks', { body, signal }));
+  }
+  const { id, completedAt } = action;
+  return sendRequest((signal) =>
+    api.POST('/watch/tasks/{id}/complete', { params: { path: { id } }, body: { completedAt }, signal }),
+  );
+}
+
+/** The watch's session, its cached Today list, and its queue of unsent ticks and dictations. */
+export class WatchStore {
+  readonly store = createStore<WatchState>(() => ({ ...EMPTY_DATA, status: 'loading', hasSyncFailed: false }));
+  /** Sends the queue in order, then downloads Today. A failure sets `hasSyncFailed` and keeps the queue. */
+  readonly synchronize = createSerialTask(() => this.runSync());
+  private readonly storage: KeyValueStore;
+  private api: ApiClient | undefined;
+
+  constructor(private readonly services: WatchServices) {
+    this.storage = services.storage.openStore('watch');
+  }
+
+  async restoreSession(): Promise<void> {
+    const token = await this.services.secureStorage.getString(TOKEN_KEY);
+    if (token === undefined) this.store.setState({ status: 'unpaired' });
+    else this.openSession(token);
+  }
+
+  async startSession(token: string): Promise<void> {
+    await this.services.secureStorage.setString(TOKEN_KEY, token);
+    this.openSession(token);
+  }
+
+  /** @throws StorageError */
+  completeTask({ id, name }: WatchTask): void {
+    const { tasks, queue } = this.store.getState();
+    this.saveData({
+      tasks: tasks?.filter((task) => task.id !== id) ?? null,
+      queue: [...queue, { kind: 'complete', id, text: name, completedAt: new Date().toISOString() }],
+    });
+    void this.synchronize();
+  }
+
+  /** @throws StorageError */
+  createTask(text: string): void {
+    const { createUuid, getLocale } = this.services;
+    const action = { id: createUuid(), text, createdAt: new Date().toISOString(), timeZone: getLocale().timeZone };
+    this.saveData({ queue: [...this.store.getState().queue, { kind: 'create', ...action }] });
+    void this.synchronize();
+  }
+
+  dismissRefusal(): void {
+    this.saveData({ refusedActions: this.store.getState().refusedActions.slice(1) });
+  }
+
+  private openSession(token: string): void {
+    // `runSync` ends the session on a 401.
+    this.api = createApiClient(this.services, { token, onUnauthorized: () => {} });
+    this.store.setState({ ...(readJson<WatchData>(this.storage, DATA_KEY) ?? EMPTY_DATA), status: 'paired' });
+  }
+
+  /** The next user to pair this watch must not see or send the previous one's tasks. */
+  private async endSession(): Promise<void> {
+    this.api = undefined;
+    this.storage.clearKeys();
+    await this.services.secureStorage.removeKey(TOKEN_KEY);
+    this.store.setState({ ...EMPTY_DATA, status: 'unpaired', hasSyncFailed: false });
+  }
+
+  private saveData(patch: Partial<WatchData>): void {
+    const { tasks, queue, refusedActions } = { ...this.store.getState(), ...patch };
+    writeJson(this.storage, DATA_KEY, { tasks, queue, refusedActions } satisfies WatchData);
+    this.store.setState(patch);
+  }
+
+  private async runSync(): Promise<void> {
+    const { api } = this;
+    if (!api) return;
+    try {
+      for (const action of this.store.getState().queue) await this.deliverAction(api, action);
+      const params = { query: { timeZone: this.services.getLocale().timeZone } };
+      const { tasks } = await sendRequest((signal) => api.GET('/watch/today', { params, signal }));
+      // A task ticked during the download must not reappear.
+      const queuedIds = new Set(this.store.getState().queue.map(({ id }) => id));
+      this.saveData({ tasks: tasks.filter(({ id }) => !queuedIds.has(id)) });
+      this.store.setState({ hasSyncFailed: false });
+    } catch (error) {
+      if (error instanceof ResponseError && error.status === 401) await this.endSession();
+      else this.store.setState({ hasSyncFailed: true });
+    }
+  }
+
+  private async deliverAction(api: ApiClient, action: QueuedAction): Promise<void> {
+    const isRefused = await sendAction(api, action).then(
+      () => false,
+      (error: unknown) => (isRefusal(error) ? true : Promise.reject(error)),
+    );
+    const { queue, refusedActions } = this.store.getState();
+    this.saveData({
+      queue: queue.filter((queuedAction) => queuedAction !== action),
+      refusedActions: isRefused ? [...refusedActions, action] : refusedActions,
+    });
+  }
+}
