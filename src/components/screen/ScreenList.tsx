@@ -16,7 +16,7 @@ export function ScreenList<Item>({ header, onScroll, ...props }: ScreenListProps
     <FlashList
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={{ disabled: true }}
-      contentContainerStyle={{ paddingBottom: screenScroll.bottomPadding }}
+      contentContainerStyle={{ flexGrow: 1, paddingBottom: screenScroll.bottomPadding }}
       scrollEventThrottle={16}
       onScroll={(event) => {
         screenScroll.onScroll?.(event);

@@ -1,0 +1,51 @@
+import { type ColorName, sumTimeNeeded, type Task } from '@daymark/domain';
+import type { ReactNode } from 'react';
+
+import { formatDuration } from '../../format';
+import type { SectionHeaderProps } from '../SectionHeader';
+
+export interface TaskSection {
+  key: string;
+  tasks: readonly Task[];
+  /** Without it, the card has no header. */
+  title?: string;
+  color?: ColorName;
+  /** Defaults to the total time needed. */
+  detail?: string;
+  action?: SectionHeaderProps['action'];
+  /** Closes the card, and keeps a section without tasks visible. */
+  footer?: ReactNode;
+  /** Overrides the list's row option. */
+  hidesDate?: boolean;
+}
+
+export type TaskListItem = { key: string; section: TaskSection; isFirst: boolean; isLast: boolean } & (
+  | { type: 'header'; header: SectionHeaderProps }
+  | { type: 'task'; task: Task }
+  | { type: 'footer' }
+);
+
+function describeHeader({ title = '', color, detail, action, tasks }: TaskSection): SectionHeaderProps {
+  const totalMinutes = detail === undefined ? sumTimeNeeded(tasks) : 0;
+  return { title, color, action, detail: totalMinutes > 0 ? formatDuration(totalMinutes) : detail };
+}
+
+/** Flattens `sections` for a virtualised list. `isFirst` and `isLast` mark the ends of each card. */
+export function createListItems(sections: readonly TaskSection[]): TaskListItem[] {
+  const items: TaskListItem[] = [];
+  for (const section of sections) {
+    const { key, tasks, footer } = section;
+    if (tasks.length === 0 && !footer) continue;
+    const startIndex = items.length;
+    if (section.title !== undefined) {
+      const header = describeHeader(section);
+      items.push({ type: 'header', key: `${key}/header`, section, header, isFirst: true, isLast: false });
+    }
+    tasks.forEach((task, index) => {
+      const isLast = index === tasks.length - 1 && !footer;
+      items.push({ type: 'task', key: `${key}/${task.id}`, section, task, isFirst: items.length === startIndex, isLast });
+    });
+    if (footer) items.push({ type: 'footer', key: `${key}/footer`, section, isFirst: items.length === startIndex, isLast: true });
+  }
+  return items;
+}

@@ -1,0 +1,92 @@
+import { type ColorName, deviceZoneConverter, getDeadlineDate, type Project, type Task } from '@daymark/domain';
+
+import { formatCount, formatDeadline, formatTime } from '../../format';
+import { useHasRejectedChange, useRecords, useTaskChildren, useToday } from '../../store/hooks';
+import type { ColorRole } from '../../theme';
+import type { IconName } from '../Icon';
+
+export interface MetadataOptions {
+  hidesProject?: boolean;
+  /** Shows only the time of a deadline, under a header that names the day. */
+  hidesDate?: boolean;
+}
+
+export interface MetadataItem {
+  key: string;
+  icon?: IconName;
+  text?: string;
+  /** For screen readers, where `text` alone is unclear. */
+  description?: string;
+  dotColor?: ColorName;
+  paletteColor?: ColorName;
+  color?: ColorRole;
+}
+
+const SOURCE_ITEMS: Partial<Record<Task['source'], MetadataItem>> = {
+  email: { key: 'source', icon: 'mail-outline', text: 'By e-mail' },
+  voice: { key: 'source', icon: 'mic-outline', text: 'Dictated' },
+  watch: { key: 'source', icon: 'watch-outline', text: 'From watch' },
+};
+
+const MAX_CATEGORY_COUNT = 3;
+
+function describeDeadline(task: Task, today: string, isOverdue: boolean, hidesDate = false): MetadataItem | undefined {
+  if (task.deadline === null || (hidesDate && !task.hasTime)) return undefined;
+  const text = hidesDate ? formatTime(task.deadline) : formatDeadline(task.deadline, today);
+  if (isOverdue) return { key: 'deadline', icon: 'alert-circle', text, description: `Overdue, ${text}`, color: 'danger' };
+  return { key: 'deadline', icon: task.hasTime ? 'time-outline' : 'calendar-clear-outline', text, description: `Due ${text}` };
+}
+
+function useCategoryItems(task: Task, project: Project | undefined): MetadataItem[] {
+  const ownCategories = useRecords('category');
+  const categories = task.categoryIds.flatMap((categoryId) => {
+    const hasId = ({ id }: { id: string }) => id === categoryId;
+    return ownCategories.find(hasId) ?? project?.categories.find(hasId) ?? [];
+  });
+  const items = categories
+    .slice(0, MAX_CATEGORY_COUNT)
+    .map(({ id, name, color }): MetadataItem => ({ key: id, icon: 'pricetag', text: name, paletteColor: color }));
+  const hiddenCount = categories.length - items.length;
+  const description = formatCount(hiddenCount, 'more category', 'more categories');
+  return hiddenCount > 0 ? [...items, { key: 'hiddenCategories', text: `+${hiddenCount}`, description }] : items;
+}
+
+function useChildItems(taskId: string): (MetadataItem | false)[] {
+  const checklistItems = useTaskChildren('checklistItem', taskId);
+  const checkedCount = checklistItems.filter((item) => item.isChecked).length;
+  // A comment without text only carries files.
+  const commentCount = useTaskChildren('comment', taskId).filter((comment) => comment.body !== '').length;
+  const fileCount = useTaskChildren('attachment', taskId).length;
+  return [
+    checklistItems.length > 0 && {
+      key: 'checklist',
+      icon: 'checkbox-outline',
+      text: `${checkedCount}/${checklistItems.length}`,
+      description: `${checkedCount} of ${checklistItems.length} steps done`,
+    },
+    commentCount > 0 && {
+      key: 'comments',
+      icon: 'chatbubble-outline',
+      text: String(commentCount),
+      description: formatCount(commentCount, 'comment'),
+    },
+    fileCount > 0 && { key: 'files', icon: 'attach', text: String(fileCount), description: formatCount(fileCount, 'file') },
+  ];
+}
+
+/** What a row shows under a task's name. A property without a value has no item. */
+export function useTaskMetadata(task: Task, project: Project | undefined, { hidesProject, hidesDate }: MetadataOptions) {
+  const today = useToday();
+  const isOverdue =
+    task.completedAt === null && task.deadline !== null && getDeadlineDate(task.deadline, deviceZoneConverter) < today;
+  const candidates: (MetadataItem | false | undefined)[] = [
+    useHasRejectedChange(task.id) && { key: 'rejected', icon: 'cloud-offline', text: 'Not synced', color: 'danger' },
+    describeDeadline(task, today, isOverdue, hidesDate),
+    task.repeat !== null && { key: 'repeat', icon: 'repeat', description: 'Repeats' },
+    !hidesProject && project && { key: 'project', dotColor: project.color, text: project.name },
+    ...useCategoryItems(task, project),
+    task.projectId === null && SOURCE_ITEMS[task.source],
+    ...useChildItems(task.id),
+  ];
+  return { isOverdue, items: candidates.filter((item) => !!item) };
+}
