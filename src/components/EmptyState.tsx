@@ -27,7 +27,7 @@ export function EmptyState({ icon, title, message, action, children }: EmptyStat
       <Text color="textSecondary" isCentered>
         {message}
       </Text>
-      {action && <Button size="small" style={styles.action} {...action} />}
+      {action && <Button size="small" style={action.variant !== 'link' && styles.action} {...action} />}
       {children}
     </View>
   );

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { formatCount } from '../format';
 import { useSyncStatus } from '../store/hooks';
@@ -15,12 +15,12 @@ function describeDelay({ isOnline, phase, pendingCount }: ReturnType<typeof useS
   return phase === 'storage_full' ? 'Phone storage is full' : undefined;
 }
 
-function StatusLine({ icon, text, isError }: { icon: IconName; text: string; isError?: boolean }) {
+function StatusLine({ icon, text, isError }: { icon: IconName; text?: string; isError?: boolean }) {
   const color = isError ? 'danger' : 'textSecondary';
   return (
     <View style={styles.line}>
       <Icon name={icon} size={16} color={color} />
-      <Text variant="subtitle" color={color} aria-live="polite" style={styles.text}>
+      <Text variant="subtitle" color={color} aria-live="polite" style={styles.shrinkable}>
         {text}
       </Text>
     </View>
@@ -28,22 +28,30 @@ function StatusLine({ icon, text, isError }: { icon: IconName; text: string; isE
 }
 
 /** For a screen's header. Shows nothing while sync works. */
-export function SyncStatusLabel() {
+export function SyncStatusLabel({ style }: { style?: ViewStyle }) {
   const navigation = useNavigation();
   const status = useSyncStatus();
-  if (status.rejectedCount > 0) {
-    return (
-      <Touchable onPress={() => navigation.navigate('RejectedChanges')} style={styles.target}>
-        <StatusLine icon="alert-circle" text={`Couldn’t sync ${formatCount(status.rejectedCount, 'change')}`} isError />
-      </Touchable>
-    );
-  }
   const delayText = describeDelay(status);
-  return delayText ? <StatusLine icon="cloud-offline-outline" text={delayText} /> : null;
+  if (status.rejectedCount === 0 && delayText === undefined) return null;
+  return (
+    <View style={[styles.shrinkable, style]}>
+      {status.rejectedCount > 0 ? (
+        <Touchable onPress={() => navigation.navigate('RejectedChanges')} style={styles.target}>
+          <StatusLine
+            icon="alert-circle"
+            text={`Couldn’t sync ${formatCount(status.rejectedCount, 'change')}`}
+            isError
+          />
+        </Touchable>
+      ) : (
+        <StatusLine icon="cloud-offline-outline" text={delayText} />
+      )}
+    </View>
+  );
 }
 
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, flexShrink: 1 },
-  text: { flexShrink: 1 },
+  shrinkable: { flexShrink: 1 },
   target: { minHeight: sizes.touchTarget, marginVertical: -spacing.md, justifyContent: 'center', flexShrink: 1 },
 });

@@ -18,25 +18,34 @@ const REJECTION_MESSAGES: Partial<Record<RejectionCode, string>> = {
   not_found: 'That has been deleted or is no longer shared with you.',
 };
 
-/** Returns false when nothing was saved; the user has then been told why. `undoMessage` shows the undo bar. */
-export type Commit = (drafts: readonly ChangeDraft[], options?: { undoMessage?: string }) => boolean;
-
-export function useCommit(): Commit {
-  const workspace = useWorkspace();
+/** Returns a function that tells the user why a change was not saved. A plan limit opens Upgrade. */
+export function useReportRefusal(): (error: unknown) => void {
   const navigation = useNavigation();
   const { showToast } = useOverlay();
   const { haptics } = useServices();
 
   return useCallback(
-    (drafts, { undoMessage } = {}) => {
-      function reportRefusal(error: unknown): void {
-        haptics.playFeedback('warning');
-        const code = error instanceof ChangeRejection ? error.code : undefined;
-        const reason = code && UPGRADE_REASONS[code];
-        if (reason) navigation.navigate('Upgrade', { reason });
-        else showToast((code && REJECTION_MESSAGES[code]) ?? describeFailure(error).message);
-      }
+    (error) => {
+      haptics.playFeedback('warning');
+      const code = error instanceof ChangeRejection ? error.code : undefined;
+      const reason = code && UPGRADE_REASONS[code];
+      if (reason) navigation.navigate('Upgrade', { reason });
+      else showToast((code && REJECTION_MESSAGES[code]) ?? describeFailure(error).message);
+    },
+    [haptics, navigation, showToast],
+  );
+}
 
+/** Returns false when nothing was saved; the user has then been told why. `undoMessage` shows the undo bar. */
+export type Commit = (drafts: readonly ChangeDraft[], options?: { undoMessage?: string }) => boolean;
+
+export function useCommit(): Commit {
+  const workspace = useWorkspace();
+  const reportRefusal = useReportRefusal();
+  const { showToast } = useOverlay();
+
+  return useCallback(
+    (drafts, { undoMessage } = {}) => {
       function tryCommit(changeDrafts: readonly ChangeDraft[]): ChangeDraft[] | undefined {
         try {
           return workspace.commitChanges(changeDrafts).undoDrafts;
@@ -52,6 +61,6 @@ export function useCommit(): Commit {
       }
       return undoDrafts !== undefined;
     },
-    [haptics, navigation, showToast, workspace],
+    [reportRefusal, showToast, workspace],
   );
 }

@@ -4,8 +4,10 @@ import { useCallback, useRef } from 'react';
 
 import { type QuickAddDefaults, SetQuickAddDefaultsContext } from '../hooks/useQuickAddDefaults';
 import { calendarTabRoutes } from '../screens/calendar/routes';
+import { InboxScreen } from '../screens/inbox/InboxScreen';
 import { MoreScreen } from '../screens/more/MoreScreen';
 import { projectTabRoutes } from '../screens/projects/routes';
+import { TodayScreen } from '../screens/today/TodayScreen';
 import type { TabParamList } from './routes';
 import { SignedInEffects } from './SignedInEffects';
 import { renderStackScreens, Stack } from './stack';
@@ -34,6 +36,8 @@ export function TabNavigator() {
           <TabBar {...props} onAddPress={() => navigation.navigate('QuickAdd', quickAddDefaults.current)} />
         )}
       >
+        <Tab.Screen name="Inbox" component={InboxScreen} />
+        <Tab.Screen name="Today" component={TodayScreen} />
         {calendarTabRoutes.Calendar && <Tab.Screen name="Calendar" component={calendarTabRoutes.Calendar.component} />}
         {projectTabRoutes.ProjectList && <Tab.Screen name="Projects" component={ProjectsNavigator} />}
         <Tab.Screen name="More" component={MoreScreen} />

@@ -26,5 +26,10 @@ export function EstimateButton({ task }: { task: Task }) {
 }
 
 const styles = StyleSheet.create({
-  button: { minHeight: sizes.touchTarget + 2, justifyContent: 'center', paddingStart: spacing.sm, paddingEnd: spacing.lg },
+  button: {
+    minHeight: sizes.touchTarget + 2,
+    justifyContent: 'center',
+    paddingStart: spacing.sm,
+    paddingEnd: spacing.lg,
+  },
 });

@@ -63,7 +63,10 @@ export function SwipeableRow(props: SwipeableRowProps) {
     if (isRevealed && !isSwiped) rowRef.current?.closeRow();
   }, [isRevealed, isSwiped]);
   // A row that leaves the list mid-gesture cannot enable scrolling again itself.
-  useEffect(() => (isRevealed ? () => listStore.setState({ isScrollEnabled: true }) : undefined), [isRevealed, listStore]);
+  useEffect(
+    () => (isRevealed ? () => listStore.setState({ isScrollEnabled: true }) : undefined),
+    [isRevealed, listStore],
+  );
 
   const closeRow = () => listStore.setState({ swipedTaskId: null });
   const renderButton = (action: SwipeAction) => (

@@ -42,7 +42,16 @@ interface TaskListProps {
 const DRAG_DRAW_DISTANCE = 4000;
 
 /** The virtualised task list of a `Screen` with `layout="list"`, with swipes, selection and pull-to-refresh. */
-export function TaskList({ sections, header, footer, empty, isLoading, rowOptions, isReorderable, ref }: TaskListProps) {
+export function TaskList({
+  sections,
+  header,
+  footer,
+  empty,
+  isLoading,
+  rowOptions,
+  isReorderable,
+  ref,
+}: TaskListProps) {
   const listRef = useRef<FlashListRef<TaskListItem>>(null);
   const [listStore] = useState(createTaskListStore);
   const selectedIds = useStore(listStore, (state) => state.selectedIds);

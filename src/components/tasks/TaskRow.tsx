@@ -125,7 +125,11 @@ export function TaskRow(props: TaskRowProps) {
             )}
             {assignee && isAssigneeVisible && (
               <View style={styles.avatar}>
-                <Avatar userId={assignee.userId} name={assignee.displayName} isCurrentUser={assignee.userId === userId} />
+                <Avatar
+                  userId={assignee.userId}
+                  name={assignee.displayName}
+                  isCurrentUser={assignee.userId === userId}
+                />
               </View>
             )}
           </View>

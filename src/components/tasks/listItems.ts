@@ -20,9 +20,7 @@ export interface TaskSection {
 }
 
 export type TaskListItem = { key: string; section: TaskSection; isFirst: boolean; isLast: boolean } & (
-  | { type: 'header'; header: SectionHeaderProps }
-  | { type: 'task'; task: Task }
-  | { type: 'footer' }
+  { type: 'header'; header: SectionHeaderProps } | { type: 'task'; task: Task } | { type: 'footer' }
 );
 
 function describeHeader({ title = '', color, detail, action, tasks }: TaskSection): SectionHeaderProps {
@@ -43,9 +41,17 @@ export function createListItems(sections: readonly TaskSection[]): TaskListItem[
     }
     tasks.forEach((task, index) => {
       const isLast = index === tasks.length - 1 && !footer;
-      items.push({ type: 'task', key: `${key}/${task.id}`, section, task, isFirst: items.length === startIndex, isLast });
+      items.push({
+        type: 'task',
+        key: `${key}/${task.id}`,
+        section,
+        task,
+        isFirst: items.length === startIndex,
+        isLast,
+      });
     });
-    if (footer) items.push({ type: 'footer', key: `${key}/footer`, section, isFirst: items.length === startIndex, isLast: true });
+    if (footer)
+      items.push({ type: 'footer', key: `${key}/footer`, section, isFirst: items.length === startIndex, isLast: true });
   }
   return items;
 }

@@ -50,10 +50,9 @@ export function useBulkActions(tasks: readonly Task[]) {
   }
 
   function duplicateTasks(): boolean {
-    const drafts = tasks.flatMap((task) => {
-      const checklistItems = reader.listTaskChildren('checklistItem', task.id).filter((item) => !item.deleted);
-      return draftTaskDuplicate(task, checklistItems, createUuid);
-    });
+    const drafts = tasks.flatMap((task) =>
+      draftTaskDuplicate(task, reader.listTaskChildren('checklistItem', task.id), createUuid),
+    );
     return commit(drafts, { undoMessage: `Duplicated ${describeTasks(tasks)}` });
   }
 

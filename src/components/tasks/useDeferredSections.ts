@@ -14,7 +14,10 @@ const ANIMATION_MS = durationsMs.completionDelay + durationsMs.normal;
 function removeTask({ sections, endTimes }: Snapshot, taskId: string, isDeparted: boolean): Snapshot | null {
   const remainingEndTimes = new Map([...endTimes].filter(([id]) => id !== taskId));
   if (remainingEndTimes.size === 0) return null;
-  const withoutTask = (section: TaskSection) => ({ ...section, tasks: section.tasks.filter(({ id }) => id !== taskId) });
+  const withoutTask = (section: TaskSection) => ({
+    ...section,
+    tasks: section.tasks.filter(({ id }) => id !== taskId),
+  });
   return { sections: isDeparted ? sections.map(withoutTask) : sections, endTimes: remainingEndTimes };
 }
 

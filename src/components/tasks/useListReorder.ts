@@ -40,7 +40,8 @@ export function useListReorder(items: readonly TaskListItem[], listRef: RefObjec
       const list = listRef.current;
       if (!list) return;
       const offset = list.getAbsoluteLastScrollOffset();
-      const maxOffset = list.getFirstItemOffset() + list.getChildContainerDimensions().height - list.getWindowSize().height;
+      const maxOffset =
+        list.getFirstItemOffset() + list.getChildContainerDimensions().height - list.getWindowSize().height;
       let distance = 0;
       if (pointerY < TOP_SCROLL_ZONE && offset > 0) distance = -Math.min(SCROLL_STEP, offset);
       if (pointerY > windowHeight - BOTTOM_SCROLL_ZONE && offset < maxOffset) distance = SCROLL_STEP;

@@ -1,6 +1,7 @@
 import { type ColorName, deviceZoneConverter, getDeadlineDate, type Project, type Task } from '@daymark/domain';
 
 import { formatCount, formatDeadline, formatTime } from '../../format';
+import { useTaskHasUnreadComments } from '../../store/comments/unreadComments';
 import { useHasRejectedChange, useRecords, useTaskChildren, useToday } from '../../store/hooks';
 import type { ColorRole } from '../../theme';
 import type { IconName } from '../Icon';
@@ -33,8 +34,14 @@ const MAX_CATEGORY_COUNT = 3;
 function describeDeadline(task: Task, today: string, isOverdue: boolean, hidesDate = false): MetadataItem | undefined {
   if (task.deadline === null || (hidesDate && !task.hasTime)) return undefined;
   const text = hidesDate ? formatTime(task.deadline) : formatDeadline(task.deadline, today);
-  if (isOverdue) return { key: 'deadline', icon: 'alert-circle', text, description: `Overdue, ${text}`, color: 'danger' };
-  return { key: 'deadline', icon: task.hasTime ? 'time-outline' : 'calendar-clear-outline', text, description: `Due ${text}` };
+  if (isOverdue)
+    return { key: 'deadline', icon: 'alert-circle', text, description: `Overdue, ${text}`, color: 'danger' };
+  return {
+    key: 'deadline',
+    icon: task.hasTime ? 'time-outline' : 'calendar-clear-outline',
+    text,
+    description: `Due ${text}`,
+  };
 }
 
 function useCategoryItems(task: Task, project: Project | undefined): MetadataItem[] {
@@ -56,6 +63,7 @@ function useChildItems(taskId: string): (MetadataItem | false)[] {
   const checkedCount = checklistItems.filter((item) => item.isChecked).length;
   // A comment without text only carries files.
   const commentCount = useTaskChildren('comment', taskId).filter((comment) => comment.body !== '').length;
+  const hasUnreadComments = useTaskHasUnreadComments(taskId);
   const fileCount = useTaskChildren('attachment', taskId).length;
   return [
     checklistItems.length > 0 && {
@@ -64,18 +72,35 @@ function useChildItems(taskId: string): (MetadataItem | false)[] {
       text: `${checkedCount}/${checklistItems.length}`,
       description: `${checkedCount} of ${checklistItems.length} steps done`,
     },
-    commentCount > 0 && {
-      key: 'comments',
-      icon: 'chatbubble-outline',
-      text: String(commentCount),
-      description: formatCount(commentCount, 'comment'),
+    hasUnreadComments && {
+      key: 'unread',
+      icon: 'chatbubble',
+      text: commentCount > 0 ? `${commentCount} · New` : 'New',
+      description: 'Unread comments',
+      color: 'accentText',
     },
-    fileCount > 0 && { key: 'files', icon: 'attach', text: String(fileCount), description: formatCount(fileCount, 'file') },
+    commentCount > 0 &&
+      !hasUnreadComments && {
+        key: 'comments',
+        icon: 'chatbubble-outline',
+        text: String(commentCount),
+        description: formatCount(commentCount, 'comment'),
+      },
+    fileCount > 0 && {
+      key: 'files',
+      icon: 'attach',
+      text: String(fileCount),
+      description: formatCount(fileCount, 'file'),
+    },
   ];
 }
 
 /** What a row shows under a task's name. A property without a value has no item. */
-export function useTaskMetadata(task: Task, project: Project | undefined, { hidesProject, hidesDate }: MetadataOptions) {
+export function useTaskMetadata(
+  task: Task,
+  project: Project | undefined,
+  { hidesProject, hidesDate }: MetadataOptions,
+) {
   const today = useToday();
   const isOverdue =
     task.completedAt === null && task.deadline !== null && getDeadlineDate(task.deadline, deviceZoneConverter) < today;

@@ -1,0 +1,24 @@
+import {
+  DEFAULT_USER_PREFERENCES,
+  deviceZoneConverter,
+  selectToday,
+  type TodayInput,
+  type TodayPlan,
+} from '@daymark/domain';
+import { useMemo } from 'react';
+
+import { useOpenTasks, useRecords, useTasksCompletedOn, useToday, useUser, useWorkspace } from '../hooks';
+
+export function useTodayPlan(): { input: TodayInput; plan: TodayPlan } {
+  const { userId } = useWorkspace();
+  const today = useToday();
+  const openTasks = useOpenTasks();
+  const completedTasks = useTasksCompletedOn(today);
+  const projects = useRecords('project');
+  const { dailyCapacityMin } = useUser() ?? DEFAULT_USER_PREFERENCES;
+
+  return useMemo(() => {
+    const input = { today, userId, projects, openTasks, completedTasks, dailyCapacityMin };
+    return { input, plan: selectToday(input, deviceZoneConverter) };
+  }, [completedTasks, dailyCapacityMin, openTasks, projects, today, userId]);
+}
