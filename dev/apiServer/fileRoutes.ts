@@ -3,16 +3,15 @@ import { z } from 'zod';
 
 import { createJsonResponse, HttpError, type RouteHandlers } from './state';
 
-const uploadSchema = z.object({
-  attachmentId: idSchema,
-  commentId: idSchema,
-  file: z.custom<File>((value) => typeof value === 'object'),
-});
+const uploadSchema = z.preprocess(
+  (form: Iterable<[string, unknown]>) => Object.fromEntries(form),
+  z.object({ attachmentId: idSchema, commentId: idSchema, file: z.custom<File>((value) => typeof value === 'object') }),
+);
 
 export const fileRoutes: RouteHandlers = {
   async 'POST /files'({ request, state, requireSession }) {
     const user = state.getUser(requireSession().userId);
-    const { attachmentId, commentId, file } = uploadSchema.parse(Object.fromEntries(await request.formData()));
+    const { attachmentId, commentId, file } = uploadSchema.parse(await request.formData());
     const content = await file.arrayBuffer();
     const comment = state.records.getRecord('comment', commentId);
     const accountId = (comment && state.records.getRecord('project', comment.scopeId)?.accountId) ?? user.accountId;

@@ -25,7 +25,8 @@ interface SyncEngineOptions {
 /** Decides when to push and pull. While it is live, it pushes each change at once and long-polls. */
 export class SyncEngine {
   private isLive = false;
-  private isImmediatePullRequested = false;
+  /** While a `requestSync` call waits for its pull, no pull is a long poll. */
+  private waitingRequestCount = 0;
   private pullRequest: { controller: AbortController; isLongPoll: boolean } | undefined;
   private readonly pushTask: RetryingTask;
   private readonly pullTask: RetryingTask;
@@ -67,9 +68,11 @@ export class SyncEngine {
   /** Pushes and pulls now, without waiting for a back-off. Resolves to whether both succeeded. */
   async requestSync(): Promise<boolean> {
     const isPushed = await this.pushTask.runNow();
-    this.isImmediatePullRequested = true;
+    this.waitingRequestCount += 1;
     this.abortLongPoll();
-    return (await this.pullTask.runNow()) && isPushed;
+    const isPulled = await this.pullTask.runNow();
+    this.waitingRequestCount -= 1;
+    return isPushed && isPulled;
   }
 
   private abortLongPoll(): void {
@@ -89,9 +92,8 @@ export class SyncEngine {
     await this.pushTask.waitForCurrentRun();
     if (signal.aborted) throw new ConnectionError('aborted');
 
-    const isLongPoll = this.isLive && !this.isImmediatePullRequested && this.pullTask.error === undefined;
+    const isLongPoll = this.isLive && this.waitingRequestCount === 0 && this.pullTask.error === undefined;
     const controller = new AbortController();
-    this.isImmediatePullRequested = false;
     this.pullRequest = { controller, isLongPoll };
     onStateChange();
     try {

@@ -1,4 +1,4 @@
-import { newPasswordSchema } from '@daymark/domain';
+import { mailedCodeSchema, newPasswordSchema } from '@daymark/domain';
 import { FormikProvider, useFormik } from 'formik';
 import { useRef } from 'react';
 import type { TextInput } from 'react-native';
@@ -18,7 +18,7 @@ import { NewPasswordField } from './fields';
 import { PromptLink } from './PromptLink';
 import type { AuthParamList } from './routes';
 
-const formSchema = z.object({ code: z.string().trim().min(1, 'Enter the code.'), password: newPasswordSchema });
+const formSchema = z.object({ code: mailedCodeSchema, password: newPasswordSchema });
 const FAILURE_MESSAGES = { invalid_code: 'That code is wrong or has expired. Check it, or send a new one.' };
 
 export function ConfirmResetScreen({ route }: ScreenProps<AuthParamList, 'ConfirmReset'>) {
