@@ -14,6 +14,7 @@ if (!existsSync('server/node_modules')) {
 console.log(
   `App preview: http://localhost:${previewPort} (use a phone-sized window; a private window is a second device)`,
 );
+console.log(`Watch preview: http://localhost:${previewPort}/?watch=round`);
 
 const { result } = concurrently(
   [
