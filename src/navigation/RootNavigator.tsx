@@ -25,7 +25,7 @@ export function RootNavigator({ onReady }: { onReady: () => void }) {
   const theme = useNavigationTheme();
   const navigationRef = useNavigationContainerRef();
   const [overlayStore] = useState(() =>
-    createOverlayStore(() => (navigationRef.isReady() ? navigationRef.getRootState().routes.at(-1)?.key : undefined)),
+    createOverlayStore(() => navigationRef.current?.getRootState()?.routes.at(-1)?.key),
   );
   if (status === 'loading') return null;
 

@@ -1,6 +1,6 @@
 import type { ParamListBase, RouteProp } from '@react-navigation/native';
 import type { NativeStackNavigationOptions } from '@react-navigation/native-stack';
-import type { ComponentType } from 'react';
+import type { FunctionComponent } from 'react';
 
 export interface ScreenProps<ParamList extends ParamListBase, Name extends keyof ParamList> {
   route: RouteProp<ParamList, Name>;
@@ -9,7 +9,7 @@ export interface ScreenProps<ParamList extends ParamListBase, Name extends keyof
 /** The screens that one area adds to a navigator, by route name. */
 export type RouteTable<ParamList extends ParamListBase> = {
   [Name in keyof ParamList]?: {
-    component: ComponentType<ScreenProps<ParamList, Name>>;
+    component: FunctionComponent<ScreenProps<ParamList, Name>>;
     options?: NativeStackNavigationOptions;
   };
 };

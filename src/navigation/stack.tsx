@@ -1,16 +1,16 @@
 import { createNativeStackNavigator, type NativeStackNavigationOptions } from '@react-navigation/native-stack';
-import type { ComponentType } from 'react';
+import type { FunctionComponent } from 'react';
 
 export const Stack = createNativeStackNavigator();
 
 interface RouteDefinition {
-  component: ComponentType<never> | ((props: never) => unknown);
+  component: FunctionComponent<never>;
   options?: NativeStackNavigationOptions;
 }
 
 /** Each `RouteTable` has checked its components against its params already. */
 export function renderStackScreens(routes: Record<string, RouteDefinition>) {
   return Object.entries(routes).map(([name, { component, options }]) => (
-    <Stack.Screen key={name} name={name} component={component as ComponentType} options={options} />
+    <Stack.Screen key={name} name={name} component={component as FunctionComponent} options={options} />
   ));
 }

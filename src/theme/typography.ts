@@ -18,6 +18,7 @@ export const typography = {
   taskTitle: createDisplayStyle(28, 33),
   heading: createDisplayStyle(20, 26),
   sectionTitle: createDisplayStyle(17, 22),
+  lead: { fontFamily: fonts.regular, fontSize: 17, lineHeight: 27 },
   row: { fontFamily: fonts.medium, fontSize: 16, lineHeight: 22 },
   rowRegular: { fontFamily: fonts.regular, fontSize: 16, lineHeight: 22 },
   rowStrong: { fontFamily: fonts.semibold, fontSize: 16, lineHeight: 22 },

@@ -1,5 +1,5 @@
 import type { ColorName } from '@daymark/domain';
-import { type ComponentProps, type ReactNode, useEffect, useRef, useState } from 'react';
+import { type ReactNode, useEffect, useRef, useState } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { SwipeRow } from 'react-native-swipe-list-view';
 import { useStore } from 'zustand';
@@ -29,9 +29,10 @@ interface SwipeableRowProps {
 const ACTION_WIDTH = 80;
 
 /** The library's types omit `children`. */
-const SwipeRowWithChildren: new (
-  props: ComponentProps<typeof SwipeRow> & { children: [ReactNode, ReactNode] },
-) => SwipeRow<unknown> = SwipeRow;
+declare class TypedSwipeRow extends SwipeRow<unknown> {
+  override readonly props: SwipeRow<unknown>['props'] & { children: [ReactNode, ReactNode] };
+}
+const SwipeRowWithChildren = SwipeRow as typeof TypedSwipeRow;
 
 /** `SwipeRow` adds props of its own to each child, which a host view must not receive. */
 function SwipeLayer({ children }: { children: ReactNode }) {
@@ -54,7 +55,7 @@ function SwipeButton({ action, onPress }: { action: SwipeAction; onPress: () => 
 export function SwipeableRow(props: SwipeableRowProps) {
   const { taskId, listStore, leadingAction, trailingActions, isDisabled, children } = props;
   const { palette } = useTheme();
-  const rowRef = useRef<SwipeRow<unknown>>(null);
+  const rowRef = useRef<TypedSwipeRow>(null);
   const [isRevealed, setIsRevealed] = useState(false);
   const isSwiped = useStore(listStore, (state) => state.swipedTaskId === taskId);
   const trailingWidth = ACTION_WIDTH * trailingActions.length;
