@@ -1,0 +1,88 @@
+import Papa from 'papaparse';
+
+import { ImportError } from './importModel';
+
+const DELIMITERS = [',', ';', '\t', '|'];
+const HEADER_SEARCH_LENGTH = 20_000;
+const CHUNK_LENGTH = 50_000;
+
+export interface CsvLayout {
+  delimiter: string;
+  headerRowIndex: number;
+  columnIndexes: Map<string, number>;
+}
+
+export interface CsvRow {
+  /** The row's number in a spreadsheet. */
+  rowNumber: number;
+  cells: string[];
+  /** The trimmed cell, or an empty string when the file has no such column. */
+  getCell(columnName: string): string;
+}
+
+function normalizeColumnName(columnName: string): string {
+  return columnName.toLowerCase().replace(/[\s_-]/g, '');
+}
+
+/** Finds the first row that names all of `columnNames`. A preamble defeats papaparse's own delimiter detection. */
+export function findCsvLayout(text: string, columnNames: readonly string[]): CsvLayout | undefined {
+  const requiredNames = columnNames.map(normalizeColumnName);
+  for (const delimiter of DELIMITERS) {
+    const { data: rows } = Papa.parse<string[]>(text.slice(0, HEADER_SEARCH_LENGTH), { delimiter, newline: '\n' });
+    for (const [headerRowIndex, cells] of rows.slice(0, 50).entries()) {
+      const columnIndexes = new Map(cells.map((cell, index) => [normalizeColumnName(cell), index]));
+      if (requiredNames.every((name) => columnIndexes.has(name))) return { delimiter, headerRowIndex, columnIndexes };
+    }
+  }
+  return undefined;
+}
+
+function parseInChunks(text: string, delimiter: string): Promise<string[][]> {
+  return new Promise((resolve, reject) => {
+    const rows: string[][] = [];
+    const config = {
+      delimiter,
+      newline: '\n' as const,
+      chunkSize: CHUNK_LENGTH,
+      chunk: ({ data, errors }: Papa.ParseResult<string[]>, parser: Papa.Parser) => {
+        const unclosedQuote = errors.find((error) => error.code === 'MissingQuotes');
+        if (unclosedQuote) {
+          const rowNumber = rows.length + (unclosedQuote.row ?? 0) + 1;
+          reject(new ImportError(`Row ${rowNumber} opens a quote that never closes. The file may be cut short.`));
+          return parser.abort();
+        }
+        for (const cells of data) rows.push(cells);
+        parser.pause();
+        setTimeout(() => parser.resume(), 0);
+      },
+      complete: () => resolve(rows),
+    };
+    Papa.parse<string[]>(text, config);
+  });
+}
+
+/** The rows after the header that have any content. `text` has `\n` line endings. */
+export async function readCsvRows(text: string, layout: CsvLayout): Promise<CsvRow[]> {
+  const indexesByColumnName = new Map<string, number>();
+  function getColumnIndex(columnName: string): number {
+    const index =
+      indexesByColumnName.get(columnName) ?? layout.columnIndexes.get(normalizeColumnName(columnName)) ?? -1;
+    indexesByColumnName.set(columnName, index);
+    return index;
+  }
+
+  const rows = await parseInChunks(text, layout.delimiter);
+  return rows
+    .map((cells, index) => ({
+      rowNumber: index + 1,
+      cells,
+      getCell: (columnName: string) => cells[getColumnIndex(columnName)]?.trim() ?? '',
+    }))
+    .slice(layout.headerRowIndex + 1)
+    .filter((row) => row.cells.some((cell) => cell.trim() !== ''));
+}
+
+/** Accepts the decimal forms that spreadsheets write, such as `2.0` and `2,0`. `NaN` for an empty or other cell. */
+export function parseNumberCell(cell: string): number {
+  return cell === '' ? NaN : Number(cell.replace(',', '.'));
+}

@@ -1,0 +1,53 @@
+import { isTimedDeadline, type RepeatRule, type ZoneConverter } from '@daymark/domain';
+
+import { type CsvCell, formatCsv } from './csv';
+import type { ExportDocument } from './exportFormat';
+import { visitInSlices } from './slices';
+
+const COLUMN_NAMES = [
+  'Task',
+  'Project',
+  'Deadline',
+  'Time needed (min)',
+  'Categories',
+  'Starred',
+  'Assignee',
+  'Repeat',
+  'Reminder',
+  'Completed',
+  'Checklist',
+  'Note',
+];
+
+/** Spreadsheets have no time zones, so an instant is written as the wall clock of `zone`. */
+function formatDateCell(value: string | null, zone: ZoneConverter): string | null {
+  if (value === null || !isTimedDeadline(value)) return value;
+  const { date, time } = zone.toWallClock(value);
+  return `${date} ${time}`;
+}
+
+export async function formatTasksCsv(
+  document: ExportDocument,
+  zone: ZoneConverter,
+  formatRepeat: (repeat: RepeatRule) => string,
+): Promise<string> {
+  const namesById = new Map([...document.projects, ...document.categories].map(({ id, name }) => [id, name]));
+  const rows: CsvCell[][] = [COLUMN_NAMES];
+  await visitInSlices(document.tasks, (task) =>
+    rows.push([
+      task.name,
+      namesById.get(task.projectId ?? '') ?? 'Inbox',
+      formatDateCell(task.deadline, zone),
+      task.timeNeededMin,
+      task.categoryIds.flatMap((id) => namesById.get(id) ?? []).join(', '),
+      task.starred ? 'Yes' : null,
+      task.assigneeName,
+      task.repeat && formatRepeat(task.repeat),
+      formatDateCell(task.reminderAt, zone),
+      formatDateCell(task.completedAt, zone),
+      task.checklistItems.map((item) => `${item.isChecked ? '[x]' : '[ ]'} ${item.name}`).join('\n'),
+      task.note,
+    ]),
+  );
+  return formatCsv(rows);
+}
