@@ -6,5 +6,6 @@ export * from './quickAdd';
 export * from './records';
 export * from './reminders';
 export * from './repeats';
+export * from './sharing';
 export * from './sync';
 export * from './templates';

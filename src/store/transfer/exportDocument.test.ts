@@ -26,7 +26,12 @@ const indexes = fc.subarray([0, 1, 2]);
 const task = fc.record({
   name,
   note: text,
-  deadline: fc.option(fc.oneof(instant, instant.map((value) => value.slice(0, 10)))),
+  deadline: fc.option(
+    fc.oneof(
+      instant,
+      instant.map((value) => value.slice(0, 10)),
+    ),
+  ),
   timeNeededMin: fc.option(fc.integer({ min: 1, max: 1440 })),
   starred: fc.boolean(),
   completedAt: fc.option(instant),
@@ -63,7 +68,10 @@ const workspaceDrafts = fc
       addDraft('project', { ...fields, labelIds: pickIds(labelIds, labelIndexes) }),
     );
     for (const { taskName, categoryIndexes, ...fields } of templates) {
-      addDraft('template', { ...fields, tasks: [{ name: taskName, categoryIds: pickIds(categoryIds, categoryIndexes) }] });
+      addDraft('template', {
+        ...fields,
+        tasks: [{ name: taskName, categoryIds: pickIds(categoryIds, categoryIndexes) }],
+      });
     }
     for (const { projectIndex, categoryIndexes, items, commentBodies, repeat, ...fields } of tasks) {
       const taskId = addDraft('task', {

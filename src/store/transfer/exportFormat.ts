@@ -45,7 +45,9 @@ export const exportEnvelopeSchema = exportHeaderSchema.extend({
   categories: z.array(exportedTagSchema),
   labels: z.array(exportedTagSchema),
   projects: z.array(
-    projectFieldsSchema.pick({ name: true, color: true, status: true }).extend({ id: idSchema, labelIds: tagIdsSchema }),
+    projectFieldsSchema
+      .pick({ name: true, color: true, status: true })
+      .extend({ id: idSchema, labelIds: tagIdsSchema }),
   ),
   templates: z.array(templateFieldsSchema.pick({ name: true, tasks: true }).extend({ id: idSchema })),
   tasks: z.array(z.unknown()),

@@ -9,7 +9,15 @@ describe('planImport', () => {
   it('counts what the files add', async () => {
     const { plan } = await importFile(CSV);
 
-    expect(plan.counts).toEqual({ project: 1, task: 2, checklistItem: 1, comment: 1, category: 1, label: 0, template: 0 });
+    expect(plan.counts).toEqual({
+      project: 1,
+      task: 2,
+      checklistItem: 1,
+      comment: 1,
+      category: 1,
+      label: 0,
+      template: 0,
+    });
   });
 
   it('adds nothing when the same file is imported again', async () => {

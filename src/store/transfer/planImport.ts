@@ -23,7 +23,9 @@ export interface ImportPlan {
 }
 
 function findLastSortKey({ tasks }: TransferSnapshot): string | null {
-  return tasks.reduce((last, task) => (task.projectId === null && task.sortKey > last ? task.sortKey : last), '') || null;
+  return (
+    tasks.reduce((last, task) => (task.projectId === null && task.sortKey > last ? task.sortKey : last), '') || null
+  );
 }
 
 /** Decides what `files` add to the workspace. It writes nothing. */
@@ -114,7 +116,12 @@ export async function planImport(
       ...recordGroups,
       ...projects.finalDrafts.map((draft) => [draft]),
     ],
-    counts: { ...counts, project: projects.drafts.length, category: categories.drafts.length, label: labels.drafts.length },
+    counts: {
+      ...counts,
+      project: projects.drafts.length,
+      category: categories.drafts.length,
+      label: labels.drafts.length,
+    },
     duplicateTaskCount,
     planLimitedProjectNames: projects.planLimitedNames,
     isOwnExport: files.some((file) => file.sourceAccountId === account.id),

@@ -28,10 +28,14 @@ async function readCsv(text: string, fileName: string, environment: ImportEnviro
 
 async function readImportFile(input: ImportInput, environment: ImportEnvironment): Promise<ImportedFile> {
   const rawText = await input.readText().catch(() => {
-    throw new ImportError(`This file couldn’t be opened as text. If it is a CSV, save it as “CSV UTF-8” and try again.`);
+    throw new ImportError(
+      `This file couldn’t be opened as text. If it is a CSV, save it as “CSV UTF-8” and try again.`,
+    );
   });
   if (rawText.startsWith(ZIP_SIGNATURE)) {
-    throw new ImportError('This is a ZIP archive or a spreadsheet. Unzip it or save it as CSV, then choose the CSV files.');
+    throw new ImportError(
+      'This is a ZIP archive or a spreadsheet. Unzip it or save it as CSV, then choose the CSV files.',
+    );
   }
   // UTF-16 that is decoded as UTF-8 has a NUL beside each ASCII character.
   if (/\0.\0.\0/s.test(rawText.slice(0, 20))) throw new ImportError(ENCODING_MESSAGE);

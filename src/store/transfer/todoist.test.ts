@@ -76,7 +76,9 @@ describe('Todoist import', () => {
   });
 
   it("keeps a subtask's description in its parent's note", async () => {
-    const { tasks } = await importFile(buildCsv({ CONTENT: 'Bed' }, { CONTENT: 'Buy', INDENT: '2', DESCRIPTION: 'Oak' }));
+    const { tasks } = await importFile(
+      buildCsv({ CONTENT: 'Bed' }, { CONTENT: 'Buy', INDENT: '2', DESCRIPTION: 'Oak' }),
+    );
 
     expect(tasks[0]?.note).toBe('Buy: Oak');
   });

@@ -1,0 +1,34 @@
+import { addDaysToDate, getWeekStartDate, type ZoneConverter } from '@daymark/domain';
+
+/** Consecutive weeks from Monday in one time zone. A week that contains a DST change is not 168 hours long. */
+export interface ReportPeriod {
+  weekStarts: string[];
+  /** The first date of each week, and then the date after the last week. */
+  boundaryDates: string[];
+  boundaryInstants: string[];
+  /** A task is overdue in a week if it is due before that week's cutoff: its end, or now for the current week. */
+  cutoffDates: string[];
+  cutoffInstants: string[];
+}
+
+/** The period ends with the week that contains `lastDate`, and never later than the current week. */
+export function createReportPeriod(
+  lastDate: string | undefined,
+  weekCount: number,
+  now: string,
+  zone: ZoneConverter,
+): ReportPeriod {
+  const today = zone.toWallClock(now).date;
+  const lastWeekStart = getWeekStartDate(lastDate !== undefined && lastDate < today ? lastDate : today);
+  const boundaryDates = Array.from({ length: weekCount + 1 }, (_, index) =>
+    addDaysToDate(lastWeekStart, 7 * (index + 1 - weekCount)),
+  );
+  const boundaryInstants = boundaryDates.map((date) => zone.toInstant({ date, time: '00:00' }));
+  return {
+    weekStarts: boundaryDates.slice(0, -1),
+    boundaryDates,
+    boundaryInstants,
+    cutoffDates: boundaryDates.slice(1).map((date) => (date < today ? date : today)),
+    cutoffInstants: boundaryInstants.slice(1).map((instant) => (instant < now ? instant : now)),
+  };
+}
