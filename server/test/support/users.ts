@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import type { User } from '@daymark/domain';
+import type { Account, User } from '@daymark/domain';
 import supertest from 'supertest';
 
 export const TEST_PASSWORD = 'correct horse battery';
@@ -27,3 +27,11 @@ export async function registerUser(
 }
 
 export type TestUser = Awaited<ReturnType<typeof registerUser>>;
+
+export function logIn({ url }: { url: string }, email: string, password = TEST_PASSWORD) {
+  return supertest(url).post('/auth/login').send({ email, password });
+}
+
+export async function getAccount({ api }: Pick<TestUser, 'api'>): Promise<Account> {
+  return (await api.get('/account').expect(200)).body.account;
+}
