@@ -74,7 +74,15 @@ describe('logs', () => {
     const { db, logger, clock } = server.dependencies;
     const row = { id: 'not a uuid', email: 'private@example.com', emailInToken: 'a', createdAt: clock.now() };
 
-    logger.error({ err: await db.insert(users).values(row).catch((error: unknown) => error) });
+    logger.error(
+      {
+        err: await db
+          .insert(users)
+          .values(row)
+          .catch((error: unknown) => error),
+      },
+      'Request failed',
+    );
 
     expect(logLines.at(-1)).toContain('"code":"22P02"');
     expect(logLines.at(-1)).not.toContain('private@example.com');

@@ -18,7 +18,10 @@ describe('registration', () => {
   it('refuses an address that differs from a registered one only in case', async () => {
     const { email } = await registerUser(server);
 
-    expect(await register({ email: email.toUpperCase() })).toMatchObject({ status: 409, body: { code: 'email_taken' } });
+    expect(await register({ email: email.toUpperCase() })).toMatchObject({
+      status: 409,
+      body: { code: 'email_taken' },
+    });
   });
 
   it('accepts one of two parallel registrations of an address', async () => {

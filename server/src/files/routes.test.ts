@@ -39,7 +39,7 @@ describe('a download', () => {
 
     expect(await user.api.get(`/files/${id}`)).toMatchObject({
       text: '<b>Hi</b>',
-      headers: { 'content-disposition': 'attachment; filename="page.html"', 'x-content-type-options': 'nosniff' },
+      headers: { 'content-disposition': 'attachment; filename=page.html', 'x-content-type-options': 'nosniff' },
     });
   });
 
@@ -128,7 +128,8 @@ describe('the storage limit', () => {
     await runInTransaction(server.dependencies, (transaction) =>
       patchRecord(transaction, 'attachment', attachment.id, { sizeBytes: 99_000_000 }),
     );
-    const uploadBytes = (sizeBytes: number) => uploadFile(user, attachment.commentId, { content: Buffer.alloc(sizeBytes) });
+    const uploadBytes = (sizeBytes: number) =>
+      uploadFile(user, attachment.commentId, { content: Buffer.alloc(sizeBytes) });
     return { user, attachment, uploadBytes };
   }
 
