@@ -26,7 +26,7 @@ export function draftTaskCreation(taskId: string, fields: NewTaskFields, options
 
 /** `maxLength` counts code points, as the text limits do. */
 export function truncateText(text: string, maxLength: number): string {
-  return [...text].slice(0, maxLength).join('');
+  return [...text.slice(0, maxLength * 2)].slice(0, maxLength).join('');
 }
 
 /** For text that no form can refuse: a name over the limit is cut, and the text is kept whole in the note. */

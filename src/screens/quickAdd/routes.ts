@@ -1,6 +1,7 @@
 import type { Task } from '@daymark/domain';
 
-import type { RouteTable } from '../../navigation/routeTable';
+import { type RouteTable, TRANSPARENT_OPTIONS } from '../../navigation/routeTable';
+import { QuickAddScreen } from './QuickAddScreen';
 
 export type QuickAddParams = {
   projectId?: string;
@@ -14,4 +15,6 @@ export type QuickAddParamList = {
   QuickAdd: QuickAddParams | undefined;
 };
 
-export const quickAddRoutes: RouteTable<QuickAddParamList> = {};
+export const quickAddRoutes: RouteTable<QuickAddParamList> = {
+  QuickAdd: { component: QuickAddScreen, options: TRANSPARENT_OPTIONS },
+};

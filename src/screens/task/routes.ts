@@ -1,7 +1,10 @@
-import type { RouteTable } from '../../navigation/routeTable';
+import { type RouteTable, SLIDE_UP_OPTIONS } from '../../navigation/routeTable';
+import { TaskDetailScreen } from './TaskDetailScreen';
 
 export type TaskParamList = {
   TaskDetail: { taskId: string };
 };
 
-export const taskRoutes: RouteTable<TaskParamList> = {};
+export const taskRoutes: RouteTable<TaskParamList> = {
+  TaskDetail: { component: TaskDetailScreen, options: SLIDE_UP_OPTIONS },
+};

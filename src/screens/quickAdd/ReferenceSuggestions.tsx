@@ -1,0 +1,37 @@
+import { filterByNamePrefix, type NamedRecord } from '@daymark/domain';
+
+import { Chip } from '../../components/Chip';
+import { ChipRow } from '../../components/ChipRow';
+import type { QuickAddController } from './useQuickAdd';
+
+const UNFINISHED_REFERENCE = /(?:^|\s)([+#@])(\S*)$/;
+const MAX_SUGGESTION_COUNT = 8;
+
+/** Completes a `+project`, `#category` or `@name` at the end of the text that matches no single record yet. */
+export function ReferenceSuggestions({ quickAdd }: { quickAdd: QuickAddController }) {
+  const { text, matches, fields, projects, categories, setText } = quickAdd;
+  const [, sigil, prefix] = UNFINISHED_REFERENCE.exec(text) ?? [];
+  if (sigil === undefined || prefix === undefined || matches.at(-1)?.end === text.length) return null;
+
+  const members = projects.find((project) => project.shared && project.id === fields.projectId)?.members ?? [];
+  const recordsBySigil: Record<string, readonly NamedRecord[]> = {
+    '+': projects,
+    '#': categories,
+    '@': members.map((member) => ({ id: member.userId, name: member.displayName })),
+  };
+  const suggestions = filterByNamePrefix(recordsBySigil[sigil] ?? [], prefix).slice(0, MAX_SUGGESTION_COUNT);
+  if (suggestions.length === 0) return null;
+
+  return (
+    <ChipRow isScrollable>
+      {suggestions.map(({ id, name }) => (
+        <Chip
+          key={id}
+          label={sigil + name}
+          isSelected
+          onPress={() => setText(`${text.slice(0, text.length - prefix.length)}${name} `)}
+        />
+      ))}
+    </ChipRow>
+  );
+}

@@ -1,0 +1,133 @@
+import {
+  deviceZoneConverter,
+  draftTaskCreation,
+  type NewTaskFields,
+  noteSchema,
+  type QuickAddMatch,
+  taskNameSchema,
+} from '@daymark/domain';
+import { useState } from 'react';
+
+import { useTargetProjects } from '../../components/pickers/useTargetProjects';
+import { formatCount } from '../../format';
+import { useCommit } from '../../hooks/useCommit';
+import { useServices } from '../../services/ServicesContext';
+import { useCategories, useNow, useWorkspace } from '../../store/hooks';
+import { getReminderDefaults } from '../../store/tasks/reminderDefaults';
+import {
+  appendText,
+  type ChipFields,
+  cutMatches,
+  EMPTY_CHIP_FIELDS,
+  MAX_LINE_COUNT,
+  parseDraft,
+  type QuickAddDraft,
+} from './quickAddDraft';
+import type { QuickAddParams } from './routes';
+
+export type QuickAddController = ReturnType<typeof useQuickAdd>;
+
+function createDraft({ projectId, deadline, text = '', source = 'app' }: QuickAddParams = {}): QuickAddDraft {
+  const pickedFields = { ...EMPTY_CHIP_FIELDS, projectId: projectId ?? null, deadline: deadline ?? null };
+  return { text, pickedFields, rejectedPhrases: [], source };
+}
+
+function findError(tasks: readonly NewTaskFields[]): string | undefined {
+  if (tasks.length === 0) return 'Enter a name.';
+  if (tasks.length > MAX_LINE_COUNT) return `Add up to ${MAX_LINE_COUNT} tasks at a time.`;
+  return tasks
+    .map(
+      ({ name, note = '' }) =>
+        (taskNameSchema.safeParse(name).error ?? noteSchema.safeParse(note).error)?.issues[0]?.message,
+    )
+    .find((message) => message !== undefined);
+}
+
+export function useQuickAdd(params: QuickAddParams | undefined) {
+  const workspace = useWorkspace();
+  const { createUuid, getLocale, haptics } = useServices();
+  const commit = useCommit();
+  const projects = useTargetProjects();
+  const categories = useCategories();
+  const now = useNow();
+  const [timeZone] = useState(() => getLocale().timeZone);
+  const [draft, setDraft] = useState(() => createDraft(params));
+  const [outcome, setOutcome] = useState<{ error?: string; confirmation?: string }>({});
+
+  // A link can arrive while the card is open. Its text joins what was typed.
+  const [appliedParams, setAppliedParams] = useState(params);
+  if (params !== appliedParams) {
+    setAppliedParams(params);
+    setDraft({ ...draft, text: appendText(draft.text, params?.text ?? '', '\n') });
+  }
+
+  const lines = parseDraft(draft, { now, zone: deviceZoneConverter, timeZone, projects, categories });
+  const singleLine = lines.length === 1 ? lines[0] : undefined;
+
+  function updateDraft(patch: Partial<QuickAddDraft>) {
+    setDraft((current) => ({ ...current, ...patch }));
+    setOutcome({});
+  }
+
+  function setText(text: string) {
+    const rejectedPhrases = draft.rejectedPhrases.filter((phrase) => text.toLowerCase().includes(phrase));
+    updateDraft({ text, rejectedPhrases, source: text === '' ? 'app' : draft.source });
+  }
+
+  const findMatches = (kind: QuickAddMatch['kind']) => singleLine?.matches.filter((match) => match.kind === kind) ?? [];
+
+  /** A picked value replaces the phrases of `kind`, so their words leave the text. */
+  function pickFields(kind: QuickAddMatch['kind'], fields: Partial<ChipFields>) {
+    updateDraft({
+      text: cutMatches(draft.text, findMatches(kind)),
+      pickedFields: { ...draft.pickedFields, ...fields },
+    });
+  }
+
+  /** The words of `matches` stay in the name. */
+  function clearFields(matches: readonly QuickAddMatch[], fields: Partial<ChipFields> = {}) {
+    const rejectedPhrases = [...draft.rejectedPhrases, ...matches.map((match) => match.phrase)];
+    updateDraft({ rejectedPhrases, pickedFields: { ...draft.pickedFields, ...fields } });
+  }
+
+  function saveTasks(tasks: readonly NewTaskFields[]) {
+    const error = findError(tasks);
+    if (error !== undefined) return setOutcome({ error });
+    const options = getReminderDefaults(workspace);
+    if (!commit(tasks.map((task) => draftTaskCreation(createUuid(), { ...task, source: draft.source }, options))))
+      return;
+
+    haptics.playFeedback('success');
+    const [projectId, ...otherProjectIds] = new Set(tasks.map((task) => task.projectId));
+    const projectName = projectId ? workspace.reader.getRecord('project', projectId)?.name : 'Inbox';
+    const subject = tasks.length === 1 ? 'Added' : `${formatCount(tasks.length, 'task')} added`;
+    setDraft(createDraft({ projectId: params?.projectId, deadline: params?.deadline }));
+    setOutcome({ confirmation: otherProjectIds.length > 0 ? subject : `${subject} to ${projectName}` });
+  }
+
+  /** The first line is the name, and the rest is the note. */
+  function saveAsOneTask() {
+    const note = draft.text.trim().split('\n').slice(1).join('\n').trim();
+    saveTasks(lines.slice(0, 1).map(({ name, fields }) => ({ ...fields, name, note })));
+  }
+
+  return {
+    ...outcome,
+    text: draft.text,
+    pickedCategoryIds: draft.pickedFields.categoryIds,
+    lineCount: lines.length,
+    matches: lines.flatMap((line) => line.matches),
+    /** With several lines, only what applies to all of them. */
+    fields: singleLine?.fields ?? draft.pickedFields,
+    projects,
+    categories,
+    setText,
+    appendTranscript: (transcript: string) =>
+      updateDraft({ text: appendText(draft.text, transcript, ' '), source: 'voice' }),
+    findMatches,
+    pickFields,
+    clearFields,
+    saveLines: () => saveTasks(lines.map(({ name, fields }) => ({ ...fields, name }))),
+    saveAsOneTask,
+  };
+}
