@@ -6,6 +6,7 @@ import {
   draftCreation,
   expandTemplateTasks,
   type Project,
+  sortTemplateTasks,
   type TemplateTask,
 } from '@daymark/domain';
 import { generateNKeysBetween } from 'fractional-indexing';
@@ -60,4 +61,23 @@ export function readTemplateTasks(project: Project, reader: WorkspaceReader): Te
       .map((item) => item.name);
   const tasks = [...reader.listProjectTasks(project.id)].sort(compareBySortKey);
   return createTemplateTasks(tasks, listChecklistItemNames, deviceZoneConverter);
+}
+
+function serializeTask({ name, note, offsetDays, timeNeededMin, categoryIds, checklistItemNames }: TemplateTask): string {
+  return JSON.stringify([name, note, offsetDays, timeNeededMin, categoryIds, checklistItemNames]);
+}
+
+/**
+ * Adds, replaces or removes one task. Template tasks have no ids, so `previous` is found by value: a pull may have
+ * changed its index while the form was open. If it is gone, `next` is added.
+ */
+export function replaceTemplateTask(
+  tasks: readonly TemplateTask[],
+  previous: TemplateTask | undefined,
+  next: TemplateTask | undefined,
+): TemplateTask[] {
+  const index = previous ? tasks.map(serializeTask).indexOf(serializeTask(previous)) : -1;
+  const updatedTasks = [...tasks];
+  updatedTasks.splice(index === -1 ? tasks.length : index, 1, ...(next ? [next] : []));
+  return sortTemplateTasks(updatedTasks);
 }

@@ -1,0 +1,30 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useRef } from 'react';
+
+import { useOverlay } from '../components/overlay/useOverlay';
+
+/**
+ * Asks before the screen closes while `hasUnsavedChanges` is true. Call the returned function after a save, so that
+ * the navigation which follows it is not questioned.
+ */
+export function useDiscardConfirmation(hasUnsavedChanges: boolean): () => void {
+  const navigation = useNavigation();
+  const { confirm } = useOverlay();
+  const isSavedRef = useRef(false);
+
+  usePreventRemove(hasUnsavedChanges, async ({ data }) => {
+    const canLeave =
+      isSavedRef.current ||
+      (await confirm({
+        title: 'Discard your changes?',
+        confirmLabel: 'Discard',
+        cancelLabel: 'Keep editing',
+        isDestructive: true,
+      }));
+    if (canLeave) navigation.dispatch(data.action);
+  });
+
+  return () => {
+    isSavedRef.current = true;
+  };
+}

@@ -1,0 +1,27 @@
+import { deviceZoneConverter, type TagSummary } from '@daymark/domain';
+import { useMemo } from 'react';
+
+import { useProjectTasks, useRecords, useToday, useWorkspace } from '../hooks';
+import { type ProjectSummary, summarizeProject } from './projectSummary';
+import { sortByName } from "./sortByName";
+
+export function useProjectSummary(projectId: string): ProjectSummary {
+  const tasks = useProjectTasks(projectId);
+  const today = useToday();
+  return useMemo(() => summarizeProject(tasks, today, deviceZoneConverter), [tasks, today]);
+}
+
+/** The labels on the user's projects, those of other members included, by name. */
+export function useProjectLabels(): TagSummary[] {
+  const { reader } = useWorkspace();
+  const ownLabels = useRecords('label');
+  const projects = useRecords('project');
+  return useMemo(() => {
+    const usedIds = new Set(projects.flatMap((project) => project.labelIds));
+    const otherLabels = projects
+      .flatMap((project) => project.labels)
+      .filter((label) => !reader.getRecord('label', label.id));
+    const labelsById = new Map([...ownLabels, ...otherLabels].map((label) => [label.id, label]));
+    return sortByName([...usedIds].flatMap((id) => labelsById.get(id) ?? []));
+  }, [ownLabels, projects, reader]);
+}

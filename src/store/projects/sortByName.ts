@@ -1,0 +1,3 @@
+export function sortByName<Item extends { name: string }>(items: readonly Item[]): Item[] {
+  return [...items].sort((first, second) => first.name.localeCompare(second.name));
+}
