@@ -7,7 +7,7 @@ import { Touchable } from './Touchable';
 
 interface ListRowProps {
   title: string;
-  /** Replaces the plain title, which screen readers still read. */
+  /** Replaces the title inside its `Text`, to highlight parts of it. */
   titleContent?: ReactNode;
   description?: string;
   leading?: ReactNode;
@@ -22,11 +22,9 @@ export function ListRow({ title, titleContent, description, leading, onPress, ac
     <>
       {leading}
       <View style={styles.texts}>
-        {titleContent ?? (
-          <Text variant="row" numberOfLines={3}>
-            {title}
-          </Text>
-        )}
+        <Text variant="row" numberOfLines={3}>
+          {titleContent ?? title}
+        </Text>
         {description ? (
           <Text variant="metadata" color="textSecondary">
             {description}

@@ -68,7 +68,7 @@ export function NewProjectScreen({ route }: ScreenProps<ProjectParamList, 'NewPr
   const markSaved = useDiscardConfirmation(values.name !== form.initialValues.name);
   const labelNames = labels.filter(({ id }) => values.labelIds.includes(id)).map(({ name }) => name);
 
-  function createProject({ name, color, labelIds, startDate }: NewProjectValues) {
+  function createProject({ name, color, labelIds, startDate }: NewProjectValues): void {
     const projectId = createUuid();
     const knownCategoryIds = new Set(categories.map((category) => category.id));
     const isCreated = commit([

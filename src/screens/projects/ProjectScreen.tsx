@@ -60,7 +60,7 @@ function ProjectDetail({ project, account }: { project: Project; account: Accoun
       {tab === 'Tasks' && (
         <ProjectTasks
           project={project}
-          canAddTasks={access.canAddTasks}
+          access={access}
           notice={<ProjectNotice project={project} access={access} onUnarchive={unarchiveProject} />}
           filter={filter}
           onFilterChange={setFilter}

@@ -1,6 +1,6 @@
-import type { Project } from '@daymark/domain';
+import type { Project, ProjectAccess } from '@daymark/domain';
 import { useNavigation } from '@react-navigation/native';
-import { type ReactNode, useMemo } from 'react';
+import { type ReactNode, useMemo, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 
@@ -8,7 +8,7 @@ import { Chip } from '../../components/Chip';
 import { ChipRow } from '../../components/ChipRow';
 import { EmptyState } from '../../components/EmptyState';
 import { useOverlay } from '../../components/overlay/useOverlay';
-import { TaskList } from '../../components/tasks/TaskList';
+import { TaskList, type TaskListHandle } from '../../components/tasks/TaskList';
 import { usePreference } from '../../hooks/usePreference';
 import { useReader } from '../../store/hooks';
 import { EMPTY_TASK_FILTER, matchesTaskFilter, selectFilteredProjectIds, type TaskFilter } from '../../store/projects/taskFilter';
@@ -20,7 +20,7 @@ import { type TaskOrder, useTaskSections } from './useTaskSections';
 
 interface ProjectTasksProps {
   project: Project;
-  canAddTasks: boolean;
+  access: ProjectAccess;
   notice: ReactNode;
   filter: TaskFilter;
   onFilterChange: (filter: TaskFilter) => void;
@@ -28,9 +28,10 @@ interface ProjectTasksProps {
 
 const ORDER_LABELS: Record<TaskOrder, string> = { deadline: 'By deadline', manual: 'Manual order' };
 
-export function ProjectTasks({ project, canAddTasks, notice, filter, onFilterChange }: ProjectTasksProps) {
+export function ProjectTasks({ project, access, notice, filter, onFilterChange }: ProjectTasksProps) {
   const navigation = useNavigation();
   const { showMenu, showSheet } = useOverlay();
+  const listRef = useRef<TaskListHandle>(null);
   const [preferredOrder, setPreferredOrder] = usePreference<TaskOrder>(`projectOrder:${project.id}`, 'deadline');
   const taskLists = useReader(
     useShallow((reader: WorkspaceReader) =>
@@ -74,7 +75,7 @@ export function ProjectTasks({ project, canAddTasks, notice, filter, onFilterCha
       return <EmptyState icon="checkmark-done" title="All done" message="Every task in this project is completed." action={action} />;
     }
     const action = { label: 'Add a task', onPress: () => navigation.navigate('QuickAdd', { projectId: project.id }) };
-    return <EmptyState icon="list-outline" title="No tasks yet" message="Tasks in this project are listed here, by deadline." action={canAddTasks ? action : undefined} />;
+    return <EmptyState icon="list-outline" title="No tasks yet" message="Tasks in this project are listed here, by deadline." action={access.canAddTasks ? action : undefined} />;
   }
 
   const controls = (
@@ -82,6 +83,7 @@ export function ProjectTasks({ project, canAddTasks, notice, filter, onFilterCha
       <ChipRow inset={sizes.cardMargin}>
         <Chip label="Filter" icon="options-outline" onPress={showFilterSheet} />
         <Chip label={ORDER_LABELS[order]} icon="swap-vertical" isDisabled={spansProjects} onPress={showOrderMenu} />
+        {order === 'manual' && access.canEdit && <Chip label="Reorder" icon="reorder-three" onPress={() => listRef.current?.startSelection()} />}
         {filterGroups.flatMap(({ field, options }) =>
           options
             .filter(({ id }) => id === filter[field])
@@ -98,6 +100,7 @@ export function ProjectTasks({ project, canAddTasks, notice, filter, onFilterCha
 
   return (
     <TaskList
+      ref={listRef}
       sections={sections}
       rowOptions={{ hidesProject: !spansProjects }}
       isReorderable={order === 'manual'}

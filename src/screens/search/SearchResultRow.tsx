@@ -4,6 +4,7 @@ import { useNavigation } from '@react-navigation/native';
 import { Icon } from '../../components/Icon';
 import { ListRow } from '../../components/ListRow';
 import { TaskRow } from '../../components/tasks/TaskRow';
+import { Text } from '../../components/Text';
 import { useOpenProject } from '../../hooks/useOpenProject';
 import { useWorkspace } from '../../store/hooks';
 import { createExcerpt, splitByMatches } from '../../store/search/highlight';
@@ -27,7 +28,7 @@ function TaskResultRow({ task, prefixes, onOpen }: RowProps & { task: Task }) {
     <TaskRow
       task={task}
       nameContent={<HighlightedText text={task.name} prefixes={prefixes} />}
-      extraContent={excerpt !== null && <HighlightedText text={excerpt} prefixes={prefixes} variant="metadata" color="textSecondary" numberOfLines={2} />}
+      extraContent={excerpt !== null && <Text variant="metadata" color="textSecondary" numberOfLines={2}><HighlightedText text={excerpt} prefixes={prefixes} /></Text>}
       onOpen={onOpen}
     />
   );
@@ -51,7 +52,7 @@ export function SearchResultRow({ result, prefixes, onOpen }: RowProps & { resul
   return (
     <ListRow
       title={name}
-      titleContent={<HighlightedText text={name} prefixes={prefixes} variant="row" />}
+      titleContent={<HighlightedText text={name} prefixes={prefixes} />}
       description={isProject && result.record.status === 'archived' ? 'Archived' : undefined}
       leading={<Icon name={isProject ? 'albums' : 'pricetag'} size={24} tintColor={palette[color].mark} />}
       onPress={openResult}

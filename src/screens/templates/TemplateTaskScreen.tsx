@@ -40,7 +40,7 @@ export function TemplateTaskScreen({ route }: ScreenProps<TemplateParamList, 'Te
   const markSaved = useDiscardConfirmation(form.dirty);
   const categoryNames = categories.filter(({ id }) => values.categoryIds.includes(id)).map(({ name }) => name);
 
-  function saveTask(task: TemplateTask | undefined, undoMessage?: string) {
+  function saveTask(task: TemplateTask | undefined, undoMessage?: string): void {
     const draft = draftEdit('template', templateId, { tasks: replaceTemplateTask(tasks, originalTask, task) });
     if (!commit([draft], { undoMessage })) return form.setSubmitting(false);
     markSaved();
