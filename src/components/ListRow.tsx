@@ -37,7 +37,11 @@ export function ListRow({ title, titleContent, description, leading, onPress, ac
   return (
     <View style={styles.row}>
       {onPress ? (
-        <Touchable aria-label={description ? `${title}, ${description}` : title} onPress={() => onPress()} style={styles.main}>
+        <Touchable
+          aria-label={description ? `${title}, ${description}` : title}
+          onPress={() => onPress()}
+          style={styles.main}
+        >
           {content}
         </Touchable>
       ) : (

@@ -32,8 +32,16 @@ export function NameForm<Values extends NameFormValues>(props: NameFormProps<Val
     >
       {({ values, setFieldValue, submitForm }) => (
         <>
-          <FormField name="name" label="Name" autoFocus returnKeyType="done" onSubmitEditing={() => void submitForm()} />
-          {values.color && <ColorPicker color={values.color} onChange={(color) => void setFieldValue('color', color)} />}
+          <FormField
+            name="name"
+            label="Name"
+            autoFocus
+            returnKeyType="done"
+            onSubmitEditing={() => void submitForm()}
+          />
+          {values.color && (
+            <ColorPicker color={values.color} onChange={(color) => void setFieldValue('color', color)} />
+          )}
           <Button label={submitLabel} onPress={() => void submitForm()} />
         </>
       )}

@@ -52,7 +52,15 @@ export function CalendarScreen() {
   function renderAgenda() {
     if (!hasLoaded) return <SkeletonRows />;
     if (view === 'day' && selectedDay) return <DayAgenda key={selectedDate} day={selectedDay} />;
-    return <WeekAgenda ref={agendaRef} days={days} today={today} selectedDate={selectedDate} capacityMin={user.dailyCapacityMin} />;
+    return (
+      <WeekAgenda
+        ref={agendaRef}
+        days={days}
+        today={today}
+        selectedDate={selectedDate}
+        capacityMin={user.dailyCapacityMin}
+      />
+    );
   }
 
   return (
@@ -62,7 +70,11 @@ export function CalendarScreen() {
       title={formatDate(selectedDate, 'month')}
       actions={<SegmentedControl label="View" options={VIEW_OPTIONS} value={view} onChange={setView} />}
       subtitle={<WeekNavigator startDate={startDate} {...selection} />}
-      subtitleEnd={view === 'day' ? describeLoad(selectedDay?.plannedMin ?? 0, user.dailyCapacityMin) : describeLoad(weekPlannedMin)}
+      subtitleEnd={
+        view === 'day'
+          ? describeLoad(selectedDay?.plannedMin ?? 0, user.dailyCapacityMin)
+          : describeLoad(weekPlannedMin)
+      }
     >
       <WeekStrip days={days} user={user} {...selection} />
       {renderAgenda()}

@@ -14,7 +14,11 @@ export function PreviewRow({ entry: { task, time } }: { entry: CalendarEntry }) 
   const navigation = useNavigation();
   const description = time === null ? 'Upcoming repeat' : `${formatClockTime(time)} · Upcoming repeat`;
   return (
-    <Touchable aria-label={`${task.name}, ${description}`} onPress={() => navigation.navigate('TaskDetail', { taskId: task.id })} style={styles.row}>
+    <Touchable
+      aria-label={`${task.name}, ${description}`}
+      onPress={() => navigation.navigate('TaskDetail', { taskId: task.id })}
+      style={styles.row}
+    >
       <View style={styles.box}>
         <Icon name="repeat" size={15} color="textTertiary" />
       </View>
@@ -37,7 +41,16 @@ export function PreviewRow({ entry: { task, time } }: { entry: CalendarEntry }) 
 
 const useStyles = createThemedStyles(({ colors }) => ({
   row: { flexDirection: 'row', gap: spacing.md + 2, paddingHorizontal: spacing.lg, paddingVertical: spacing.sm + 2 },
-  box: { width: 26, height: 26, alignItems: 'center', justifyContent: 'center', borderRadius: radii.checkbox, borderWidth: 1.5, borderStyle: 'dashed', borderColor: colors.outline },
+  box: {
+    width: 26,
+    height: 26,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.checkbox,
+    borderWidth: 1.5,
+    borderStyle: 'dashed',
+    borderColor: colors.outline,
+  },
   texts: { flex: 1, gap: 2, paddingTop: 2 },
   duration: { paddingTop: spacing.xs },
 }));

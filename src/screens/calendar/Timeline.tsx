@@ -27,7 +27,10 @@ export function Timeline({ day }: { day: CalendarDay }) {
   const blocks = layOutTimeline(day.entries);
   const firstHour = Math.min(FIRST_HOUR, ...blocks.map((block) => Math.floor(block.startMin / 60)));
   const endHour = Math.max(END_HOUR, ...blocks.map((block) => Math.ceil(block.endMin / 60)));
-  const hourTimes = Array.from({ length: endHour - firstHour }, (_, index) => `${String(firstHour + index).padStart(2, '0')}:00`);
+  const hourTimes = Array.from(
+    { length: endHour - firstHour },
+    (_, index) => `${String(firstHour + index).padStart(2, '0')}:00`,
+  );
   const getOffset = (minuteOfDay: number) => (minuteOfDay / 60 - firstHour) * hourHeight;
   const nowMin = getMinuteOfDay(wallClock.time);
   const isNowVisible = wallClock.date === day.date && nowMin >= firstHour * 60 && nowMin < endHour * 60;
@@ -40,7 +43,12 @@ export function Timeline({ day }: { day: CalendarDay }) {
     <Card>
       <View style={styles.timeline}>
         {hourTimes.map((time) => (
-          <Touchable key={time} aria-label={`Add a task at ${formatClockTime(time)}`} onPress={() => addTaskAt(time)} style={[styles.hour, { height: hourHeight }]}>
+          <Touchable
+            key={time}
+            aria-label={`Add a task at ${formatClockTime(time)}`}
+            onPress={() => addTaskAt(time)}
+            style={[styles.hour, { height: hourHeight }]}
+          >
             <View style={[styles.hourLabel, { width: labelWidth }]}>
               <Text variant="metadata" color="textTertiary" numberOfLines={1} maxFontSizeMultiplier={1.4}>
                 {formatClockTime(time)}
@@ -72,9 +80,23 @@ export function Timeline({ day }: { day: CalendarDay }) {
 const useStyles = createThemedStyles(({ colors }) => ({
   timeline: { marginTop: spacing.xl, marginEnd: spacing.md },
   hour: { flexDirection: 'row' },
-  hourLabel: { height: spacing.xxl, marginTop: -spacing.lg, justifyContent: 'center', alignItems: 'flex-end', paddingEnd: spacing.sm },
+  hourLabel: {
+    height: spacing.xxl,
+    marginTop: -spacing.lg,
+    justifyContent: 'center',
+    alignItems: 'flex-end',
+    paddingEnd: spacing.sm,
+  },
   hourLine: { flex: 1, height: 1, backgroundColor: colors.separator },
   blocks: { position: 'absolute', top: 0, bottom: 0, end: 0, pointerEvents: 'box-none' },
-  nowLine: { position: 'absolute', start: 0, end: 0, height: 2, justifyContent: 'center', backgroundColor: colors.danger, pointerEvents: 'none' },
+  nowLine: {
+    position: 'absolute',
+    start: 0,
+    end: 0,
+    height: 2,
+    justifyContent: 'center',
+    backgroundColor: colors.danger,
+    pointerEvents: 'none',
+  },
   nowDot: { width: 8, height: 8, marginStart: -spacing.xs, borderRadius: radii.round, backgroundColor: colors.danger },
 }));

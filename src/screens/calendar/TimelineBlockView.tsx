@@ -27,13 +27,18 @@ export function TimelineBlockView({ block, top, height }: TimelineBlockViewProps
     isPreview ? 'Upcoming repeat' : project?.name,
   ].filter(Boolean);
   const lineCount = endMin - startMin >= 2 * MIN_BLOCK_DURATION_MIN ? 2 : 1;
-  const fill = isPreview ? [styles.preview, { borderColor: swatch.mark, backgroundColor: colors.card }] : { backgroundColor: swatch.tint };
+  const fill = isPreview
+    ? [styles.preview, { borderColor: swatch.mark, backgroundColor: colors.card }]
+    : { backgroundColor: swatch.tint };
 
   return (
     <Touchable
       aria-label={[task.name, ...details].join(', ')}
       onPress={() => navigation.navigate('TaskDetail', { taskId: task.id })}
-      style={[styles.target, { top, height, start: `${(100 * columnIndex) / columnCount}%`, width: `${100 / columnCount}%` }]}
+      style={[
+        styles.target,
+        { top, height, start: `${(100 * columnIndex) / columnCount}%`, width: `${100 / columnCount}%` },
+      ]}
     >
       <View style={[styles.block, fill]}>
         <Text variant="subtitle" numberOfLines={lineCount} style={{ color: swatch.text }}>
@@ -49,6 +54,12 @@ export function TimelineBlockView({ block, top, height }: TimelineBlockViewProps
 
 const styles = StyleSheet.create({
   target: { position: 'absolute', paddingEnd: spacing.xs, paddingTop: 2, paddingBottom: 1 },
-  block: { flex: 1, overflow: 'hidden', borderRadius: radii.checkbox, paddingHorizontal: spacing.sm + 2, paddingTop: 3 },
+  block: {
+    flex: 1,
+    overflow: 'hidden',
+    borderRadius: radii.checkbox,
+    paddingHorizontal: spacing.sm + 2,
+    paddingTop: 3,
+  },
   preview: { borderWidth: 1.5, borderStyle: 'dashed' },
 });

@@ -30,15 +30,33 @@ export function WeekNavigator({ startDate, selectedDate, today, onSelectDate, on
 
   return (
     <View style={styles.navigator}>
-      <IconButton icon="chevron-back" label="Previous week" size={17} color="textSecondary" onPress={() => onStepWeek(-1)} />
+      <IconButton
+        icon="chevron-back"
+        label="Previous week"
+        size={17}
+        color="textSecondary"
+        onPress={() => onStepWeek(-1)}
+      />
       <Touchable aria-label={`${rangeText}, go to date`} onPress={() => void chooseDate()} style={styles.range}>
         <Text variant="subtitle" color="textSecondary">
           {rangeText}
         </Text>
       </Touchable>
-      <IconButton icon="chevron-forward" label="Next week" size={17} color="textSecondary" onPress={() => onStepWeek(1)} />
+      <IconButton
+        icon="chevron-forward"
+        label="Next week"
+        size={17}
+        color="textSecondary"
+        onPress={() => onStepWeek(1)}
+      />
       {(today < startDate || today > endDate) && (
-        <Button label="Today" aria-label="Go to today" variant="link" size="small" onPress={() => onSelectDate(today)} />
+        <Button
+          label="Today"
+          aria-label="Go to today"
+          variant="link"
+          size="small"
+          onPress={() => onSelectDate(today)}
+        />
       )}
     </View>
   );
@@ -46,6 +64,12 @@ export function WeekNavigator({ startDate, selectedDate, today, onSelectDate, on
 
 const styles = StyleSheet.create({
   // The negative margins let 44-point targets sit on a subtitle's line.
-  navigator: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', marginStart: -spacing.lg, marginVertical: -spacing.sm },
+  navigator: {
+    flexShrink: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    marginStart: -spacing.lg,
+    marginVertical: -spacing.sm,
+  },
   range: { flexShrink: 1, minHeight: sizes.touchTarget, justifyContent: 'center', marginHorizontal: -spacing.xs },
 });

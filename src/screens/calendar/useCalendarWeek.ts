@@ -1,4 +1,10 @@
-import { addDaysToDate, type CalendarDay, deviceZoneConverter, selectAgendaTasks, selectCalendarDays } from '@daymark/domain';
+import {
+  addDaysToDate,
+  type CalendarDay,
+  deviceZoneConverter,
+  selectAgendaTasks,
+  selectCalendarDays,
+} from '@daymark/domain';
 import { useMemo } from 'react';
 
 import { useOpenTasks, useRecords, useToday, useWorkspace } from '../../store/hooks';

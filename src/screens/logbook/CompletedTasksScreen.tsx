@@ -25,9 +25,12 @@ export function CompletedTasksScreen() {
   const sortedTasks = useMemo(() => sortByLatestCompletion(completedTasks), [completedTasks]);
   const sections = useMemo(
     () =>
-      groupByCompletionDate(sortedTasks, minTaskCount, deviceZoneConverter).map(
-        ({ date, tasks }): TaskSection => ({ key: date, title: formatRelativeDate(date, today), color: date === today ? 'teal' : 'slate', tasks }),
-      ),
+      groupByCompletionDate(sortedTasks, minTaskCount, deviceZoneConverter).map(({ date, tasks }): TaskSection => ({
+        key: date,
+        title: formatRelativeDate(date, today),
+        color: date === today ? 'teal' : 'slate',
+        tasks,
+      })),
     [sortedTasks, minTaskCount, today],
   );
   const visibleCount = sections.reduce((count, section) => count + section.tasks.length, 0);
@@ -37,16 +40,33 @@ export function CompletedTasksScreen() {
       title="Logbook"
       subtitle={completedTasks.length > 0 && `${formatCount(completedTasks.length, 'task')} completed`}
       layout="list"
-      actions={<IconButton icon="trash-outline" label="Recently deleted" onPress={() => navigation.navigate('RecentlyDeleted')} />}
+      actions={
+        <IconButton
+          icon="trash-outline"
+          label="Recently deleted"
+          onPress={() => navigation.navigate('RecentlyDeleted')}
+        />
+      }
     >
       <TaskList
         sections={sections}
         rowOptions={{ hidesDate: true }}
         isLoading={!hasLoaded || !hasLoadedHistory}
-        empty={<EmptyState icon="checkmark-done" title="Nothing completed yet" message="Tasks that you tick off are kept here, day by day." />}
+        empty={
+          <EmptyState
+            icon="checkmark-done"
+            title="Nothing completed yet"
+            message="Tasks that you tick off are kept here, day by day."
+          />
+        }
         footer={
           visibleCount < sortedTasks.length && (
-            <Button label="Show earlier days" variant="secondary" style={styles.moreButton} onPress={() => setMinTaskCount(visibleCount + PAGE_SIZE)} />
+            <Button
+              label="Show earlier days"
+              variant="secondary"
+              style={styles.moreButton}
+              onPress={() => setMinTaskCount(visibleCount + PAGE_SIZE)}
+            />
           )
         }
       />

@@ -54,7 +54,10 @@ export function RecentlyDeletedScreen() {
   const { hasLoaded, hasLoadedHistory } = useSyncStatus();
   const deletedTasks = useDeletedTasks();
   const deletedProjects = useReader(useShallow(listDeletedProjects));
-  const items = useMemo(() => selectRecentlyDeleted(deletedTasks, deletedProjects, userId, now), [deletedTasks, deletedProjects, userId, now]);
+  const items = useMemo(
+    () => selectRecentlyDeleted(deletedTasks, deletedProjects, userId, now),
+    [deletedTasks, deletedProjects, userId, now],
+  );
 
   return (
     <Screen title="Recently deleted" subtitle={`Kept for ${LIMITS.deletedRetentionDays} days`} layout="list">
@@ -71,7 +74,11 @@ export function RecentlyDeletedScreen() {
       ) : (
         <ScreenScrollView>
           {hasLoaded && hasLoadedHistory ? (
-            <EmptyState icon="trash-outline" title="Nothing deleted" message="Tasks and projects that you delete wait here, in case you change your mind." />
+            <EmptyState
+              icon="trash-outline"
+              title="Nothing deleted"
+              message="Tasks and projects that you delete wait here, in case you change your mind."
+            />
           ) : (
             <SkeletonRows />
           )}

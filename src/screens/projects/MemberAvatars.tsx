@@ -14,7 +14,12 @@ export function MemberAvatars({ members }: Pick<Project, 'members'>) {
   return (
     <View style={styles.avatars}>
       {visibleMembers.map((member) => (
-        <Avatar key={member.userId} userId={member.userId} name={member.displayName} isCurrentUser={member.userId === userId} />
+        <Avatar
+          key={member.userId}
+          userId={member.userId}
+          name={member.displayName}
+          isCurrentUser={member.userId === userId}
+        />
       ))}
       {hiddenCount > 0 && (
         <Text variant="metadataStrong" color="textSecondary" aria-label={`${hiddenCount} more members`}>

@@ -82,7 +82,11 @@ export function NewProjectScreen({ route }: ScreenProps<ProjectParamList, 'NewPr
 
   function selectTemplate(selected: Template | undefined) {
     const isNameTyped = values.name !== '' && values.name !== template?.name;
-    void form.setValues({ ...values, templateId: selected?.id ?? null, name: isNameTyped ? values.name : (selected?.name ?? '') });
+    void form.setValues({
+      ...values,
+      templateId: selected?.id ?? null,
+      name: isNameTyped ? values.name : (selected?.name ?? ''),
+    });
   }
 
   function showTemplateMenu() {
@@ -127,17 +131,37 @@ export function NewProjectScreen({ route }: ScreenProps<ProjectParamList, 'NewPr
           <ColorPicker color={values.color} onChange={(color) => void form.setFieldValue('color', color)} />
         </FieldGroup>
         <View>
-          <SettingsRow label="Labels" icon="bookmark-outline" inset={0} value={labelNames.join(', ') || undefined} placeholder="None" onPress={showLabelPicker} />
+          <SettingsRow
+            label="Labels"
+            icon="bookmark-outline"
+            inset={0}
+            value={labelNames.join(', ') || undefined}
+            placeholder="None"
+            onPress={showLabelPicker}
+          />
           {templates.length > 0 && (
             <>
               <Separator />
-              <SettingsRow label="Template" icon="copy-outline" inset={0} value={template?.name} placeholder="None" onPress={showTemplateMenu} />
+              <SettingsRow
+                label="Template"
+                icon="copy-outline"
+                inset={0}
+                value={template?.name}
+                placeholder="None"
+                onPress={showTemplateMenu}
+              />
             </>
           )}
           {template && (
             <>
               <Separator />
-              <SettingsRow label="Start date" icon="calendar-outline" inset={0} value={formatRelativeDate(values.startDate, today)} onPress={() => void chooseStartDate()} />
+              <SettingsRow
+                label="Start date"
+                icon="calendar-outline"
+                inset={0}
+                value={formatRelativeDate(values.startDate, today)}
+                onPress={() => void chooseStartDate()}
+              />
             </>
           )}
         </View>

@@ -79,7 +79,12 @@ export function ProjectListScreen({ route }: ScreenProps<ProjectTabParamList, 'P
       {labels.length > 0 && (
         <View style={styles.labels}>
           <ChipRow isScrollable inset={sizes.cardMargin}>
-            <Chip label="All" selectedVariant="solid" isSelected={!selectedLabel} onPress={() => navigation.setParams({ labelId: undefined })} />
+            <Chip
+              label="All"
+              selectedVariant="solid"
+              isSelected={!selectedLabel}
+              onPress={() => navigation.setParams({ labelId: undefined })}
+            />
             {labels.map((label) => (
               <Chip
                 key={label.id}
@@ -95,7 +100,9 @@ export function ProjectListScreen({ route }: ScreenProps<ProjectTabParamList, 'P
       )}
       {activeProjects.length === 0 && (
         <Text color="textSecondary" style={styles.note}>
-          {selectedLabel ? 'No active project has this label.' : 'Every project is archived. Open one to bring it back.'}
+          {selectedLabel
+            ? 'No active project has this label.'
+            : 'Every project is archived. Open one to bring it back.'}
         </Text>
       )}
     </>

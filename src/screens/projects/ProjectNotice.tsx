@@ -24,16 +24,29 @@ export function ProjectNotice({ project, access, onUnarchive }: ProjectNoticePro
   if (readOnlyReason !== null) {
     const upgradeAction = { label: 'Upgrade', onPress: () => navigation.navigate('Upgrade', { reason: 'sharing' }) };
     return (
-      <Banner icon="lock-closed-outline" message={READ_ONLY_MESSAGES[readOnlyReason]} action={readOnlyReason === 'member_on_free_plan' ? upgradeAction : undefined} />
+      <Banner
+        icon="lock-closed-outline"
+        message={READ_ONLY_MESSAGES[readOnlyReason]}
+        action={readOnlyReason === 'member_on_free_plan' ? upgradeAction : undefined}
+      />
     );
   }
   if (project.status === 'archived') {
     return (
-      <Banner icon="archive-outline" title="Archived" message="Its tasks stay out of Today and the calendar." action={canManage ? { label: 'Unarchive', onPress: onUnarchive } : undefined} />
+      <Banner
+        icon="archive-outline"
+        title="Archived"
+        message="Its tasks stay out of Today and the calendar."
+        action={canManage ? { label: 'Unarchive', onPress: onUnarchive } : undefined}
+      />
     );
   }
   if (canAddTasks) return null;
   return (
-    <Banner tone="warning" message="The free plan has room for 3 active projects. Choose yours to add tasks here again." action={{ label: 'Choose projects', onPress: () => navigation.navigate('ChooseProjects') }} />
+    <Banner
+      tone="warning"
+      message="The free plan has room for 3 active projects. Choose yours to add tasks here again."
+      action={{ label: 'Choose projects', onPress: () => navigation.navigate('ChooseProjects') }}
+    />
   );
 }

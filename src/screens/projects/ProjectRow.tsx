@@ -24,7 +24,13 @@ export function ProjectRow({ project }: { project: Project }) {
   const hasUnreadComments = useProjectHasUnreadComments(project.id);
   const openText = `${summary.openCount} open`;
   const statusText = describeStatus(summary);
-  const label = [project.name, project.shared && 'shared', hasUnreadComments && 'unread comments', openText, statusText];
+  const label = [
+    project.name,
+    project.shared && 'shared',
+    hasUnreadComments && 'unread comments',
+    openText,
+    statusText,
+  ];
 
   return (
     <Touchable aria-label={label.filter(Boolean).join(', ')} onPress={() => openProject(project.id)} style={styles.row}>
@@ -52,9 +58,21 @@ export function ProjectRow({ project }: { project: Project }) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md + 2, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md + 2,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+  },
   content: { flex: 1, gap: 2 },
-  titleLine: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'space-between', columnGap: spacing.sm },
+  titleLine: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+  },
   name: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   shrinkable: { flexShrink: 1 },
   progress: { marginTop: spacing.xs },

@@ -16,12 +16,25 @@ interface ProjectTabsProps {
 export function ProjectTabs({ selectedTab, hasUnreadComments, onSelect }: ProjectTabsProps) {
   const styles = useStyles();
   return (
-    <ScrollView horizontal role="tablist" showsHorizontalScrollIndicator={false} style={styles.scrollView} contentContainerStyle={styles.tabs}>
+    <ScrollView
+      horizontal
+      role="tablist"
+      showsHorizontalScrollIndicator={false}
+      style={styles.scrollView}
+      contentContainerStyle={styles.tabs}
+    >
       {PROJECT_TABS.map((tab) => {
         const isSelected = tab === selectedTab;
         const isUnread = tab === 'Comments' && hasUnreadComments;
         return (
-          <Touchable key={tab} role="tab" aria-label={isUnread ? `${tab}, unread` : tab} aria-selected={isSelected} onPress={() => onSelect(tab)} style={styles.tab}>
+          <Touchable
+            key={tab}
+            role="tab"
+            aria-label={isUnread ? `${tab}, unread` : tab}
+            aria-selected={isSelected}
+            onPress={() => onSelect(tab)}
+            style={styles.tab}
+          >
             <Text variant="bodyStrong" color={isSelected ? 'text' : 'textTertiary'}>
               {tab}
             </Text>
@@ -38,6 +51,22 @@ const useStyles = createThemedStyles(({ colors }) => ({
   scrollView: { marginHorizontal: -sizes.pageInset, marginBottom: -spacing.xs },
   tabs: { paddingHorizontal: sizes.pageInset - spacing.md },
   tab: { minHeight: sizes.touchTarget, justifyContent: 'center', paddingHorizontal: spacing.md },
-  unreadDot: { position: 'absolute', top: spacing.md, end: spacing.xs, width: 7, height: 7, borderRadius: radii.round, backgroundColor: colors.accentText },
-  indicator: { position: 'absolute', start: spacing.md, end: spacing.md, bottom: 0, height: 3, borderRadius: radii.round, backgroundColor: colors.accent },
+  unreadDot: {
+    position: 'absolute',
+    top: spacing.md,
+    end: spacing.xs,
+    width: 7,
+    height: 7,
+    borderRadius: radii.round,
+    backgroundColor: colors.accentText,
+  },
+  indicator: {
+    position: 'absolute',
+    start: spacing.md,
+    end: spacing.md,
+    bottom: 0,
+    height: 3,
+    borderRadius: radii.round,
+    backgroundColor: colors.accent,
+  },
 }));

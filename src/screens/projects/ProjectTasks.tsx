@@ -11,7 +11,12 @@ import { useOverlay } from '../../components/overlay/useOverlay';
 import { TaskList, type TaskListHandle } from '../../components/tasks/TaskList';
 import { usePreference } from '../../hooks/usePreference';
 import { useReader } from '../../store/hooks';
-import { EMPTY_TASK_FILTER, matchesTaskFilter, selectFilteredProjectIds, type TaskFilter } from '../../store/projects/taskFilter';
+import {
+  EMPTY_TASK_FILTER,
+  matchesTaskFilter,
+  selectFilteredProjectIds,
+  type TaskFilter,
+} from '../../store/projects/taskFilter';
 import type { WorkspaceReader } from '../../store/workspace';
 import { sizes, spacing } from '../../theme';
 import { TaskFilterForm } from './TaskFilterForm';
@@ -35,7 +40,9 @@ export function ProjectTasks({ project, access, notice, filter, onFilterChange }
   const [preferredOrder, setPreferredOrder] = usePreference<TaskOrder>(`projectOrder:${project.id}`, 'deadline');
   const taskLists = useReader(
     useShallow((reader: WorkspaceReader) =>
-      selectFilteredProjectIds(project.id, reader.listRecords('project'), filter).map((id) => reader.listProjectTasks(id)),
+      selectFilteredProjectIds(project.id, reader.listRecords('project'), filter).map((id) =>
+        reader.listProjectTasks(id),
+      ),
     ),
   );
   const tasks = useMemo(() => taskLists.flat(), [taskLists]);
@@ -50,7 +57,9 @@ export function ProjectTasks({ project, access, notice, filter, onFilterChange }
   function showFilterSheet() {
     showSheet({
       title: 'Filter',
-      render: (closeSheet) => <TaskFilterForm groups={filterGroups} initialFilter={filter} onChange={onFilterChange} onDone={closeSheet} />,
+      render: (closeSheet) => (
+        <TaskFilterForm groups={filterGroups} initialFilter={filter} onChange={onFilterChange} onDone={closeSheet} />
+      ),
     });
   }
 
@@ -72,10 +81,24 @@ export function ProjectTasks({ project, access, notice, filter, onFilterChange }
     }
     if (tasks.length > 0) {
       const action = { label: 'Show completed', onPress: () => onFilterChange({ ...filter, includesCompleted: true }) };
-      return <EmptyState icon="checkmark-done" title="All done" message="Every task in this project is completed." action={action} />;
+      return (
+        <EmptyState
+          icon="checkmark-done"
+          title="All done"
+          message="Every task in this project is completed."
+          action={action}
+        />
+      );
     }
     const action = { label: 'Add a task', onPress: () => navigation.navigate('QuickAdd', { projectId: project.id }) };
-    return <EmptyState icon="list-outline" title="No tasks yet" message="Tasks in this project are listed here, by deadline." action={access.canAddTasks ? action : undefined} />;
+    return (
+      <EmptyState
+        icon="list-outline"
+        title="No tasks yet"
+        message="Tasks in this project are listed here, by deadline."
+        action={access.canAddTasks ? action : undefined}
+      />
+    );
   }
 
   const controls = (
@@ -83,16 +106,30 @@ export function ProjectTasks({ project, access, notice, filter, onFilterChange }
       <ChipRow inset={sizes.cardMargin}>
         <Chip label="Filter" icon="options-outline" onPress={showFilterSheet} />
         <Chip label={ORDER_LABELS[order]} icon="swap-vertical" isDisabled={spansProjects} onPress={showOrderMenu} />
-        {order === 'manual' && access.canEdit && <Chip label="Reorder" icon="reorder-three" onPress={() => listRef.current?.startSelection()} />}
+        {order === 'manual' && access.canEdit && (
+          <Chip label="Reorder" icon="reorder-three" onPress={() => listRef.current?.startSelection()} />
+        )}
         {filterGroups.flatMap(({ field, options }) =>
           options
             .filter(({ id }) => id === filter[field])
             .map(({ id, name, color }) => (
-              <Chip key={id} label={name} dotColor={color} isSelected onPress={showFilterSheet} onRemove={() => onFilterChange({ ...filter, [field]: null })} />
+              <Chip
+                key={id}
+                label={name}
+                dotColor={color}
+                isSelected
+                onPress={showFilterSheet}
+                onRemove={() => onFilterChange({ ...filter, [field]: null })}
+              />
             )),
         )}
         {filter.includesCompleted && (
-          <Chip label="Completed" isSelected onPress={showFilterSheet} onRemove={() => onFilterChange({ ...filter, includesCompleted: false })} />
+          <Chip
+            label="Completed"
+            isSelected
+            onPress={showFilterSheet}
+            onRemove={() => onFilterChange({ ...filter, includesCompleted: false })}
+          />
         )}
       </ChipRow>
     </View>

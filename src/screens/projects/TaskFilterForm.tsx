@@ -31,7 +31,13 @@ export function TaskFilterForm({ groups, initialFilter, onChange, onDone }: Task
         <FieldGroup key={field} label={title} hint={hint}>
           <ChipRow>
             {options.map(({ id, name, color }) => (
-              <Chip key={id} label={name} dotColor={color} isSelected={filter[field] === id} onPress={() => updateFilter({ [field]: filter[field] === id ? null : id })} />
+              <Chip
+                key={id}
+                label={name}
+                dotColor={color}
+                isSelected={filter[field] === id}
+                onPress={() => updateFilter({ [field]: filter[field] === id ? null : id })}
+              />
             ))}
           </ChipRow>
         </FieldGroup>
@@ -39,7 +45,13 @@ export function TaskFilterForm({ groups, initialFilter, onChange, onDone }: Task
       <SettingsRow
         label="Show completed"
         inset={0}
-        trailing={<Switch label="Show completed" value={filter.includesCompleted} onValueChange={(includesCompleted) => updateFilter({ includesCompleted })} />}
+        trailing={
+          <Switch
+            label="Show completed"
+            value={filter.includesCompleted}
+            onValueChange={(includesCompleted) => updateFilter({ includesCompleted })}
+          />
+        }
       />
       <Button label="Done" onPress={onDone} />
     </>

@@ -17,25 +17,40 @@ export function TemplatePreview({ template, startDate }: { template: Template; s
   const totalMin = sumTimeNeeded(tasks);
 
   return (
-    <FieldGroup label={`Adds ${formatCount(tasks.length, 'task')}${totalMin > 0 ? ` · ${formatDuration(totalMin)}` : ''}`}>
+    <FieldGroup
+      label={`Adds ${formatCount(tasks.length, 'task')}${totalMin > 0 ? ` · ${formatDuration(totalMin)}` : ''}`}
+    >
       {tasks.slice(0, visibleCount).map(({ name, deadline }, index) => (
         <View key={index} accessible style={styles.row}>
           <Text numberOfLines={2} style={styles.name}>
             {name}
           </Text>
           <Text variant="metadataStrong" color={deadline ? 'textSecondary' : 'textTertiary'}>
-            {deadline ? formatDate(deadline, deadline.slice(0, 4) === startDate.slice(0, 4) ? 'short' : 'shortWithYear') : 'No deadline'}
+            {deadline
+              ? formatDate(deadline, deadline.slice(0, 4) === startDate.slice(0, 4) ? 'short' : 'shortWithYear')
+              : 'No deadline'}
           </Text>
         </View>
       ))}
       {tasks.length > visibleCount && (
-        <Button label="Show more" variant="secondary" size="small" onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)} />
+        <Button
+          label="Show more"
+          variant="secondary"
+          size="small"
+          onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)}
+        />
       )}
     </FieldGroup>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.md, paddingVertical: spacing.xs },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.md,
+    paddingVertical: spacing.xs,
+  },
   name: { flexGrow: 1, flexShrink: 1 },
 });

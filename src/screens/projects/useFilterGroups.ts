@@ -18,11 +18,18 @@ export function useFilterGroups(project: Project, tasks: readonly Task[], filter
   const labels = useProjectLabels();
   const categories = useCategories();
   const categoryIds = new Set([filter.categoryId, ...tasks.flatMap((task) => task.categoryIds)]);
-  const members = project.members.map((member) => ({ id: member.userId, name: member.userId === userId ? 'You' : member.displayName }));
+  const members = project.members.map((member) => ({
+    id: member.userId,
+    name: member.userId === userId ? 'You' : member.displayName,
+  }));
 
   const groups: FilterGroup[] = [
     { field: 'categoryId', title: 'Category', options: sortByName(categories.filter(({ id }) => categoryIds.has(id))) },
-    { field: 'assigneeId', title: 'Assignee', options: project.shared ? [...members, { id: UNASSIGNED, name: 'Unassigned' }] : [] },
+    {
+      field: 'assigneeId',
+      title: 'Assignee',
+      options: project.shared ? [...members, { id: UNASSIGNED, name: 'Unassigned' }] : [],
+    },
     {
       field: 'labelId',
       title: 'Label',

@@ -40,7 +40,13 @@ export function useProjectActions(project: Project) {
   function showLabelPicker() {
     showSheet({
       title: 'Labels',
-      render: (closeSheet) => <LabelPicker initialIds={project.labelIds} onChange={(labelIds) => editProject({ labelIds })} onDone={closeSheet} />,
+      render: (closeSheet) => (
+        <LabelPicker
+          initialIds={project.labelIds}
+          onChange={(labelIds) => editProject({ labelIds })}
+          onDone={closeSheet}
+        />
+      ),
     });
   }
 
@@ -60,7 +66,8 @@ export function useProjectActions(project: Project) {
       confirmLabel: 'Delete project',
       isDestructive: true,
     });
-    if (isConfirmed && commit([draftDeletion('project', project.id)], { undoMessage: `Deleted ${project.name}` })) navigation.goBack();
+    if (isConfirmed && commit([draftDeletion('project', project.id)], { undoMessage: `Deleted ${project.name}` }))
+      navigation.goBack();
   }
 
   function showProjectMenu() {

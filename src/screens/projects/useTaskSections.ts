@@ -17,7 +17,12 @@ export function useTaskSections(tasks: readonly Task[], order: TaskOrder, color:
   return useMemo(() => {
     const openTasks = tasks.filter((task) => task.completedAt === null);
     const completedTasks = sortByLatestCompletion(tasks.filter((task) => task.completedAt !== null));
-    const completedSection: TaskSection = { key: 'completed', title: 'Completed', color: 'teal', tasks: completedTasks };
+    const completedSection: TaskSection = {
+      key: 'completed',
+      title: 'Completed',
+      color: 'teal',
+      tasks: completedTasks,
+    };
     if (order === 'manual') {
       return [{ key: 'open', title: 'To do', color, tasks: openTasks.sort(compareBySortKey) }, completedSection];
     }

@@ -22,13 +22,21 @@ interface RowProps {
 /** Where the name does not explain the match, a line of the note, the checklist or a comment does. */
 function TaskResultRow({ task, prefixes, onOpen }: RowProps & { task: Task }) {
   const { reader } = useWorkspace();
-  const otherPrefixes = prefixes.filter((prefix) => !splitByMatches(task.name, [prefix]).some((segment) => segment.isMatch));
+  const otherPrefixes = prefixes.filter(
+    (prefix) => !splitByMatches(task.name, [prefix]).some((segment) => segment.isMatch),
+  );
   const excerpt = createExcerpt(listDetailTexts(task, reader), otherPrefixes);
   return (
     <TaskRow
       task={task}
       nameContent={<HighlightedText text={task.name} prefixes={prefixes} />}
-      extraContent={excerpt !== null && <Text variant="metadata" color="textSecondary" numberOfLines={2}><HighlightedText text={excerpt} prefixes={prefixes} /></Text>}
+      extraContent={
+        excerpt !== null && (
+          <Text variant="metadata" color="textSecondary" numberOfLines={2}>
+            <HighlightedText text={excerpt} prefixes={prefixes} />
+          </Text>
+        )
+      }
       onOpen={onOpen}
     />
   );

@@ -51,12 +51,24 @@ export function SearchScreen() {
       return <EmptyState icon="search" title="No results" message={`Nothing matches “${query}”.`} action={action} />;
     }
     if (recentQueries.length === 0) {
-      return <EmptyState icon="search" title="Find anything" message="Search task names, notes, checklists, comments, projects and categories." />;
+      return (
+        <EmptyState
+          icon="search"
+          title="Find anything"
+          message="Search task names, notes, checklists, comments, projects and categories."
+        />
+      );
     }
     return (
       <Card header={{ title: 'Recent', action: { label: 'Clear', onPress: () => setRecentQueries([]) } }}>
         {recentQueries.map((recent) => (
-          <SettingsRow key={recent} label={recent} icon="time-outline" hasChevron={false} onPress={() => changeQuery(recent)} />
+          <SettingsRow
+            key={recent}
+            label={recent}
+            icon="time-outline"
+            hasChevron={false}
+            onPress={() => changeQuery(recent)}
+          />
         ))}
       </Card>
     );
@@ -76,7 +88,17 @@ export function SearchScreen() {
       value={typedQuery}
       onChangeText={changeQuery}
       onSubmitEditing={rememberQuery}
-      trailing={typedQuery !== '' && <IconButton icon="close-circle" label="Clear search" size={20} color="textTertiary" onPress={() => changeQuery('')} />}
+      trailing={
+        typedQuery !== '' && (
+          <IconButton
+            icon="close-circle"
+            label="Clear search"
+            size={20}
+            color="textTertiary"
+            onPress={() => changeQuery('')}
+          />
+        )
+      }
       style={styles.field}
     />
   );

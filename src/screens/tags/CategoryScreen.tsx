@@ -28,11 +28,25 @@ function CategoryDetail({ category }: { category: TagSummary }) {
       title={category.name}
       subtitle={formatCount(tasks.length, 'open task')}
       subtitleEnd={totalMin > 0 && `${formatDuration(totalMin)} to do`}
-      actions={isOwnCategory && <IconButton icon="ellipsis-horizontal" label="Category actions" onPress={() => showTagMenu(category, () => navigation.goBack())} />}
+      actions={
+        isOwnCategory && (
+          <IconButton
+            icon="ellipsis-horizontal"
+            label="Category actions"
+            onPress={() => showTagMenu(category, () => navigation.goBack())}
+          />
+        )
+      }
     >
       <TaskList
         sections={sections}
-        empty={<EmptyState icon="pricetag-outline" title="No open tasks" message={`Choose this category in a task, or type #${category.name} when you add one.`} />}
+        empty={
+          <EmptyState
+            icon="pricetag-outline"
+            title="No open tasks"
+            message={`Choose this category in a task, or type #${category.name} when you add one.`}
+          />
+        }
       />
     </Screen>
   );
@@ -43,7 +57,11 @@ export function CategoryScreen({ route }: ScreenProps<TagParamList, 'Category'>)
   if (category) return <CategoryDetail category={category} />;
   return (
     <Screen>
-      <EmptyState icon="pricetag-outline" title="This category is gone" message="It was deleted. Its tasks are still in their projects." />
+      <EmptyState
+        icon="pricetag-outline"
+        title="This category is gone"
+        message="It was deleted. Its tasks are still in their projects."
+      />
     </Screen>
   );
 }

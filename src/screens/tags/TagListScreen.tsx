@@ -34,7 +34,11 @@ type ListItem = { entity: TagEntity } & ({ kind: 'header' | 'empty' | 'add' } | 
 
 function createSectionItems(entity: TagEntity, tags: readonly Tag[]): ListItem[] {
   const tagItems = sortByName(tags).map((tag): ListItem => ({ entity, kind: 'tag', tag }));
-  return [{ entity, kind: 'header' }, ...(tags.length > 0 ? tagItems : [{ entity, kind: 'empty' } as const]), { entity, kind: 'add' }];
+  return [
+    { entity, kind: 'header' },
+    ...(tags.length > 0 ? tagItems : [{ entity, kind: 'empty' } as const]),
+    { entity, kind: 'add' },
+  ];
 }
 
 interface TagRowProps {
@@ -53,7 +57,15 @@ function CategoryRow({ tag, onShowMenu }: TagRowProps) {
       description={formatCount(tasks.length, 'open task') + (totalMin > 0 ? ` · ${formatDuration(totalMin)}` : '')}
       leading={<Icon name="pricetag" size={21} tintColor={palette[tag.color].mark} />}
       onPress={() => navigation.navigate('Category', { categoryId: tag.id })}
-      accessory={<IconButton icon="ellipsis-horizontal" label={`Actions for ${tag.name}`} size={20} color="textSecondary" onPress={onShowMenu} />}
+      accessory={
+        <IconButton
+          icon="ellipsis-horizontal"
+          label={`Actions for ${tag.name}`}
+          size={20}
+          color="textSecondary"
+          onPress={onShowMenu}
+        />
+      }
     />
   );
 }
@@ -74,7 +86,15 @@ function LabelRow({ tag, onShowMenu }: TagRowProps) {
       description={formatCount(projectCount, 'project')}
       leading={<Icon name="bookmark" size={21} tintColor={palette[tag.color].mark} />}
       onPress={projectCount > 0 ? openProjects : onShowMenu}
-      accessory={<IconButton icon="ellipsis-horizontal" label={`Actions for ${tag.name}`} size={20} color="textSecondary" onPress={onShowMenu} />}
+      accessory={
+        <IconButton
+          icon="ellipsis-horizontal"
+          label={`Actions for ${tag.name}`}
+          size={20}
+          color="textSecondary"
+          onPress={onShowMenu}
+        />
+      }
     />
   );
 }

@@ -1,4 +1,12 @@
-import { COLOR_NAMES, draftCreation, draftDeletion, draftEdit, normalizeName, tagNameSchema, type TagSummary } from '@daymark/domain';
+import {
+  COLOR_NAMES,
+  draftCreation,
+  draftDeletion,
+  draftEdit,
+  normalizeName,
+  tagNameSchema,
+  type TagSummary,
+} from '@daymark/domain';
 
 import { NameForm } from '../../components/form/NameForm';
 import { useOverlay } from '../../components/overlay/useOverlay';
@@ -24,7 +32,10 @@ export function useTagActions(entity: TagEntity) {
       (name) => name === tag?.name || !otherNames.includes(normalizeName(name)),
       `You already have a ${entity} with this name.`,
     );
-    const initialValues = { name: tag?.name ?? '', color: tag?.color ?? COLOR_NAMES[tags.length % COLOR_NAMES.length] ?? 'slate' };
+    const initialValues = {
+      name: tag?.name ?? '',
+      color: tag?.color ?? COLOR_NAMES[tags.length % COLOR_NAMES.length] ?? 'slate',
+    };
     const draftTag = (values: typeof initialValues) =>
       tag ? draftEdit(entity, tag.id, selectChangedFields(tag, values)) : draftCreation(entity, createUuid(), values);
 
@@ -51,7 +62,13 @@ export function useTagActions(entity: TagEntity) {
       title: tag.name,
       items: [
         { label: 'Rename or recolour', icon: 'pencil-outline', onPress: () => showTagForm(tag) },
-        { label: 'Delete', description: DELETION_NOTES[entity], icon: 'trash-outline', isDestructive: true, onPress: deleteTag },
+        {
+          label: 'Delete',
+          description: DELETION_NOTES[entity],
+          icon: 'trash-outline',
+          isDestructive: true,
+          onPress: deleteTag,
+        },
       ],
     });
   }

@@ -59,12 +59,22 @@ export function TemplateListScreen() {
     const isTeamTemplate = template.teamId !== null;
     return (
       <CardSlice isFirst={isFirst} isLast={templates[index + 1]?.teamId !== template.teamId}>
-        {isFirst && teamTemplates.length > 0 && <SectionHeader title={isTeamTemplate ? 'Team' : 'Yours'} color={isTeamTemplate ? 'violet' : 'teal'} />}
+        {isFirst && teamTemplates.length > 0 && (
+          <SectionHeader title={isTeamTemplate ? 'Team' : 'Yours'} color={isTeamTemplate ? 'violet' : 'teal'} />
+        )}
         <ListRow
           title={template.name}
           description={describeTemplate(template)}
           onPress={() => navigation.navigate('Template', { templateId: template.id })}
-          accessory={<Button label="Use" aria-label={`Use ${template.name}`} variant="tinted" size="small" onPress={() => startProject(template.id)} />}
+          accessory={
+            <Button
+              label="Use"
+              aria-label={`Use ${template.name}`}
+              variant="tinted"
+              size="small"
+              onPress={() => startProject(template.id)}
+            />
+          }
         />
       </CardSlice>
     );

@@ -1,4 +1,13 @@
-import { type Account, draftDeletion, draftEdit, getEffectivePlan, LIMITS, type Template, templateNameSchema, type TemplateTask } from '@daymark/domain';
+import {
+  type Account,
+  draftDeletion,
+  draftEdit,
+  getEffectivePlan,
+  LIMITS,
+  type Template,
+  templateNameSchema,
+  type TemplateTask,
+} from '@daymark/domain';
 import { useNavigation } from '@react-navigation/native';
 
 import { Banner } from '../../components/Banner';
@@ -56,11 +65,14 @@ function TemplateDetail({ template, account }: { template: Template; account: Ac
   }
 
   function stopSharing() {
-    commit([draftEdit('template', templateId, { teamId: null })], { undoMessage: 'Only you can see this template now' });
+    commit([draftEdit('template', templateId, { teamId: null })], {
+      undoMessage: 'Only you can see this template now',
+    });
   }
 
   function deleteTemplate() {
-    if (commit([draftDeletion('template', templateId)], { undoMessage: `Deleted ${template.name}` })) navigation.goBack();
+    if (commit([draftDeletion('template', templateId)], { undoMessage: `Deleted ${template.name}` }))
+      navigation.goBack();
   }
 
   function showTemplateMenu() {
@@ -85,7 +97,9 @@ function TemplateDetail({ template, account }: { template: Template; account: Ac
     ];
     return (
       <CardSlice isFirst={isFirst} isLast={tasks[index + 1]?.offsetDays !== task.offsetDays}>
-        {isFirst && <SectionHeader title={describeOffset(task.offsetDays)} color={task.offsetDays === 0 ? 'teal' : 'slate'} />}
+        {isFirst && (
+          <SectionHeader title={describeOffset(task.offsetDays)} color={task.offsetDays === 0 ? 'teal' : 'slate'} />
+        )}
         <ListRow
           title={task.name}
           description={details.filter(Boolean).join(' · ')}
@@ -112,7 +126,14 @@ function TemplateDetail({ template, account }: { template: Template; account: Ac
       <ScreenList
         data={tasks}
         renderItem={renderTask}
-        header={!canEdit && <Banner icon="lock-closed-outline" message="Only its creator and the team’s owner can change this template. Duplicate it to make your own." />}
+        header={
+          !canEdit && (
+            <Banner
+              icon="lock-closed-outline"
+              message="Only its creator and the team’s owner can change this template. Duplicate it to make your own."
+            />
+          )
+        }
         ListEmptyComponent={
           <EmptyState
             icon="list-outline"
@@ -132,7 +153,11 @@ export function TemplateScreen({ route }: ScreenProps<TemplateParamList, 'Templa
   if (template && !template.deleted && account) return <TemplateDetail template={template} account={account} />;
   return (
     <Screen>
-      <EmptyState icon="copy-outline" title="This template is gone" message="It was deleted, or it’s no longer shared with you." />
+      <EmptyState
+        icon="copy-outline"
+        title="This template is gone"
+        message="It was deleted, or it’s no longer shared with you."
+      />
     </Screen>
   );
 }

@@ -64,15 +64,40 @@ export function TemplateTaskScreen({ route }: ScreenProps<TemplateParamList, 'Te
         leading="close"
         layout="form"
         surface="card"
-        actions={originalTask && <IconButton icon="trash-outline" label="Remove from template" onPress={() => saveTask(undefined, `Removed ${originalTask.name}`)} />}
+        actions={
+          originalTask && (
+            <IconButton
+              icon="trash-outline"
+              label="Remove from template"
+              onPress={() => saveTask(undefined, `Removed ${originalTask.name}`)}
+            />
+          )
+        }
         footer={<Button label="Save task" isLoading={form.isSubmitting} onPress={() => void form.submitForm()} />}
       >
         <FormField name="name" label="Name" autoFocus={!originalTask} returnKeyType="done" />
-        <FormField name="offsetDays" label="Days after the start" placeholder="No deadline" hint="0 is the start date itself." keyboardType="number-pad" />
+        <FormField
+          name="offsetDays"
+          label="Days after the start"
+          placeholder="No deadline"
+          hint="0 is the start date itself."
+          keyboardType="number-pad"
+        />
         <FieldGroup label="Time needed">
-          <TimeNeededChips minutes={values.timeNeededMin} onChange={(minutes) => void setFieldValue('timeNeededMin', minutes)} onPressCustom={() => void chooseTimeNeeded()} />
+          <TimeNeededChips
+            minutes={values.timeNeededMin}
+            onChange={(minutes) => void setFieldValue('timeNeededMin', minutes)}
+            onPressCustom={() => void chooseTimeNeeded()}
+          />
         </FieldGroup>
-        <SettingsRow label="Categories" icon="pricetag-outline" inset={0} value={categoryNames.join(', ') || undefined} placeholder="None" onPress={() => void chooseCategories()} />
+        <SettingsRow
+          label="Categories"
+          icon="pricetag-outline"
+          inset={0}
+          value={categoryNames.join(', ') || undefined}
+          placeholder="None"
+          onPress={() => void chooseCategories()}
+        />
         <FormField name="checklist" label="Checklist" placeholder="One item a line" multiline />
         <FormField name="note" label="Note" multiline />
       </Screen>

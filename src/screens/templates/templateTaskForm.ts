@@ -10,7 +10,10 @@ export interface TemplateTaskValues extends Pick<TemplateTask, 'name' | 'note' |
 const { shape } = templateTaskSchema;
 
 function splitLines(text: string): string[] {
-  return text.split('\n').map((line) => line.trim()).filter((line) => line !== '');
+  return text
+    .split('\n')
+    .map((line) => line.trim())
+    .filter((line) => line !== '');
 }
 
 /** Parses the form's values into a `TemplateTask`. */

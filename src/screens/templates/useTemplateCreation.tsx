@@ -21,7 +21,14 @@ export function useTemplateCreation() {
     const closeSheet = showSheet({
       title: 'New template',
       message,
-      render: () => <NameForm initialValues={{ name: initialName }} nameSchema={templateNameSchema} submitLabel="Create template" onSubmit={saveTemplate} />,
+      render: () => (
+        <NameForm
+          initialValues={{ name: initialName }}
+          nameSchema={templateNameSchema}
+          submitLabel="Create template"
+          onSubmit={saveTemplate}
+        />
+      ),
     });
 
     function saveTemplate({ name }: { name: string }) {
@@ -36,7 +43,11 @@ export function useTemplateCreation() {
     const tasks = readTemplateTasks(project, reader);
     const countText = formatCount(tasks.length, 'task');
     if (tasks.length <= LIMITS.templateTaskCount) {
-      createTemplate(project.name, tasks, `It starts with this project’s ${countText}. Days count from the earliest deadline.`);
+      createTemplate(
+        project.name,
+        tasks,
+        `It starts with this project’s ${countText}. Days count from the earliest deadline.`,
+      );
       return;
     }
     void confirm({

@@ -3,7 +3,7 @@ import { useMemo } from 'react';
 
 import { useProjectTasks, useRecords, useToday, useWorkspace } from '../hooks';
 import { type ProjectSummary, summarizeProject } from './projectSummary';
-import { sortByName } from "./sortByName";
+import { sortByName } from './sortByName';
 
 export function useProjectSummary(projectId: string): ProjectSummary {
   const tasks = useProjectTasks(projectId);

@@ -39,7 +39,12 @@ describe('replaceTemplateTask', () => {
     ['adds a task in offset order', undefined, buildTemplateTask('Confirm', 2), ['Book', 'Confirm', 'Pack']],
     ['replaces an equal task', buildTemplateTask('Book', 0), buildTemplateTask('Book late', 9), ['Pack', 'Book late']],
     ['removes a task', buildTemplateTask('Pack', 5), undefined, ['Book']],
-    ['keeps an edit to a task that a pull removed', buildTemplateTask('Gone', 1), buildTemplateTask('Kept', 1), ['Book', 'Kept', 'Pack']],
+    [
+      'keeps an edit to a task that a pull removed',
+      buildTemplateTask('Gone', 1),
+      buildTemplateTask('Kept', 1),
+      ['Book', 'Kept', 'Pack'],
+    ],
   ])('%s', (_description, previous, next, expectedNames) => {
     expect(replaceTemplateTask(tasks, previous, next).map((task) => task.name)).toEqual(expectedNames);
   });

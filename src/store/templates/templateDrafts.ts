@@ -63,7 +63,14 @@ export function readTemplateTasks(project: Project, reader: WorkspaceReader): Te
   return createTemplateTasks(tasks, listChecklistItemNames, deviceZoneConverter);
 }
 
-function serializeTask({ name, note, offsetDays, timeNeededMin, categoryIds, checklistItemNames }: TemplateTask): string {
+function serializeTask({
+  name,
+  note,
+  offsetDays,
+  timeNeededMin,
+  categoryIds,
+  checklistItemNames,
+}: TemplateTask): string {
   return JSON.stringify([name, note, offsetDays, timeNeededMin, categoryIds, checklistItemNames]);
 }
 
