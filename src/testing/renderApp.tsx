@@ -1,6 +1,6 @@
 import type { Account, ChangeDraft, EntityRecord, Project, Task, User } from '@daymark/domain';
 import { TEST_ACCOUNT_ID, TEST_USER_ID } from '@daymark/domain/testing';
-import { act, render, screen, waitFor } from '@testing-library/react-native';
+import { act, configure, render, screen, waitFor } from '@testing-library/react-native';
 
 import { createMemoryApiServer, type MemoryApiServer } from '../../dev/apiServer';
 import type { DevSettings } from '../../dev/settings';
@@ -24,6 +24,9 @@ interface RenderAppOptions extends DeviceOptions {
   /** Applied on the server as the user, after the records are stored. */
   drafts?: ChangeDraft[];
 }
+
+// The first render of a screen loads its modules, which takes seconds on a busy machine.
+configure({ asyncUtilTimeout: 20_000 });
 
 const devices: TestServices[] = [];
 
