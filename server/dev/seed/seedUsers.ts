@@ -3,9 +3,12 @@ import type { User } from '@daymark/domain';
 import { createUser } from '../../src/account/createUser';
 import { setPlan } from '../../src/billing/subscription';
 import type { Transaction } from '../../src/database/transaction';
+import { joinTeam } from '../../src/team/membership';
 import { SEED_USER_KEYS, SEED_USER_NAMES, type SeedUserKey } from './definitions';
 
 export type SeedUsers = Record<SeedUserKey, User>;
+
+const TEAM_MEMBER_KEYS = SEED_USER_KEYS.filter((userKey) => userKey !== 'maya' && userKey !== 'finn');
 
 /** Two more than the team has members, which leaves room to try an invitation. */
 const TEAM_SEAT_COUNT = 12;
@@ -27,5 +30,9 @@ export async function createSeedUsers(transaction: Transaction, passwordHash: st
     });
   }
   await setPlan(transaction, seedUsers.maya.accountId, 'team', TEAM_SEAT_COUNT);
+  for (const userKey of TEAM_MEMBER_KEYS) {
+    const { id: userId, accountId } = seedUsers[userKey];
+    await joinTeam(transaction, seedUsers.maya.accountId, { userId, accountId });
+  }
   return seedUsers;
 }
