@@ -44,7 +44,7 @@ const EXPECTED_CONTENTS: Record<string, (string | RegExp)[]> = {
     'app.daymark.mobile.watchkitapp',
     'SDKROOT = watchos',
     'Embed Watch Content',
-    `DAYMARK_API_URL = "${API_URL}"`,
+    'DAYMARK_API_URL = "https:/$()/api.daymark.example"',
   ],
   'android/app/src/main/AndroidManifest.xml': [
     ...['POST_NOTIFICATIONS', 'READ_CALENDAR', 'RECORD_AUDIO', 'SCHEDULE_EXACT_ALARM', 'WRITE_CALENDAR'].map(

@@ -1,3 +1,4 @@
+import { pairingCodeSchema } from '@daymark/domain';
 import { Formik, type FormikHelpers } from 'formik';
 import { Keyboard } from 'react-native';
 import { z } from 'zod';
@@ -11,12 +12,7 @@ import { useOverlay } from '../../components/overlay/useOverlay';
 import { Text } from '../../components/Text';
 import { useServerAction } from '../../store/hooks';
 
-const pairingFormSchema = z.object({
-  code: z
-    .string()
-    .overwrite((code) => code.replace(/[\s-]/g, '').toUpperCase())
-    .length(6, 'Enter the 6 characters that your watch shows.'),
-});
+const pairingFormSchema = z.object({ code: pairingCodeSchema });
 type PairingValues = z.infer<typeof pairingFormSchema>;
 const validatePairing = createValidator(pairingFormSchema);
 

@@ -1,19 +1,19 @@
-import { ChangeRejection, deviceZoneConverter } from '@daymark/domain';
+import { ChangeRejection, deviceZoneConverter, draftTaskFromText } from '@daymark/domain';
 
 import type { QueuedCapture } from '../../services/captureSources';
 import type { Services } from '../../services/services';
-import { draftTaskFromText } from '../tasks/taskCreation';
+import { getReminderDefaults } from '../tasks/reminderDefaults';
 import type { Workspace } from '../workspace';
 
 /** Parses the text as of when it was spoken. A project that refuses the task sends it to the Inbox. */
 function captureTask(workspace: Workspace, { id, text, createdAt }: QueuedCapture, timeZone: string): void {
-  const { reader, userId } = workspace;
+  const { reader } = workspace;
   const options = {
+    ...getReminderDefaults(workspace),
     source: 'voice' as const,
     now: new Date(createdAt).toISOString(),
     zone: deviceZoneConverter,
     timeZone,
-    isDefaultReminderEnabled: reader.getRecord('user', userId)?.isDefaultReminderEnabled ?? true,
   };
   const projects = reader.listRecords('project').filter(({ status }) => status === 'active');
   try {

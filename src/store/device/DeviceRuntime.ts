@@ -7,7 +7,7 @@ import { CalendarExporter } from '../calendarExport/CalendarExporter';
 import { type AppLink, parseAppLink } from '../capture/links';
 import { saveQueuedCaptures } from '../capture/saveQueuedCaptures';
 import { completeFromNotification } from '../reminders/completeFromNotification';
-import { PushRegistration } from '../reminders/PushRegistration';
+import { createPushRegistration } from '../reminders/pushRegistration';
 import { ReminderScheduler } from '../reminders/ReminderScheduler';
 import { runHeadless } from '../session/runHeadless';
 import { getSessionStore } from '../session/sessionStore';
@@ -15,7 +15,7 @@ import type { Workspace } from '../workspace';
 
 interface Connection {
   workspace: Workspace;
-  pushRegistration: PushRegistration;
+  registerPushToken: () => Promise<void>;
   unsubscribeFunctions: (() => void)[];
 }
 
@@ -57,9 +57,9 @@ export class DeviceRuntime {
   /** Picks up what changed outside the app: permissions, the assistant's queue, delivered reminders. Never rejects. */
   async refreshDevice(): Promise<void> {
     if (!this.connection) return;
-    const { workspace, pushRegistration } = this.connection;
+    const { workspace, registerPushToken } = this.connection;
     await Promise.all([
-      pushRegistration.registerToken().catch(logFailure),
+      registerPushToken().catch(logFailure),
       saveQueuedCaptures(workspace, this.services).catch(logFailure),
       this.updateOutputs(),
     ]);
@@ -91,7 +91,7 @@ export class DeviceRuntime {
     this.removeSubscriptions();
     this.connection = {
       workspace,
-      pushRegistration: new PushRegistration(this.services.push, workspace),
+      registerPushToken: createPushRegistration(this.services.push, workspace),
       unsubscribeFunctions: [
         workspace.subscribe((updates) => {
           if (updates.some(({ entity }) => entity === 'task' || entity === 'project')) void this.updateOutputs();
@@ -106,10 +106,9 @@ export class DeviceRuntime {
   }
 
   private async disconnectWorkspace(): Promise<void> {
-    const tokenRemoval = this.connection?.pushRegistration.removeToken();
     this.removeSubscriptions();
     this.connection = undefined;
-    await Promise.allSettled([tokenRemoval, this.updateOutputs()]);
+    await this.updateOutputs();
   }
 
   private removeSubscriptions(): void {

@@ -1,0 +1,52 @@
+import NetInfo, { type NetInfoState } from '@react-native-community/netinfo';
+import { getCalendars } from 'expo-localization';
+
+import { createNetInfoConnectivity } from './connectivity';
+import { getDeviceLocale } from './locale';
+
+jest.mock('@react-native-community/netinfo', () =>
+  jest.requireActual('@react-native-community/netinfo/jest/netinfo-mock'),
+);
+jest.mock('expo-localization', () => ({
+  ...jest.requireActual('expo-localization'),
+  getLocales: () => [{ languageTag: 'en-GB' }],
+  getCalendars: jest.fn(),
+}));
+
+describe('connectivity', () => {
+  it('checks reachability against the app’s own server', () => {
+    createNetInfoConnectivity('http://api.test');
+
+    expect(NetInfo.configure).toHaveBeenCalledWith(
+      expect.objectContaining({ reachabilityUrl: 'http://api.test/health' }),
+    );
+  });
+
+  it.each([
+    { isConnected: true, isInternetReachable: null, isOnline: true },
+    { isConnected: true, isInternetReachable: false, isOnline: false },
+    { isConnected: false, isInternetReachable: null, isOnline: false },
+  ])('maps %j', ({ isOnline, ...state }) => {
+    const listener = jest.fn();
+    createNetInfoConnectivity('http://api.test').subscribe(listener);
+
+    jest.mocked(NetInfo.addEventListener).mock.lastCall?.[0](state as NetInfoState);
+
+    expect(listener).toHaveBeenLastCalledWith(isOnline);
+  });
+});
+
+describe('locale', () => {
+  it.each([
+    [1, 7],
+    [2, 1],
+    [7, 6],
+    [null, 1],
+  ])('converts the first weekday %s to the ISO weekday %s', (firstWeekday, isoWeekday) => {
+    jest
+      .mocked(getCalendars)
+      .mockReturnValue([{ calendar: null, firstWeekday, uses24hourClock: true, timeZone: 'UTC' }]);
+
+    expect(getDeviceLocale().firstWeekday).toBe(isoWeekday);
+  });
+});

@@ -1,0 +1,66 @@
+import { File, Paths } from 'expo-file-system';
+
+import { listQueuedCaptures, removeQueuedCapture } from './captureQueue';
+import { files } from './files';
+
+function writeFile(file: File, text: string): File {
+  file.create({ intermediates: true, overwrite: true });
+  file.write(text);
+  return file;
+}
+
+describe('stored files', () => {
+  function storeFile(fileId: string) {
+    const { uri } = writeFile(new File(Paths.cache, 'picked'), 'Quarterly plan');
+    return files.storeFile(fileId, { uri, fileName: 'a/plan.txt', mime: 'text/plain', sizeBytes: 14 });
+  }
+
+  it('finds a stored file under its id and name', async () => {
+    await storeFile('file-1');
+
+    expect(await files.findStoredFileUri('file-1')).toMatch(/attachments\/file-1\/a_plan\.txt$/);
+  });
+
+  it('keeps the content', async () => {
+    expect(await files.readText(await storeFile('file-2'))).toBe('Quarterly plan');
+  });
+
+  it('does not find a deleted file', async () => {
+    await storeFile('file-3');
+
+    await files.deleteStoredFile('file-3');
+
+    expect(await files.findStoredFileUri('file-3')).toBeUndefined();
+  });
+
+  it('stores nothing after an interrupted download', async () => {
+    jest.spyOn(File, 'downloadFileAsync').mockImplementationOnce(async (_url, destination) => {
+      writeFile(destination as File, 'Quart');
+      throw new Error('The connection was lost');
+    });
+
+    await files
+      .downloadFile('file-4', { url: 'http://api.test/files/4', headers: {}, fileName: 'plan.txt' })
+      .catch(() => {});
+
+    expect(await files.findStoredFileUri('file-4')).toBeUndefined();
+  });
+});
+
+describe('capture queue', () => {
+  const capture = { id: '00000000-0000-4000-8000-000000000001', text: 'Buy milk', createdAt: '2027-01-11T10:00:00Z' };
+
+  beforeEach(() => {
+    writeFile(new File(Paths.document, 'capture-queue', `${capture.id}.json`), JSON.stringify(capture));
+  });
+
+  it('reads an entry in the App Intent’s format', async () => {
+    expect(await listQueuedCaptures()).toEqual([capture]);
+  });
+
+  it('removes an entry', async () => {
+    await removeQueuedCapture(capture.id);
+
+    expect(await listQueuedCaptures()).toEqual([]);
+  });
+});

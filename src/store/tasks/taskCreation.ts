@@ -1,1 +1,0 @@
-export { draftTaskFromText } from '@daymark/domain';
