@@ -50,6 +50,7 @@ export function BottomSheet({ sheet, isActive, onClose }: BottomSheetProps) {
       </Animated.View>
       <KeyboardAvoidingView
         behavior="padding"
+        pointerEvents="box-none"
         keyboardVerticalOffset={-insets.bottom}
         style={[styles.container, { paddingTop: insets.top + sizes.touchTarget }]}
       >
@@ -89,7 +90,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   fill: { flex: 1 },
   inert: { pointerEvents: 'none' },
   backdrop: { backgroundColor: colors.backdrop },
-  container: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
+  container: { flex: 1, justifyContent: 'flex-end' },
   sheet: {
     flexShrink: 1,
     borderTopLeftRadius: radii.sheet,

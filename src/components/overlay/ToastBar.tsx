@@ -55,7 +55,7 @@ export function ToastBar({ toast: { message, action }, bottomInset, onHide }: To
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  container: { position: 'absolute', left: spacing.lg, right: spacing.lg, pointerEvents: 'box-none' },
+  container: { position: 'absolute', left: spacing.lg, right: spacing.lg },
   toast: {
     minHeight: sizes.button,
     marginBottom: sizes.cardMargin,

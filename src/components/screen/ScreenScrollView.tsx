@@ -1,6 +1,6 @@
-import { type ReactNode, use } from 'react';
+import { type ReactNode, type Ref, use } from 'react';
 import { type ScrollViewProps, StyleSheet, View } from 'react-native';
-import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import { KeyboardAwareScrollView, type KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
 import { sizes, spacing } from '../../theme';
 import { ScreenScrollContext } from './screenScroll';
@@ -9,6 +9,7 @@ interface ScreenScrollViewProps extends Pick<ScrollViewProps, 'refreshControl' |
   children?: ReactNode;
   /** Insets and spaces the children, for a form. Cards bring their own margins. */
   isPadded?: boolean;
+  ref?: Ref<KeyboardAwareScrollViewRef>;
 }
 
 /** Leaves room for a field's error and a button between the caret and the keyboard. */
