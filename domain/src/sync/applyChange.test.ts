@@ -108,6 +108,14 @@ describe('derived fields', () => {
     ]);
   });
 
+  it('keeps the default of a field that a creation sets to undefined', () => {
+    const { applyDraft, listRecords } = createChangeHarness();
+
+    applyDraft(draftCreation('task', createUuid(), { name: 'Call', note: undefined, repeat: undefined }));
+
+    expect(listRecords('task')).toMatchObject([{ note: '', repeat: null }]);
+  });
+
   it('sets hasTime from the deadline', () => {
     const { applyDraft, taskId, getTask } = setUpTask({ deadline: '2027-06-08' });
 

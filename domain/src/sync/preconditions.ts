@@ -9,8 +9,16 @@ import { type Change, type ChangeContext, ChangeRejection, type RecordReader } f
 /** A message quotes unknown field names, whose length the sender chooses. */
 const MAX_MESSAGE_LENGTH = 500;
 
+/** An explicit `undefined` would overwrite a new record's default, and JSON would not send it to the server. */
+function omitUndefinedFields(payload: Change['payload']): Change['payload'] {
+  if (!Object.values(payload).includes(undefined)) return payload;
+  return Object.fromEntries(Object.entries(payload).filter(([, value]) => value !== undefined));
+}
+
 export function parsePatch<Patch>(patchSchema: z.ZodType<Patch>, change: Change): Patch {
-  const result = patchSchema.safeParse(change.op === 'delete' ? { deleted: true } : change.payload);
+  const result = patchSchema.safeParse(
+    change.op === 'delete' ? { deleted: true } : omitUndefinedFields(change.payload),
+  );
   if (result.success) return result.data;
   const problems = result.error.issues
     .slice(0, 3)

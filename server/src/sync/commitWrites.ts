@@ -1,3 +1,4 @@
+import { runAccountRecordHook } from '../account/recordHooks';
 import type { Transaction } from '../database/transaction';
 import { runFileRecordHook } from '../files/recordHooks';
 import { runReminderRecordHook } from '../reminders/recordHooks';
@@ -13,6 +14,7 @@ export async function runRecordHooks(
   actorId: string | null,
 ): Promise<void> {
   if (writes.length === 0) return;
+  await runAccountRecordHook(transaction, writes, actorId);
   await runFileRecordHook(transaction, writes, actorId);
   await runReminderRecordHook(transaction, writes, actorId);
   await runSharingRecordHook(transaction, writes, actorId);

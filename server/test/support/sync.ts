@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { type ChangeDraft, draftCreation, type PatchesByEntity, type ProjectRole } from '@daymark/domain';
 
 import { runInTransaction } from '../../src/database/transaction';
-import { grantScopeAccess } from '../../src/sync/membership';
+import { grantScopeAccess, revokeScopeAccess } from '../../src/sync/membership';
 import type { PullResponse, PushResponse } from '../../src/sync/schemas';
 import type { TestServer } from './testServer';
 import type { TestUser } from './users';
@@ -32,6 +32,12 @@ export function createSyncClient({ api }: ApiHolder) {
       return response.body;
     },
   };
+}
+
+export async function pullAllPages(client: ReturnType<typeof createSyncClient>): Promise<PullResponse[]> {
+  const pages = [await client.pull()];
+  while (pages.at(-1)?.hasMore) pages.push(await client.pull());
+  return pages;
 }
 
 /** Pushes from a new client and returns the rejections' codes. */
@@ -75,4 +81,12 @@ export function addProjectMember(
   return runInTransaction(dependencies, (transaction) =>
     grantScopeAccess(transaction, [{ scopeId: projectId, userId: user.id, role }]),
   );
+}
+
+export function removeProjectMember(
+  { dependencies }: Pick<TestServer, 'dependencies'>,
+  projectId: string,
+  user: Pick<TestUser, 'id'>,
+): Promise<void> {
+  return runInTransaction(dependencies, (transaction) => revokeScopeAccess(transaction, [projectId], [user.id]));
 }
