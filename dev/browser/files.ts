@@ -14,7 +14,7 @@ function showFileInput(source: FileSource): Promise<LocalFile[]> {
     input.oncancel = () => resolve([]);
     input.onchange = () =>
       resolve(
-        [...(input.files ?? [])].map((file) => ({
+        Array.from(input.files ?? []).map((file) => ({
           uri: URL.createObjectURL(file),
           fileName: file.name,
           mime: file.type || 'application/octet-stream',

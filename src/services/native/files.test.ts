@@ -3,6 +3,8 @@ import { File, Paths } from 'expo-file-system';
 import { listQueuedCaptures, removeQueuedCapture } from './captureQueue';
 import { files } from './files';
 
+jest.mock('expo-intent-launcher', () => ({}));
+
 function writeFile(file: File, text: string): File {
   file.create({ intermediates: true, overwrite: true });
   file.write(text);

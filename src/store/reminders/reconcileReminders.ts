@@ -1,5 +1,5 @@
 import type { Notifications, ScheduledNotification } from '../../services/notifications';
-import { createReminderNotification, type Reminder } from './selectReminders';
+import { getReminderNotification, type Reminder } from './selectReminders';
 
 interface ReconcileOptions {
   now: string;
@@ -9,6 +9,16 @@ interface ReconcileOptions {
 
 function isSameNotification(first: ScheduledNotification, second: ScheduledNotification | undefined): boolean {
   return first.triggerAt === second?.triggerAt && first.title === second.title && first.body === second.body;
+}
+
+function selectNearest(reminders: readonly Reminder[], now: string, maxCount: number): Reminder[] {
+  const upcoming = reminders.filter(({ triggerAt }) => triggerAt > now);
+  // The default sort runs no JavaScript comparator, which is slow without a JIT, so it narrows the list first.
+  const cutoffTime = upcoming.map(({ triggerAt }) => triggerAt).sort()[maxCount];
+  return upcoming
+    .filter(({ triggerAt }) => cutoffTime === undefined || triggerAt <= cutoffTime)
+    .sort((first, second) => Date.parse(first.triggerAt) - Date.parse(second.triggerAt))
+    .slice(0, maxCount);
 }
 
 /**
@@ -27,11 +37,8 @@ export async function reconcileReminders(
   const dueIds = new Set(reminders.filter(({ triggerAt }) => triggerAt <= now).map(({ id }) => id));
   // The system may deliver late, so a due notification that is still pending stays and counts towards the limit.
   const delayed = scheduled.filter(({ id }) => dueIds.has(id));
-  const upcoming = reminders
-    .filter(({ triggerAt }) => triggerAt > now)
-    .sort((first, second) => (first.triggerAt < second.triggerAt ? -1 : Number(first.triggerAt > second.triggerAt)))
-    .slice(0, Math.max(0, notifications.maxScheduledCount - delayed.length))
-    .map(createReminderNotification);
+  const freeSlotCount = Math.max(0, notifications.maxScheduledCount - delayed.length);
+  const upcoming = selectNearest(reminders, now, freeSlotCount).map(getReminderNotification);
 
   const upcomingIds = new Set(upcoming.map(({ id }) => id));
   for (const { id, kind } of [...scheduled, ...displayed]) {

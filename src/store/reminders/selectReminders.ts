@@ -40,7 +40,7 @@ export function selectReminders({ userId, openTasks, projects, snoozes }: Remind
 }
 
 /** The deadline is worded for the day on which the notification appears. */
-export function createReminderNotification({ id, triggerAt, task, project }: Reminder): ScheduledNotification {
+function createReminderNotification({ id, triggerAt, task, project }: Reminder): ScheduledNotification {
   const details = [
     task.deadline && formatDeadline(task.deadline, deviceZoneConverter.toWallClock(triggerAt).date),
     task.timeNeededMin && formatDuration(task.timeNeededMin),
@@ -54,4 +54,17 @@ export function createReminderNotification({ id, triggerAt, task, project }: Rem
     body: details.filter(Boolean).join(' · '),
     triggerAt,
   };
+}
+
+const notificationCache = new WeakMap<Task, { inputs: string; notification: ScheduledNotification }>();
+
+/** Cached per task record, because formatting dates is most of the cost of a reconcile. */
+export function getReminderNotification(reminder: Reminder): ScheduledNotification {
+  const { task, triggerAt, project } = reminder;
+  const inputs = `${triggerAt} ${new Date(triggerAt).getTimezoneOffset()} ${project?.name}`;
+  const cached = notificationCache.get(task);
+  if (cached?.inputs === inputs) return cached.notification;
+  const notification = createReminderNotification(reminder);
+  notificationCache.set(task, { inputs, notification });
+  return notification;
 }
