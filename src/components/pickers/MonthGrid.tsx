@@ -78,9 +78,9 @@ export function MonthGrid({ selectedDate, minDate = '', onSelect }: MonthGridPro
   const today = useToday();
   const { firstWeekday } = useServices().getLocale();
   const { dayLoads, dailyCapacityMin } = useDayLoads();
-  const [monthStartDate, setMonthStartDate] = useState(() =>
-    addMonthsToDate(selectedDate ?? (minDate > today ? minDate : today), 0, 1),
-  );
+  // A past date is usually being moved to the future, so its month is not the one to open on.
+  const initialDate = [selectedDate ?? minDate, today].reduce((latest, date) => (date > latest ? date : latest));
+  const [monthStartDate, setMonthStartDate] = useState(addMonthsToDate(initialDate, 0, 1));
   const gridStartDate = getWeekStartDate(monthStartDate, firstWeekday);
   const changeMonth = (monthCount: number) => setMonthStartDate(addMonthsToDate(monthStartDate, monthCount));
 

@@ -3,6 +3,7 @@ import { useState } from 'react';
 
 import { useCommit } from '../../hooks/useCommit';
 import { useServices } from '../../services/ServicesContext';
+import { sortByName } from '../../store/projects/sortByName';
 import { TextField } from '../form/TextField';
 import { Text } from '../Text';
 import { OptionDot } from './OptionDot';
@@ -35,9 +36,8 @@ export function TagPicker({ entity, tags, selectedIds, onChange }: TagPickerProp
     setQuery('');
   }
 
-  const options: Option[] = tags
+  const options: Option[] = sortByName(tags)
     .filter((tag) => normalizeName(tag.name).includes(normalizedQuery))
-    .sort((first, second) => first.name.localeCompare(second.name))
     .map((tag) => {
       const isSelected = selectedIds.includes(tag.id);
       return {

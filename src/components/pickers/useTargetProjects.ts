@@ -2,6 +2,7 @@ import { getProjectAccess, isProjectActive, type Project } from '@daymark/domain
 import { useMemo } from 'react';
 
 import { useAccount, useRecords, useServerNow } from '../../store/hooks';
+import { sortByName } from '../../store/projects/sortByName';
 
 /** The active projects by name, without those that the user may only read. */
 export function useTargetProjects(): Project[] {
@@ -10,10 +11,9 @@ export function useTargetProjects(): Project[] {
   const now = useServerNow();
   return useMemo(
     () =>
-      projects
+      sortByName(projects)
         .filter(isProjectActive)
-        .filter((project) => !account || getProjectAccess(project, account, account.ownerId, now).canEdit)
-        .sort((first, second) => first.name.localeCompare(second.name)),
+        .filter((project) => !account || getProjectAccess(project, account, account.ownerId, now).canEdit),
     [account, now, projects],
   );
 }

@@ -107,7 +107,14 @@ export function QuickAddChips({ quickAdd, onPickerClose }: QuickAddChipsProps) {
         .map(({ id, name }) => (
           <Chip key={id} icon="pricetag" label={name} onPress={editCategories} onRemove={() => clearCategory(id)} />
         ))}
-      {categoryIds.length === 0 && <Chip icon="pricetag-outline" label="Category" onPress={editCategories} />}
+      {categoryIds.length === 0 && (
+        <Chip
+          icon="pricetag-outline"
+          label={project?.shared ? undefined : 'Category'}
+          aria-label="Category"
+          onPress={editCategories}
+        />
+      )}
       <Chip
         icon={starred ? 'star' : 'star-outline'}
         aria-label="Star"

@@ -1,10 +1,10 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { Keyboard, Pressable, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useOverlay } from '../../components/overlay/useOverlay';
 import { SurfaceContext } from '../../components/surface';
+import { useDiscardConfirmation } from '../../hooks/useDiscardConfirmation';
 import type { ScreenProps } from '../../navigation/routeTable';
 import { createThemedStyles, radii, sizes, spacing } from '../../theme';
 import { DictationFailureBanner } from './DictationFailureBanner';
@@ -18,16 +18,10 @@ export function QuickAddScreen({ route: { params } }: ScreenProps<QuickAddParamL
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const navigation = useNavigation();
-  const { confirm } = useOverlay();
   const quickAdd = useQuickAdd(params);
   const dictation = useDictation(params?.shouldDictate ?? false, quickAdd.appendTranscript);
 
-  usePreventRemove(quickAdd.text.trim() !== '', ({ data }) => {
-    const question = { title: 'Discard this task?', confirmLabel: 'Discard', cancelLabel: 'Keep editing' };
-    void confirm({ ...question, isDestructive: true }).then(
-      (isConfirmed) => isConfirmed && navigation.dispatch(data.action),
-    );
-  });
+  useDiscardConfirmation(quickAdd.text.trim() !== '');
 
   function closeCard() {
     Keyboard.dismiss();
@@ -44,6 +38,7 @@ export function QuickAddScreen({ route: { params } }: ScreenProps<QuickAddParamL
       />
       <KeyboardAvoidingView
         behavior="padding"
+        pointerEvents="box-none"
         keyboardVerticalOffset={-insets.bottom}
         style={[styles.container, { paddingTop: insets.top + sizes.touchTarget }]}
       >
@@ -80,7 +75,7 @@ export function QuickAddScreen({ route: { params } }: ScreenProps<QuickAddParamL
 const useStyles = createThemedStyles(({ colors }) => ({
   fill: { flex: 1 },
   backdrop: { backgroundColor: colors.backdrop },
-  container: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
+  container: { flex: 1, justifyContent: 'flex-end' },
   card: {
     flexShrink: 1,
     marginHorizontal: sizes.cardMargin,

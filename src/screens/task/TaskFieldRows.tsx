@@ -58,7 +58,7 @@ function describeReminder({ reminderAt, deadline }: Task, today: string): string
 
 function describeRepeat({ repeat, deadline }: Task, deviceTimeZone: string): string | undefined {
   if (repeat === null || deadline === null) return undefined;
-  const zoneText = repeat.timeZone === deviceTimeZone ? '' : ` (${formatTimeZone(repeat.timeZone)} time)`;
+  const zoneText = repeat.timeZone === deviceTimeZone ? '' : `\n${formatTimeZone(repeat.timeZone)} time`;
   return formatRepeatRule(repeat, deadline) + zoneText;
 }
 
