@@ -1,16 +1,9 @@
-import type { Project, TagSummary, Task } from '@daymark/domain';
+import { compareBySortKey, type Project, type TagSummary, type Task } from '@daymark/domain';
 
+import { compareByCreation } from '../comments/projectActivity';
 import { EXPORT_FORMAT, EXPORT_VERSION, type ExportDocument, type ExportedTask } from './exportFormat';
 import { visitInSlices } from './slices';
 import type { TransferSnapshot } from './transferSnapshot';
-
-function compareText(left: string, right: string): number {
-  return Number(left > right) - Number(left < right);
-}
-
-function compareByManualOrder(left: Pick<Task, 'sortKey' | 'createdAt'>, right: Pick<Task, 'sortKey' | 'createdAt'>) {
-  return compareText(left.sortKey, right.sortKey) || compareText(left.createdAt, right.createdAt);
-}
 
 /** The user's own tags, and other members' tags that shared projects embed. */
 function collectTags(tags: readonly TagSummary[]): TagSummary[] {
@@ -42,12 +35,12 @@ function exportTask(task: Task, { reader, user }: TransferSnapshot): ExportedTas
     checklistItems: reader
       .listTaskChildren('checklistItem', task.id)
       .filter((item) => !item.deleted)
-      .sort(compareByManualOrder)
+      .sort(compareBySortKey)
       .map(({ name, isChecked }) => ({ name, isChecked })),
     comments: reader
       .listTaskChildren('comment', task.id)
       .filter((comment) => !comment.deleted)
-      .sort((left, right) => compareText(left.createdAt, right.createdAt))
+      .sort(compareByCreation)
       .map(({ id, body, authorId, createdAt }) => ({
         body,
         authorName: authorId === user.id ? null : getMemberName(project, authorId),
@@ -60,7 +53,7 @@ function exportTask(task: Task, { reader, user }: TransferSnapshot): ExportedTas
 export async function createExportDocument(snapshot: TransferSnapshot, now: string): Promise<ExportDocument> {
   const { user, account, projects } = snapshot;
   const tasks: ExportedTask[] = [];
-  await visitInSlices([...snapshot.tasks].sort(compareByManualOrder), (task) => tasks.push(exportTask(task, snapshot)));
+  await visitInSlices([...snapshot.tasks].sort(compareBySortKey), (task) => tasks.push(exportTask(task, snapshot)));
   return {
     format: EXPORT_FORMAT,
     version: EXPORT_VERSION,

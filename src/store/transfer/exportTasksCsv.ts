@@ -29,7 +29,7 @@ function formatDateCell(value: string | null, zone: ZoneConverter): string | nul
 export async function formatTasksCsv(
   document: ExportDocument,
   zone: ZoneConverter,
-  formatRepeat: (repeat: RepeatRule) => string,
+  formatRepeat: (repeat: RepeatRule, deadline: string) => string,
 ): Promise<string> {
   const namesById = new Map([...document.projects, ...document.categories].map(({ id, name }) => [id, name]));
   const rows: CsvCell[][] = [COLUMN_NAMES];
@@ -42,7 +42,7 @@ export async function formatTasksCsv(
       task.categoryIds.flatMap((id) => namesById.get(id) ?? []).join(', '),
       task.starred ? 'Yes' : null,
       task.assigneeName,
-      task.repeat && formatRepeat(task.repeat),
+      task.repeat && task.deadline && formatRepeat(task.repeat, task.deadline),
       formatDateCell(task.reminderAt, zone),
       formatDateCell(task.completedAt, zone),
       task.checklistItems.map((item) => `${item.isChecked ? '[x]' : '[ ]'} ${item.name}`).join('\n'),

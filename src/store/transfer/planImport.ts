@@ -1,6 +1,7 @@
-import { type ChangeDraft, draftCreation } from '@daymark/domain';
+import { type ChangeDraft, compareBySortKey, draftCreation } from '@daymark/domain';
 import { generateKeyBetween, generateNKeysBetween } from 'fractional-indexing';
 
+import { createSortKeyAfter } from '../tasks/manualOrder';
 import { createIdDeriver, deriveUndeletedId } from './importIds';
 import type { ImportedFile, ImportedTask, ImportedTemplate, Omission } from './importModel';
 import { createProjectPlanner } from './projectPlanner';
@@ -22,10 +23,10 @@ export interface ImportPlan {
   omissions: Omission[];
 }
 
-function findLastSortKey({ tasks }: TransferSnapshot): string | null {
-  return (
-    tasks.reduce((last, task) => (task.projectId === null && task.sortKey > last ? task.sortKey : last), '') || null
-  );
+/** Imported tasks follow the Inbox's manually ordered ones. */
+function createFirstSortKey({ tasks }: TransferSnapshot): string {
+  const orderedTasks = tasks.filter((task) => task.projectId === null && task.sortKey !== '');
+  return createSortKeyAfter(orderedTasks.sort(compareBySortKey));
 }
 
 /** Decides what `files` add to the workspace. It writes nothing. */
@@ -45,7 +46,7 @@ export async function planImport(
   const omissions = files.flatMap((file) => file.omissions);
   const counts = { task: 0, checklistItem: 0, comment: 0, template: 0 };
   let duplicateTaskCount = 0;
-  let sortKey = findLastSortKey(snapshot);
+  let sortKey = createFirstSortKey(snapshot);
 
   function claimId(entity: 'task' | 'template', id: string): boolean {
     if (plannedIds.has(id) || reader.getRecord(entity, id)) return false;
@@ -75,6 +76,8 @@ export async function planImport(
     const { name, note, checklistItems, commentBodies, hasLongName } = fitTaskText(task);
     const categoryIds = categories.resolveNames(task.categoryNames);
     const itemSortKeys = generateNKeysBetween(null, null, checklistItems.length);
+    // Comments with the same time are displayed in id order.
+    const commentIds = commentBodies.map((_body, index) => deriveId(`${taskId}/comment/${index}`)).sort();
     sortKey = generateKeyBetween(sortKey, null);
     recordGroups.push([
       draftCreation('task', taskId, { ...task.fields, projectId, name, note, categoryIds, sortKey }),
@@ -85,9 +88,7 @@ export async function planImport(
           sortKey: itemSortKeys[index],
         }),
       ),
-      ...commentBodies.map((body, index) =>
-        draftCreation('comment', deriveId(`${taskId}/comment/${index}`), { taskId, body }),
-      ),
+      ...commentIds.map((id, index) => draftCreation('comment', id, { taskId, body: commentBodies[index] })),
     ]);
     counts.checklistItem += checklistItems.length;
     counts.comment += commentBodies.length;

@@ -101,6 +101,17 @@ describe('Todoist import', () => {
     expect(tasks[0]?.deadline).toBe(expectedDeadline);
   });
 
+  it.each([
+    ['14/03/2027', '03/02/2027'],
+    ['3/14/2027', '2/3/2027'],
+    ['14.03.2027', '3.2.2027'],
+    ['2027/03/14', '2027/02/03'],
+  ])('takes the order of day and month from %s to read %s', async (firstDate, secondDate) => {
+    const { tasks } = await importFile(buildCsv({ CONTENT: 'A', DATE: firstDate }, { CONTENT: 'B', DATE: secondDate }));
+
+    expect(tasks.map((task) => task.deadline)).toEqual(['2027-03-14', '2027-02-03']);
+  });
+
   it('reads a repeat phrase', async () => {
     const { tasks } = await importFile(buildCsv({ CONTENT: 'A', DATE: 'every friday at 4pm' }));
 

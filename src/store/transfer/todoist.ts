@@ -79,7 +79,7 @@ export async function readTodoistRows(
 ): Promise<ImportedFile> {
   const projectName = getProjectName(fileName);
   const projectKey = projectName === 'Inbox' ? null : projectName;
-  const parseSchedule = createScheduleParser(environment);
+  const parseSchedule = createScheduleParser(rows, environment);
   const generateKey = createKeyGenerator();
   const nodes: TaskNode[] = [];
   const omissions: Omission[] = [];

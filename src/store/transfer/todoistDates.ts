@@ -2,6 +2,7 @@ import { isTimedDeadline, parseSchedulePhrase } from '@daymark/domain';
 
 import type { CsvRow } from './csvTable';
 import { type ImportedTask, type ImportEnvironment, keepInNote } from './importModel';
+import { createDateNormalizer } from './numericDates';
 
 const MONTH_NAME = /\b(jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)/i;
 const REPEAT_WORD = /\b(every|ev|after|daily|weekly|monthly|yearly)\b/i;
@@ -11,7 +12,8 @@ type Schedule = ReturnType<typeof parseSchedulePhrase>;
 export type ScheduleParser = (phrase: string) => Schedule;
 
 /** Memoises by phrase, because most tasks of a project share a few phrases. */
-export function createScheduleParser(environment: ImportEnvironment): ScheduleParser {
+export function createScheduleParser(rows: readonly CsvRow[], environment: ImportEnvironment): ScheduleParser {
+  const normalizeDate = createDateNormalizer(rows.flatMap((row) => Object.values(getDatePhrases(row))));
   // Todoist omits the year, so "4 Jan" exported a week later is overdue, not due in 51 weeks.
   const windowStart = new Date(Date.parse(environment.now) - OVERDUE_WINDOW_MS).toISOString();
   const schedulesByPhrase = new Map<string, Schedule>();
@@ -19,7 +21,7 @@ export function createScheduleParser(environment: ImportEnvironment): SchedulePa
     if (!schedulesByPhrase.has(phrase)) {
       const isSingleDate = MONTH_NAME.test(phrase) && !REPEAT_WORD.test(phrase);
       const now = isSingleDate ? windowStart : environment.now;
-      schedulesByPhrase.set(phrase, parseSchedulePhrase(phrase, { ...environment, now }));
+      schedulesByPhrase.set(phrase, parseSchedulePhrase(normalizeDate(phrase), { ...environment, now }));
     }
     return schedulesByPhrase.get(phrase) ?? null;
   };

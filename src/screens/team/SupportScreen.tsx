@@ -1,0 +1,62 @@
+import { supportRequestSchema } from '@daymark/domain';
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { FormikProvider, useFormik } from 'formik';
+import { useEffect, useState } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Button } from '../../components/Button';
+import { createValidator } from '../../components/form/createValidator';
+import { FormField } from '../../components/form/FormField';
+import { useOverlay } from '../../components/overlay/useOverlay';
+import { Screen } from '../../components/screen/Screen';
+import { Text } from '../../components/Text';
+import { useServerAction, useUser } from '../../store/hooks';
+import { FailureBanner } from '../auth/FailureBanner';
+
+export function SupportScreen() {
+  const navigation = useNavigation();
+  const email = useUser()?.email;
+  const { confirm, showToast } = useOverlay();
+  const [isSent, setIsSent] = useState(false);
+  const { runAction, isRunning, failure } = useServerAction(
+    (api, body: { subject: string; message: string }) => api.POST('/team/support', { body }),
+    { support_unavailable: 'This server has no support address. Contact whoever runs it.' },
+  );
+  const form = useFormik({
+    initialValues: { subject: '', message: '' },
+    validate: createValidator(supportRequestSchema),
+    onSubmit: async (values) => setIsSent((await runAction(supportRequestSchema.parse(values))).isSuccess),
+  });
+
+  usePreventRemove(form.dirty && !isSent, async ({ data }) => {
+    const options = { title: 'Discard your message?', confirmLabel: 'Discard', cancelLabel: 'Keep writing' };
+    if (await confirm({ ...options, isDestructive: true })) navigation.dispatch(data.action);
+  });
+  useEffect(() => {
+    if (!isSent) return;
+    navigation.goBack();
+    showToast('Message sent. We’ll answer by e-mail.');
+  }, [isSent, navigation, showToast]);
+
+  return (
+    <Screen
+      title="Priority support"
+      layout="form"
+      surface="card"
+      footer={<Button label="Send message" isLoading={isRunning} onPress={form.submitForm} />}
+    >
+      <Text variant="rowRegular" color="textSecondary">
+        Messages from teams are answered first. We’ll reply to {email}.
+      </Text>
+      <FailureBanner failure={failure} onRetry={form.submitForm} />
+      <FormikProvider value={form}>
+        <FormField name="subject" label="Subject" />
+        <FormField name="message" label="Message" multiline textAlignVertical="top" style={styles.message} />
+      </FormikProvider>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  message: { minHeight: 160 },
+});
