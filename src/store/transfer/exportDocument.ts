@@ -1,6 +1,5 @@
 import { compareBySortKey, type Project, type TagSummary, type Task } from '@daymark/domain';
 
-import { compareByCreation } from '../comments/projectActivity';
 import { EXPORT_FORMAT, EXPORT_VERSION, type ExportDocument, type ExportedTask } from './exportFormat';
 import { visitInSlices } from './slices';
 import type { TransferSnapshot } from './transferSnapshot';
@@ -40,7 +39,7 @@ function exportTask(task: Task, { reader, user }: TransferSnapshot): ExportedTas
     comments: reader
       .listTaskChildren('comment', task.id)
       .filter((comment) => !comment.deleted)
-      .sort(compareByCreation)
+      .sort((left, right) => (left.createdAt + left.id < right.createdAt + right.id ? -1 : 1))
       .map(({ id, body, authorId, createdAt }) => ({
         body,
         authorName: authorId === user.id ? null : getMemberName(project, authorId),
