@@ -13,6 +13,7 @@ export interface Reminder {
   /** The notification id. */
   id: string;
   triggerAt: string;
+  recipientIds: string[];
   task: Task;
   project: Project | undefined;
 }
@@ -25,16 +26,29 @@ export interface ReminderSource {
   snoozes: Record<string, string>;
 }
 
+// A record keeps its identity until it changes, so a reconcile derives and formats only what changed since the last.
+const remindersByTask = new WeakMap<Task, Reminder>();
+const notificationsByReminder = new WeakMap<Reminder, { utcOffset: number; notification: ScheduledNotification }>();
+
+function getReminder(task: Task, triggerAt: string, project: Project | undefined): Reminder {
+  const cached = remindersByTask.get(task);
+  if (cached && cached.project === project) return cached;
+  const recipientIds = getReminderRecipientIds(task, project);
+  const reminder = { id: getReminderNotificationId(task), triggerAt, recipientIds, task, project };
+  remindersByTask.set(task, reminder);
+  return reminder;
+}
+
 /** The user's reminders, past ones included, in no order. */
 export function selectReminders({ userId, openTasks, projects, snoozes }: ReminderSource): Reminder[] {
   const projectsById = new Map<string | null, Project>(projects.map((project) => [project.id, project]));
   const reminders: Reminder[] = [];
   for (const task of openTasks) {
     if (task.reminderAt === null) continue;
-    const project = projectsById.get(task.projectId);
-    if (!getReminderRecipientIds(task, project).includes(userId)) continue;
-    const id = getReminderNotificationId(task);
-    reminders.push({ id, triggerAt: snoozes[id] ?? task.reminderAt, task, project });
+    const reminder = getReminder(task, task.reminderAt, projectsById.get(task.projectId));
+    if (!reminder.recipientIds.includes(userId)) continue;
+    const snoozeEnd = snoozes[reminder.id];
+    reminders.push(snoozeEnd === undefined ? reminder : { ...reminder, triggerAt: snoozeEnd });
   }
   return reminders;
 }
@@ -56,15 +70,11 @@ function createReminderNotification({ id, triggerAt, task, project }: Reminder):
   };
 }
 
-const notificationCache = new WeakMap<Task, { inputs: string; notification: ScheduledNotification }>();
-
-/** Cached per task record, because formatting dates is most of the cost of a reconcile. */
 export function getReminderNotification(reminder: Reminder): ScheduledNotification {
-  const { task, triggerAt, project } = reminder;
-  const inputs = `${triggerAt} ${new Date(triggerAt).getTimezoneOffset()} ${project?.name}`;
-  const cached = notificationCache.get(task);
-  if (cached?.inputs === inputs) return cached.notification;
+  const utcOffset = new Date(reminder.triggerAt).getTimezoneOffset();
+  const cached = notificationsByReminder.get(reminder);
+  if (cached?.utcOffset === utcOffset) return cached.notification;
   const notification = createReminderNotification(reminder);
-  notificationCache.set(task, { inputs, notification });
+  notificationsByReminder.set(reminder, { utcOffset, notification });
   return notification;
 }
