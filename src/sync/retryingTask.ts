@@ -22,6 +22,7 @@ export class RetryingTask {
   /** The failure of the last run. */
   error: unknown;
   private failureCount = 0;
+  private isRerunNeeded = false;
   private currentRun: Promise<boolean> | undefined;
   private nextRun: Promise<boolean> | undefined;
   private retryTimer: ReturnType<typeof setTimeout> | undefined;
@@ -42,14 +43,16 @@ export class RetryingTask {
       return this.nextRun;
     }
     this.cancelRetry();
+    this.isRerunNeeded = false;
     this.currentRun = this.executeOnce();
     this.options.onStateChange();
     return this.currentRun;
   }
 
-  /** Does nothing during a back-off, whose retry does the work. */
+  /** Like `runNow`, but never shortens a back-off: after a failure, the retry does the work. */
   scheduleRun(): void {
-    if (this.retryTimer === undefined) void this.runNow();
+    if (this.currentRun) this.isRerunNeeded = true;
+    else if (this.retryTimer === undefined) void this.runNow();
   }
 
   async waitForCurrentRun(): Promise<void> {
@@ -74,8 +77,10 @@ export class RetryingTask {
         this.retryTimer = setTimeout(() => void this.runNow(), getRetryDelayMs(this.failureCount, error));
       }
     }
+    const isSuccess = this.failureCount === 0;
     this.currentRun = undefined;
     this.options.onStateChange();
-    return this.failureCount === 0;
+    if (isSuccess && this.isRerunNeeded) this.scheduleRun();
+    return isSuccess;
   }
 }

@@ -18,7 +18,9 @@ function listGroups(device: SimulatedDevice): RejectedGroup[] {
 }
 
 /** Runs `editOffline` in a project whose access the user loses before the next sync. */
-async function rejectEdits<Result>(editOffline: (device: SimulatedDevice, projectId: string, taskId: string) => Result) {
+async function rejectEdits<Result>(
+  editOffline: (device: SimulatedDevice, projectId: string, taskId: string) => Result,
+) {
   const { device, server, listServerTaskNames } = await openMemoryDevice();
   const project = buildProject();
   const task = buildTask({ name: 'Draft homepage', projectId: project.id });

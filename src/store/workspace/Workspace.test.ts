@@ -136,7 +136,8 @@ describe('launch', () => {
     const tasks = [buildTask({ name: 'Open' }), recentTask, oldTask];
     context.server.writeRecords(tasks.map((record) => ({ entity: 'task', record })));
     await context.device.sync();
-    const listLoadedNames = () => Array.from(context.device.workspace.reader.iterateRecords('task'), ({ name }) => name);
+    const listLoadedNames = () =>
+      Array.from(context.device.workspace.reader.iterateRecords('task'), ({ name }) => name);
     return { ...context, oldTask, listLoadedNames };
   }
 
