@@ -6,17 +6,17 @@ import type { TextInput } from 'react-native';
 import { z } from 'zod';
 
 import { Button } from '../../components/Button';
+import { FailureBanner } from '../../components/FailureBanner';
 import { createValidator } from '../../components/form/createValidator';
 import { FormField } from '../../components/form/FormField';
+import { PromptLink } from '../../components/PromptLink';
 import { Screen } from '../../components/screen/Screen';
 import { Text } from '../../components/Text';
 import type { ScreenProps } from '../../navigation/routeTable';
 import { useAsyncAction, useSession } from '../../store/hooks';
 import { ButtonGroup } from './ButtonGroup';
-import { FailureBanner } from './FailureBanner';
 import { EmailField, NewPasswordField } from './fields';
 import { GoogleButton } from './GoogleButton';
-import { PromptLink } from './PromptLink';
 import type { AuthParamList } from './routes';
 
 const formSchema = z.object({ displayName: displayNameSchema, email: emailSchema, password: newPasswordSchema });

@@ -1,7 +1,7 @@
 import { Button } from '../../components/Button';
+import { FailureBanner } from '../../components/FailureBanner';
 import { useServices } from '../../services/ServicesContext';
 import { useAsyncAction, useSession } from '../../store/hooks';
-import { FailureBanner } from './FailureBanner';
 
 const FAILURE_MESSAGES = { invalid_id_token: 'Google couldn’t confirm who you are. Try again, or use your e-mail.' };
 

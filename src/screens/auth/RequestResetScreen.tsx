@@ -4,13 +4,13 @@ import { FormikProvider, useFormik } from 'formik';
 import { z } from 'zod';
 
 import { Button } from '../../components/Button';
+import { FailureBanner } from '../../components/FailureBanner';
 import { createValidator } from '../../components/form/createValidator';
 import { Screen } from '../../components/screen/Screen';
 import { Text } from '../../components/Text';
 import type { ScreenProps } from '../../navigation/routeTable';
 import { useAsyncAction, useSession } from '../../store/hooks';
 import { ButtonGroup } from './ButtonGroup';
-import { FailureBanner } from './FailureBanner';
 import { EmailField } from './fields';
 import type { AuthParamList } from './routes';
 

@@ -10,16 +10,16 @@ import { z } from 'zod';
 import { AppMark } from '../../components/AppMark';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
+import { FailureBanner } from '../../components/FailureBanner';
 import { createValidator } from '../../components/form/createValidator';
+import { PromptLink } from '../../components/PromptLink';
 import { SurfaceContext } from '../../components/surface';
 import { Text } from '../../components/Text';
 import { useAsyncAction, useSession } from '../../store/hooks';
 import { createThemedStyles, sizes, spacing } from '../../theme';
 import { ButtonGroup } from './ButtonGroup';
-import { FailureBanner } from './FailureBanner';
 import { EmailField, PasswordField } from './fields';
 import { GoogleButton } from './GoogleButton';
-import { PromptLink } from './PromptLink';
 
 const formSchema = z.object({ email: emailSchema, password: z.string().min(1, 'Enter your password.') });
 const FAILURE_MESSAGES = { invalid_credentials: 'That e-mail and password don’t match.' };

@@ -10,7 +10,7 @@ import { Text } from '../../components/Text';
 import { formatCount } from '../../format';
 import { useAccount, useAsyncAction, useRecords, useSession, useUser } from '../../store/hooks';
 import { useOwnedFiles } from '../../store/plans/useOwnedFiles';
-import { FailureBanner } from '../auth/FailureBanner';
+import { FailureBanner } from '../../components/FailureBanner';
 
 export function DeleteAccountScreen() {
   const navigation = useNavigation();

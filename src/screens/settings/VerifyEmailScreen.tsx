@@ -10,8 +10,8 @@ import { useOverlay } from '../../components/overlay/useOverlay';
 import { Screen } from '../../components/screen/Screen';
 import { Text } from '../../components/Text';
 import { useServerAction, useUser } from '../../store/hooks';
-import { FailureBanner } from '../auth/FailureBanner';
-import { PromptLink } from '../auth/PromptLink';
+import { FailureBanner } from '../../components/FailureBanner';
+import { PromptLink } from '../../components/PromptLink';
 
 const formSchema = z.object({ code: mailedCodeSchema });
 

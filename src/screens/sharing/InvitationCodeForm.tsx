@@ -10,7 +10,7 @@ import { Screen } from '../../components/screen/Screen';
 import { Text } from '../../components/Text';
 import { useServerAction } from '../../store/hooks';
 import type { ReceivedInvitation } from '../../store/sharing/invitationHooks';
-import { FailureBanner } from '../auth/FailureBanner';
+import { FailureBanner } from '../../components/FailureBanner';
 
 const formSchema = z.object({ code: invitationCodeSchema });
 

@@ -11,7 +11,7 @@ import { Screen } from '../../components/screen/Screen';
 import { useOpenProject } from '../../hooks/useOpenProject';
 import { useAsyncAction, useWorkspace } from '../../store/hooks';
 import { type ReceivedInvitation, useInvalidateInvitations } from '../../store/sharing/invitationHooks';
-import { FailureBanner } from '../auth/FailureBanner';
+import { FailureBanner } from '../../components/FailureBanner';
 import { usePlan } from './usePlan';
 
 const RESPONSE_MESSAGES = {

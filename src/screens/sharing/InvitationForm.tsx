@@ -10,7 +10,7 @@ import { useOverlay } from '../../components/overlay/useOverlay';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { useServerAction, useUser } from '../../store/hooks';
 import { useInvalidateInvitations } from '../../store/sharing/invitationHooks';
-import { FailureBanner } from '../auth/FailureBanner';
+import { FailureBanner } from '../../components/FailureBanner';
 import { EmailField } from '../auth/fields';
 import { ROLE_LABELS, SEND_INVITATION_MESSAGES } from './messages';
 

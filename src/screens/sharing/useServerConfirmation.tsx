@@ -4,7 +4,7 @@ import { Button } from '../../components/Button';
 import { useOverlay } from '../../components/overlay/useOverlay';
 import type { FailureMessages } from '../../store/failure';
 import { useServerAction } from '../../store/hooks';
-import { FailureBanner } from '../auth/FailureBanner';
+import { FailureBanner } from '../../components/FailureBanner';
 
 interface ConfirmationRequest {
   confirmLabel: string;

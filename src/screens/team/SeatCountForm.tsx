@@ -8,7 +8,7 @@ import { createValidator } from '../../components/form/createValidator';
 import { FormField } from '../../components/form/FormField';
 import { IconButton } from '../../components/IconButton';
 import { useServerAction } from '../../store/hooks';
-import { FailureBanner } from '../auth/FailureBanner';
+import { FailureBanner } from '../../components/FailureBanner';
 
 interface SeatCountFormProps {
   seats: number;

@@ -11,7 +11,7 @@ import { useOverlay } from '../../components/overlay/useOverlay';
 import { Screen } from '../../components/screen/Screen';
 import { Text } from '../../components/Text';
 import { useServerAction, useUser } from '../../store/hooks';
-import { FailureBanner } from '../auth/FailureBanner';
+import { FailureBanner } from '../../components/FailureBanner';
 
 export function SupportScreen() {
   const navigation = useNavigation();

@@ -14,7 +14,7 @@ import type { ScreenProps } from '../../navigation/routeTable';
 import { type PlanSummary, usePlan } from '../../store/plans/usePlan';
 import { usePlanOffers } from '../../store/plans/usePlanOffers';
 import { spacing } from '../../theme';
-import { FailureBanner } from '../auth/FailureBanner';
+import { FailureBanner } from '../../components/FailureBanner';
 import { PlanOption } from './PlanOption';
 import { describeUpgradeReason, type UpgradeReason } from './planText';
 import { findOffer, formatMonthlyPrice, formatTotalPrice, getYearlySavingPercent } from './pricing';

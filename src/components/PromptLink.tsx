@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 
-import { Button, type ButtonProps } from '../../components/Button';
-import { Text } from '../../components/Text';
-import { spacing } from '../../theme';
+import { Button, type ButtonProps } from './Button';
+import { Text } from './Text';
+import { spacing } from '../theme';
 
 /** A question with the link that answers it. */
 export function PromptLink({ prompt, ...buttonProps }: { prompt: string } & ButtonProps) {

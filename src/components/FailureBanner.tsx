@@ -1,5 +1,5 @@
-import { Banner } from '../../components/Banner';
-import type { Failure } from '../../store/failure';
+import { Banner } from './Banner';
+import type { Failure } from '../store/failure';
 
 export function FailureBanner({ failure, onRetry }: { failure: Failure | undefined; onRetry: () => void }) {
   if (!failure) return null;
