@@ -29,7 +29,7 @@ test('calendar on a small phone with large text', async ({ server, openDevice })
   const page = await openDevice({ user: await server.getSeededUser('maya'), ...SMALL_PHONE_WITH_LARGE_TEXT });
   await openTab(page, 'Calendar');
   await captureScreen(page, 'calendar/week-small');
-  await page.getByRole('radio', { name: 'Day' }).click();
+  await getButton(page, 'Show the day').click();
   await getButton(page, /^Review homepage copy/).scrollIntoViewIfNeeded();
   await captureScreen(page, 'calendar/day-small');
 });

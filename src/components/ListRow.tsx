@@ -49,15 +49,25 @@ export function ListRow({ title, titleContent, description, leading, onPress, ac
           {content}
         </View>
       )}
-      {accessory}
+      {accessory && <View style={styles.accessory}>{accessory}</View>}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, paddingEnd: spacing.md },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    columnGap: spacing.sm,
+    paddingEnd: spacing.md,
+  },
+  accessory: { paddingVertical: spacing.xs },
   main: {
-    flex: 1,
+    flexGrow: 1,
+    // An accessory that leaves less than this, as with large text, moves to its own line.
+    flexBasis: 190,
     minHeight: sizes.touchTarget + spacing.xs,
     flexDirection: 'row',
     alignItems: 'center',

@@ -1,7 +1,7 @@
 import type { ColorName, ProjectRole, RepeatRule, Task } from '@daymark/domain';
 
 export const SEED_USER_NAMES = {
-  maya: 'Maya Ellis',
+  maya: 'Maya Adler',
   rosa: 'Rosa Ortiz',
   tariq: 'Tariq Khan',
   june: 'June Lee',

@@ -2,7 +2,8 @@ import { inArray } from 'drizzle-orm';
 
 import { hashPassword } from '../../src/auth/passwords';
 import { users } from '../../src/auth/tables';
-import { setPlan } from '../../src/billing/subscription';
+import { setTrialEnd } from '../../src/billing/subscription';
+import { addMilliseconds, DAY_MS } from '../../src/clock';
 import { runInTransaction } from '../../src/database/transaction';
 import type { Dependencies } from '../../src/dependencies';
 import { SEED_USER_KEYS } from './definitions';
@@ -39,7 +40,7 @@ export async function seedDevelopmentData(dependencies: Dependencies): Promise<T
       await seedWorkspace(transaction, workspace, seedUsers);
     }
     // Last, because the free plan refuses tasks for Finn's archived project.
-    await setPlan(transaction, seedUsers.finn.accountId, 'free');
+    await setTrialEnd(transaction, seedUsers.finn.accountId, addMilliseconds(transaction.now, -20 * DAY_MS));
   });
   return TEST_LOGINS;
 }

@@ -2,10 +2,9 @@ import { addDaysToDate, DEFAULT_USER_PREFERENCES, getWeekStartDate } from '@daym
 import { useEffect, useRef, useState } from 'react';
 
 import { Screen } from '../../components/screen/Screen';
-import { SegmentedControl } from '../../components/SegmentedControl';
 import { SkeletonRows } from '../../components/SkeletonRows';
 import type { TaskListHandle } from '../../components/tasks/TaskList';
-import { formatDate, formatDuration } from '../../format';
+import { formatDate } from '../../format';
 import { usePreference } from '../../hooks/usePreference';
 import { useQuickAddDefaults } from '../../hooks/useQuickAddDefaults';
 import { useServices } from '../../services/ServicesContext';
@@ -13,26 +12,17 @@ import { useHasLoaded, useToday, useUser } from '../../store/hooks';
 import { DayAgenda } from './DayAgenda';
 import { formatDayLoad } from './dayLoad';
 import { useCalendarWeek } from './useCalendarWeek';
+import { type CalendarView, ViewSwitch } from './ViewSwitch';
 import { WeekAgenda } from './WeekAgenda';
 import { WeekNavigator } from './WeekNavigator';
 import { WeekStrip } from './WeekStrip';
-
-const VIEW_OPTIONS = [
-  { value: 'day', label: 'Day' },
-  { value: 'week', label: 'Week' },
-] as const;
-
-function describeLoad(plannedMin: number, capacityMin = Infinity): string | undefined {
-  if (plannedMin > capacityMin) return formatDayLoad(plannedMin, capacityMin);
-  return plannedMin > 0 ? `${formatDuration(plannedMin)} planned` : undefined;
-}
 
 export function CalendarScreen() {
   const today = useToday();
   const hasLoaded = useHasLoaded();
   const user = useUser() ?? DEFAULT_USER_PREFERENCES;
   const { firstWeekday } = useServices().getLocale();
-  const [view, setView] = usePreference<'day' | 'week'>('calendarView', 'week');
+  const [view, setView] = usePreference<CalendarView>('calendarView', 'week');
   // `null` follows today, also past midnight.
   const [chosenDate, setChosenDate] = useState<string | null>(null);
   const agendaRef = useRef<TaskListHandle>(null);
@@ -48,6 +38,15 @@ export function CalendarScreen() {
 
   useQuickAddDefaults({ deadline: selectedDate });
   useEffect(() => agendaRef.current?.scrollToSection(selectedDate), [selectedDate]);
+
+  function describeLoad(): string | undefined {
+    const plannedMin = view === 'day' ? (selectedDay?.plannedMin ?? 0) : weekPlannedMin;
+    const capacityMin = view === 'day' ? user.dailyCapacityMin : Infinity;
+    const loadText = formatDayLoad(plannedMin, capacityMin);
+    // In another week, the navigator's Today button takes the room of the last word.
+    const hasRoom = plannedMin <= capacityMin && days.some((day) => day.date === today);
+    return loadText && hasRoom ? `${loadText} planned` : loadText;
+  }
 
   function renderAgenda() {
     if (!hasLoaded) return <SkeletonRows />;
@@ -68,13 +67,9 @@ export function CalendarScreen() {
       layout="fixed"
       leading="none"
       title={formatDate(selectedDate, 'month')}
-      actions={<SegmentedControl label="View" options={VIEW_OPTIONS} value={view} onChange={setView} />}
+      actions={<ViewSwitch view={view} onChange={setView} />}
       subtitle={<WeekNavigator startDate={startDate} {...selection} />}
-      subtitleEnd={
-        view === 'day'
-          ? describeLoad(selectedDay?.plannedMin ?? 0, user.dailyCapacityMin)
-          : describeLoad(weekPlannedMin)
-      }
+      subtitleEnd={describeLoad()}
     >
       <WeekStrip days={days} user={user} {...selection} />
       {renderAgenda()}

@@ -6,7 +6,7 @@ import { Card } from '../../components/Card';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { formatDate } from '../../format';
-import { createThemedStyles, radii, spacing } from '../../theme';
+import { createThemedStyles, radii, spacing, useIsLargeText } from '../../theme';
 import { formatDayLoad } from './dayLoad';
 
 interface WeekStripProps {
@@ -24,6 +24,7 @@ const MAX_TEXT_SCALE = 1.2;
 /** The days of one week, each with its load against the user's hours. A horizontal fling changes the week. */
 export function WeekStrip({ days, today, selectedDate, user, onSelectDate, onStepWeek }: WeekStripProps) {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const flingGesture = Gesture.Exclusive(
     Gesture.Fling()
       .direction(Directions.LEFT)
@@ -51,7 +52,7 @@ export function WeekStrip({ days, today, selectedDate, user, onSelectDate, onSte
         style={styles.day}
       >
         <Text variant="metadata" color="textSecondary" numberOfLines={1} maxFontSizeMultiplier={MAX_TEXT_SCALE}>
-          {formatDate(date, 'weekdayShort')}
+          {formatDate(date, isLargeText ? 'weekdayNarrow' : 'weekdayShort')}
         </Text>
         <View style={[styles.number, date === today && styles.todayNumber, isSelected && styles.selectedNumber]}>
           <Text

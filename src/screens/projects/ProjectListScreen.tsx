@@ -20,6 +20,8 @@ import type { ScreenProps } from '../../navigation/routeTable';
 import { useAccount, useHasLoaded, useRecords, useServerNow } from '../../store/hooks';
 import { useProjectLabels } from '../../store/projects/projectHooks';
 import { sizes, spacing, useIsLargeText } from '../../theme';
+import { InvitationBanners } from '../sharing/InvitationBanners';
+import { PlanBanner } from '../upgrade/PlanBanner';
 import { ProjectRow } from './ProjectRow';
 import type { ProjectTabParamList } from './routes';
 import { useStartProject } from './useStartProject';
@@ -47,6 +49,7 @@ function useActiveCountText(projects: readonly Project[]): string {
 
 export function ProjectListScreen({ route }: ScreenProps<ProjectTabParamList, 'ProjectList'>) {
   const navigation = useNavigation<NavigationProp<ProjectTabParamList, 'ProjectList'>>();
+  const rootNavigation = useNavigation();
   const hasLoaded = useHasLoaded();
   const isLargeText = useIsLargeText();
   const allProjects = useRecords('project');
@@ -74,8 +77,25 @@ export function ProjectListScreen({ route }: ScreenProps<ProjectTabParamList, 'P
     />
   );
 
+  const banners = (
+    <>
+      <PlanBanner />
+      <InvitationBanners />
+    </>
+  );
+  const joinButton = (
+    <Button
+      label="Join with a code"
+      icon="key-outline"
+      variant="plain"
+      size="small"
+      onPress={() => rootNavigation.navigate('Invitation')}
+    />
+  );
+
   const header = (
     <>
+      {banners}
       {labels.length > 0 && (
         <View style={styles.labels}>
           <ChipRow isScrollable inset={sizes.cardMargin}>
@@ -124,6 +144,7 @@ export function ProjectListScreen({ route }: ScreenProps<ProjectTabParamList, 'P
     >
       {allProjects.length === 0 ? (
         <ScreenScrollView>
+          {banners}
           {hasLoaded ? (
             <EmptyState
               icon="albums-outline"
@@ -134,10 +155,12 @@ export function ProjectListScreen({ route }: ScreenProps<ProjectTabParamList, 'P
           ) : (
             <SkeletonRows />
           )}
+          {joinButton}
         </ScreenScrollView>
       ) : (
         <ScreenList
           header={header}
+          ListFooterComponent={joinButton}
           data={[...createCardItems(activeProjects), ...createCardItems(archiveRows)]}
           keyExtractor={({ project }) => project?.id ?? 'archive'}
           getItemType={({ project }) => (project ? 'project' : 'archive')}

@@ -17,6 +17,8 @@ import { useAccount, useHasLoaded, useRecord, useRecords, useServerNow } from '.
 import { useProjectSummary } from '../../store/projects/projectHooks';
 import { EMPTY_TASK_FILTER } from '../../store/projects/taskFilter';
 import { useIsLargeText } from '../../theme';
+import { ProjectMembers } from '../sharing/ProjectMembers';
+import { ShareProjectButton } from '../sharing/ShareProjectButton';
 import { MemberAvatars } from './MemberAvatars';
 import { ProjectNotice } from './ProjectNotice';
 import { type ProjectTab, ProjectTabs } from './ProjectTabs';
@@ -50,6 +52,7 @@ function ProjectDetail({ project, account }: { project: Project; account: Accoun
       }
       actions={
         <>
+          <ShareProjectButton project={project} />
           <IconButton icon="ellipsis-horizontal" label="Project actions" onPress={showProjectMenu} />
         </>
       }
@@ -65,6 +68,7 @@ function ProjectDetail({ project, account }: { project: Project; account: Accoun
       )}
       {tab === 'Comments' && <ProjectCommentsFeed projectId={project.id} />}
       {tab === 'Files' && <ProjectFilesList projectId={project.id} />}
+      {tab === 'Members' && <ProjectMembers project={project} />}
     </Screen>
   );
 }

@@ -7,6 +7,7 @@ import { formatCount } from '../../format';
 import { useCommit } from '../../hooks/useCommit';
 import { useWorkspace } from '../../store/hooks';
 import { selectChangedFields } from '../../store/projects/changedFields';
+import { useShareProject } from '../sharing/useShareProject';
 import { useTemplateCreation } from '../templates/useTemplateCreation';
 import { LabelPicker } from './LabelPicker';
 
@@ -16,6 +17,7 @@ export function useProjectActions(project: Project) {
   const { showMenu, showSheet, confirm } = useOverlay();
   const commit = useCommit();
   const { saveProjectAsTemplate } = useTemplateCreation();
+  const shareProject = useShareProject();
   const isOwner = project.ownerId === userId;
   const isArchived = project.status === 'archived';
 
@@ -51,7 +53,8 @@ export function useProjectActions(project: Project) {
   }
 
   function archiveProject() {
-    if (editProject({ status: 'archived' }, `Archived ${project.name}`)) navigation.goBack();
+    if (editProject({ status: 'archived', isArchivedByPlanLimit: false }, `Archived ${project.name}`))
+      navigation.goBack();
   }
 
   function unarchiveProject() {
@@ -73,10 +76,11 @@ export function useProjectActions(project: Project) {
   function showProjectMenu() {
     showMenu({
       title: project.name,
-      message: isOwner ? undefined : 'Only the owner can rename, archive or delete this project.',
+      message: isOwner ? undefined : 'Only the owner can rename, share, archive or delete this project.',
       items: [
         isOwner && { label: 'Rename or recolour', icon: 'pencil-outline', onPress: showNameForm },
         isOwner && { label: 'Edit labels', icon: 'bookmark-outline', onPress: showLabelPicker },
+        isOwner && { label: 'Share', icon: 'person-add-outline', onPress: () => shareProject(project) },
         { label: 'Save as template', icon: 'copy-outline', onPress: () => saveProjectAsTemplate(project) },
         isOwner && !isArchived && { label: 'Archive', icon: 'archive-outline', onPress: archiveProject },
         isOwner && isArchived && { label: 'Unarchive', icon: 'arrow-undo-outline', onPress: unarchiveProject },

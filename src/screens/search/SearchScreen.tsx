@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useDeferredValue, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Card, CardSlice } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
@@ -35,9 +35,10 @@ export function SearchScreen() {
   }
 
   function rememberQuery() {
-    if (query === '') return;
-    const otherQueries = recentQueries.filter((recent) => recent.toLowerCase() !== query.toLowerCase());
-    setRecentQueries([query, ...otherQueries].slice(0, RECENT_QUERY_COUNT));
+    const newQuery = typedQuery.trim();
+    if (newQuery === '') return;
+    const otherQueries = recentQueries.filter((recent) => recent.toLowerCase() !== newQuery.toLowerCase());
+    setRecentQueries([newQuery, ...otherQueries].slice(0, RECENT_QUERY_COUNT));
   }
 
   function loadMoreTasks() {
@@ -112,7 +113,8 @@ export function SearchScreen() {
         getItemType={(item) => item.kind}
         keyboardDismissMode="on-drag"
         onEndReached={loadMoreTasks}
-        ListEmptyComponent={renderEmptyState()}
+        // The wrapper keeps the empty state at the top, above the keyboard.
+        ListEmptyComponent={<View>{renderEmptyState()}</View>}
         renderItem={({ item }) => (
           <CardSlice isFirst={item.header !== undefined} isLast={item.isLast}>
             {item.header && <SectionHeader {...item.header} />}
