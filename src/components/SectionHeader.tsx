@@ -50,6 +50,6 @@ const styles = StyleSheet.create({
     borderTopRightRadius: radii.card,
   },
   title: { flexGrow: 1, flexShrink: 1, paddingVertical: spacing.xs },
-  action: { minHeight: sizes.touchTarget, marginVertical: -5, justifyContent: 'center' },
+  action: { minHeight: sizes.touchTarget, justifyContent: 'center' },
   actionLabel: { textDecorationLine: 'underline' },
 });

@@ -2,6 +2,7 @@ import { type ChangeDraft, ChangeRejection, type RejectionCode } from '@daymark/
 import { useNavigation } from '@react-navigation/native';
 import { useCallback } from 'react';
 
+import type { ToastAction } from '../components/overlay/overlayStore';
 import { useOverlay } from '../components/overlay/useOverlay';
 import { useServices } from '../services/ServicesContext';
 import { describeFailure } from '../store/failure';
@@ -36,8 +37,15 @@ export function useReportRefusal(): (error: unknown) => void {
   );
 }
 
-/** Returns false when nothing was saved; the user has then been told why. `undoMessage` shows the undo bar. */
-export type Commit = (drafts: readonly ChangeDraft[], options?: { undoMessage?: string }) => boolean;
+interface CommitOptions {
+  /** Shows the undo bar. */
+  undoMessage?: string;
+  /** Offered in the undo bar, beside Undo. */
+  secondaryAction?: ToastAction;
+}
+
+/** Returns false when nothing was saved; the user has then been told why. */
+export type Commit = (drafts: readonly ChangeDraft[], options?: CommitOptions) => boolean;
 
 export function useCommit(): Commit {
   const workspace = useWorkspace();
@@ -45,7 +53,7 @@ export function useCommit(): Commit {
   const { showToast } = useOverlay();
 
   return useCallback(
-    (drafts, { undoMessage } = {}) => {
+    (drafts, { undoMessage, secondaryAction } = {}) => {
       function tryCommit(changeDrafts: readonly ChangeDraft[]): ChangeDraft[] | undefined {
         try {
           return workspace.commitChanges(changeDrafts).undoDrafts;
@@ -57,7 +65,8 @@ export function useCommit(): Commit {
 
       const undoDrafts = tryCommit(drafts);
       if (undoDrafts?.length && undoMessage) {
-        showToast({ message: undoMessage, action: { label: 'Undo', onPress: () => tryCommit(undoDrafts) } });
+        const action = { label: 'Undo', onPress: () => tryCommit(undoDrafts) };
+        showToast({ message: undoMessage, action, secondaryAction });
       }
       return undoDrafts !== undefined;
     },

@@ -9,7 +9,9 @@ export const fonts = {
 } as const;
 
 function createDisplayStyle(fontSize: number, lineHeight: number) {
-  return { fontFamily: fonts.display, fontSize, lineHeight, letterSpacing: fontSize * -0.03 };
+  // At small sizes, the tracking of a large title would close the gaps between words.
+  const tracking = fontSize >= 28 ? -0.03 : -0.01;
+  return { fontFamily: fonts.display, fontSize, lineHeight, letterSpacing: fontSize * tracking };
 }
 
 export const typography = {

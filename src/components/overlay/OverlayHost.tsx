@@ -21,7 +21,7 @@ interface OverlayHostProps {
  * must be drawn inside the top route to be visible.
  */
 export function OverlayHost({ routeKey, bottomBarHeight, children }: OverlayHostProps) {
-  const { sheets, toast, closeSheet, closeRouteSheets, hideToast } = useStore(useOverlayStore());
+  const { sheets, toast, toastClearance, closeSheet, closeRouteSheets, hideToast } = useStore(useOverlayStore());
   const isFocused = useIsFocused();
   const insets = useSafeAreaInsets();
   const routeSheets = sheets.filter((sheet) =>
@@ -41,7 +41,13 @@ export function OverlayHost({ routeKey, bottomBarHeight, children }: OverlayHost
         <BottomSheet key={sheet.id} sheet={sheet} isActive={sheet === topSheet} onClose={() => closeSheet(sheet.id)} />
       ))}
       {toast && isFocused && (
-        <ToastBar key={toast.id} toast={toast} bottomInset={insets.bottom + bottomBarHeight} onHide={hideToast} />
+        <ToastBar
+          key={toast.id}
+          toast={toast}
+          bottomInset={insets.bottom + bottomBarHeight}
+          clearance={toastClearance}
+          onHide={hideToast}
+        />
       )}
     </View>
   );

@@ -6,16 +6,23 @@ import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { createThemedStyles, durationsMs, radii, sizes, spacing } from '../../theme';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
-import type { Toast } from './overlayStore';
+import type { Toast, ToastAction } from './overlayStore';
 
 interface ToastBarProps {
   toast: Toast;
   /** The height of the tab bar or the home indicator below the toast. */
   bottomInset: number;
+  /** The height of the bars that rise with the keyboard, as the toast does. */
+  clearance: number;
   onHide: () => void;
 }
 
-export function ToastBar({ toast: { message, action }, bottomInset, onHide }: ToastBarProps) {
+export function ToastBar({
+  toast: { message, action, secondaryAction },
+  bottomInset,
+  clearance,
+  onHide,
+}: ToastBarProps) {
   const styles = useStyles();
   const progress = useSharedValue(0);
   const enterStyle = useAnimatedStyle(() => ({
@@ -30,25 +37,34 @@ export function ToastBar({ toast: { message, action }, bottomInset, onHide }: To
     return () => clearTimeout(timer);
   }, [onHide, progress]);
 
+  function renderAction(toastAction: ToastAction | undefined) {
+    if (!toastAction) return null;
+    return (
+      <Touchable
+        onPress={() => {
+          onHide();
+          toastAction.onPress();
+        }}
+        style={styles.action}
+      >
+        <Text variant="bodyStrong" color="toastAction">
+          {toastAction.label}
+        </Text>
+      </Touchable>
+    );
+  }
+
   return (
-    <KeyboardStickyView offset={{ opened: bottomInset }} style={[styles.container, { bottom: bottomInset }]}>
+    <KeyboardStickyView
+      offset={{ opened: bottomInset }}
+      style={[styles.container, { bottom: bottomInset + clearance }]}
+    >
       <Animated.View role="status" style={[styles.toast, enterStyle]}>
         <Text variant="bodyStrong" color="onToast" numberOfLines={3} style={styles.message}>
           {message}
         </Text>
-        {action && (
-          <Touchable
-            onPress={() => {
-              onHide();
-              action.onPress();
-            }}
-            style={styles.action}
-          >
-            <Text variant="bodyStrong" color="toastAction">
-              {action.label}
-            </Text>
-          </Touchable>
-        )}
+        {renderAction(secondaryAction)}
+        {renderAction(action)}
       </Animated.View>
     </KeyboardStickyView>
   );
@@ -60,9 +76,13 @@ const useStyles = createThemedStyles(({ colors }) => ({
     minHeight: sizes.button,
     marginBottom: sizes.cardMargin,
     flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    columnGap: spacing.lg,
+    paddingHorizontal: spacing.lg + 2,
     borderRadius: radii.button,
     backgroundColor: colors.toast,
   },
-  message: { flex: 1, alignSelf: 'center', paddingHorizontal: spacing.lg + 2, paddingVertical: spacing.md },
-  action: { justifyContent: 'center', paddingHorizontal: spacing.lg + 2 },
+  message: { flexGrow: 1, flexBasis: 140, alignSelf: 'center', paddingVertical: spacing.md },
+  action: { minWidth: sizes.touchTarget, minHeight: sizes.button, alignItems: 'flex-end', justifyContent: 'center' },
 }));

@@ -16,9 +16,15 @@ export interface SheetOptions {
   onClose?: () => void;
 }
 
+export interface ToastAction {
+  label: string;
+  onPress: () => void;
+}
+
 export interface ToastOptions {
   message: string;
-  action?: { label: string; onPress: () => void };
+  action?: ToastAction;
+  secondaryAction?: ToastAction;
 }
 
 export interface Sheet extends SheetOptions {
@@ -35,6 +41,8 @@ export interface Toast extends ToastOptions {
 interface OverlayState {
   sheets: Sheet[];
   toast: Toast | null;
+  /** The height of the focused screen's own bottom bars. */
+  toastClearance: number;
   /** Returns the function that closes the sheet. */
   showSheet: (options: SheetOptions) => () => void;
   closeSheet: (sheetId: number) => void;
@@ -50,6 +58,7 @@ export function createOverlayStore(getTopRouteKey: () => string | undefined) {
   return createStore<OverlayState>((set, get) => ({
     sheets: [],
     toast: null,
+    toastClearance: 0,
     showSheet(options) {
       const id = ++lastId;
       Keyboard.dismiss();

@@ -1,11 +1,11 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { type ReactNode, use, useState } from 'react';
 import { type NativeScrollEvent, type NativeSyntheticEvent, StyleSheet, View } from 'react-native';
-import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { spacing, useTheme } from '../../theme';
 import { type Surface, SurfaceContext } from '../surface';
+import { ScreenFooter } from './ScreenFooter';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 import { ScreenScrollContext } from './screenScroll';
 import { ScreenScrollView } from './ScreenScrollView';
@@ -72,17 +72,10 @@ export function Screen(props: ScreenProps) {
             )}
           </ScreenScrollContext>
         </View>
-        {footer ? (
-          <KeyboardStickyView offset={{ opened: tabBarHeight ?? insets.bottom }}>
-            <View style={[styles.footer, { backgroundColor, paddingBottom: bottomInset + spacing.sm }]}>{footer}</View>
-          </KeyboardStickyView>
-        ) : null}
+        {footer ? <ScreenFooter backgroundColor={backgroundColor}>{footer}</ScreenFooter> : null}
       </View>
     </SurfaceContext>
   );
 }
 
-const styles = StyleSheet.create({
-  fill: { flex: 1 },
-  footer: { paddingHorizontal: spacing.lg, paddingTop: spacing.sm, gap: spacing.xs },
-});
+const styles = StyleSheet.create({ fill: { flex: 1 } });

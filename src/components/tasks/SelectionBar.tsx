@@ -10,6 +10,7 @@ import { createThemedStyles, opacities, radii, sizes, spacing } from '../../them
 import { Button } from '../Button';
 import { Icon, type IconName } from '../Icon';
 import { useOverlay } from '../overlay/useOverlay';
+import { useToastClearance } from '../overlay/useToastClearance';
 import { useReschedule } from '../pickers/useReschedule';
 import { ScreenScrollContext } from '../screen/screenScroll';
 import { Text } from '../Text';
@@ -29,6 +30,7 @@ export function SelectionBar({ listedTasks, selectedIds, onChangeSelection }: Se
   const workspace = useWorkspace();
   const { showMenu } = useOverlay();
   const { bottomPadding } = use(ScreenScrollContext);
+  const handleLayout = useToastClearance();
   const editableTasks = listedTasks.filter((task) => canEditTask(task, workspace));
   const tasks = editableTasks.filter((task) => selectedIds.has(task.id));
   const { setCompleted, setStarred, deleteTasks } = useTaskActions();
@@ -84,7 +86,12 @@ export function SelectionBar({ listedTasks, selectedIds, onChangeSelection }: Se
   ];
 
   return (
-    <View role="toolbar" aria-label="Selected tasks" style={[styles.bar, { marginBottom: bottomPadding - spacing.sm }]}>
+    <View
+      role="toolbar"
+      aria-label="Selected tasks"
+      onLayout={handleLayout}
+      style={[styles.bar, { marginBottom: bottomPadding - spacing.sm }]}
+    >
       <View style={styles.titleRow}>
         <Text variant="sectionTitle" style={styles.title}>
           {title}

@@ -111,7 +111,7 @@ export function TaskRow(props: TaskRowProps) {
           <Text
             variant="row"
             color={isCompleted ? 'textTertiary' : 'text'}
-            numberOfLines={3}
+            numberOfLines={isLargeText ? 6 : 3}
             style={[styles.name, isCompleted && styles.completedName]}
           >
             {nameContent ?? task.name}

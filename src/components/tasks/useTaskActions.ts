@@ -1,4 +1,14 @@
-import { type ChangeDraft, draftDeletion, draftEdit, type PatchesByEntity, type Task } from '@daymark/domain';
+import {
+  advanceToCurrentOccurrence,
+  createNextOccurrence,
+  deviceZoneConverter,
+  getSuccessorId,
+  type ChangeDraft,
+  draftDeletion,
+  draftEdit,
+  type PatchesByEntity,
+  type Task,
+} from '@daymark/domain';
 import { useMemo } from 'react';
 
 import { formatCount } from '../../format';
@@ -15,6 +25,16 @@ export function describeTasks(tasks: readonly Task[]): string {
   return tasks.length === 1 ? 'task' : formatCount(tasks.length, 'task');
 }
 
+/** Moves each successor of `completedTasks` that would be overdue already to its first occurrence from today on. */
+function draftCatchUps(completedTasks: readonly Task[]): ChangeDraft[] {
+  const today = deviceZoneConverter.toWallClock(new Date().toISOString()).date;
+  return completedTasks.flatMap((task) => {
+    const occurrence = createNextOccurrence(task, deviceZoneConverter);
+    const patch = occurrence && advanceToCurrentOccurrence({ ...task, ...occurrence }, today, deviceZoneConverter);
+    return patch ? draftEdit('task', getSuccessorId(task.id), patch) : [];
+  });
+}
+
 /** The actions on one task or several that need no picker. Each returns whether it was saved. */
 export function useTaskActions() {
   const commit = useCommit();
@@ -25,9 +45,13 @@ export function useTaskActions() {
     () => ({
       setCompleted(tasks: readonly Task[], isCompleted: boolean): boolean {
         const changedTasks = tasks.filter((task) => (task.completedAt !== null) !== isCompleted);
-        const drafts = draftTaskEdits(changedTasks, { completedAt: isCompleted ? workspace.getServerNow() : null });
-        const undoMessage = `${isCompleted ? 'Completed' : 'Reopened'} ${describeTasks(changedTasks)}`;
-        const isSaved = commit(drafts, { undoMessage });
+        const completedAt = isCompleted ? workspace.getServerNow() : null;
+        const catchUpDrafts = isCompleted ? draftCatchUps(changedTasks.map((task) => ({ ...task, completedAt }))) : [];
+        const catchUp = () => commit(catchUpDrafts, { undoMessage: 'Skipped the missed dates' });
+        const isSaved = commit(draftTaskEdits(changedTasks, { completedAt }), {
+          undoMessage: `${isCompleted ? 'Completed' : 'Reopened'} ${describeTasks(changedTasks)}`,
+          secondaryAction: catchUpDrafts.length > 0 ? { label: 'Catch up', onPress: catchUp } : undefined,
+        });
         if (isSaved) haptics.playFeedback(isCompleted ? 'success' : 'selection');
         return isSaved;
       },

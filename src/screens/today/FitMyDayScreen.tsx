@@ -44,7 +44,7 @@ function DayLoad({ label, ...barProps }: DayLoadProps) {
 }
 
 function describeProposal(proposedCount: number, freeMin: number): string {
-  if (proposedCount > 0) return 'Moves to the next working days with room';
+  if (proposedCount > 0) return 'These can move to working days with room.';
   return freeMin < 0 ? 'Nothing is free to move. Tick what can wait.' : 'Your day fits. Tick anything that can wait.';
 }
 

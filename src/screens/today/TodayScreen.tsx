@@ -114,7 +114,7 @@ export function TodayScreen() {
               <Banner
                 tone="warning"
                 icon="hourglass-outline"
-                message={`${formatDuration(-plan.freeMin)} more than your day holds`}
+                message={`${formatDuration(-plan.freeMin)} over your day`}
                 action={{ label: 'Fit my day', onPress: openFitMyDay }}
               />
             )}

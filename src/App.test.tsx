@@ -1,0 +1,45 @@
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+
+import { ErrorBoundary } from './components/ErrorBoundary';
+import { Text } from './components/Text';
+import { renderApp } from './testing/renderApp';
+
+const pressButton = (name: string) => act(async () => fireEvent.press(screen.getByRole('button', { name })));
+
+it('copies the e-mail-in address from the Inbox', async () => {
+  const { services, user } = await renderApp();
+
+  await pressButton('Copy address');
+
+  expect(services.copiedTexts).toEqual([user.emailInAddress]);
+});
+
+it('hides the screen from a screen reader while a sheet covers it', async () => {
+  await renderApp();
+
+  await pressButton('Inbox options');
+  expect(screen.queryByRole('tab', { name: 'Today' })).toBeNull();
+  await pressButton('Dismiss');
+
+  expect(screen.getByRole('tab', { name: 'Today' })).toBeOnTheScreen();
+});
+
+it('renders again after an error when the user retries', async () => {
+  const consoleSpy = jest.spyOn(console, 'error').mockImplementation(() => {});
+  let shouldThrow = true;
+  function FailingScreen() {
+    if (shouldThrow) throw new Error('render failed');
+    return <Text>Recovered</Text>;
+  }
+  render(
+    <ErrorBoundary>
+      <FailingScreen />
+    </ErrorBoundary>,
+  );
+
+  shouldThrow = false;
+  await pressButton('Try again');
+
+  expect(screen.getByText('Recovered')).toBeOnTheScreen();
+  consoleSpy.mockRestore();
+});
