@@ -1,5 +1,5 @@
 import { captureScreen, openTab, SMALL_PHONE_WITH_LARGE_TEXT, test } from '../support';
-import { getButton } from '../support/organise';
+import { getButton } from '../support/editor';
 
 test('calendar', async ({ server, openDevice }) => {
   const page = await openDevice({ user: await server.getSeededUser('maya') });

@@ -1,5 +1,6 @@
 import { captureScreen, openMoreEntry, openTab, SMALL_PHONE_WITH_LARGE_TEXT, test } from '../support';
-import { chooseProjectAction, getButton, getNameField, getProjectRow, openProject } from '../support/organise';
+import { getButton, getTextbox } from '../support/editor';
+import { chooseProjectAction, getProjectRow, openProject } from '../support/organise';
 
 test('projects', async ({ server, openDevice }) => {
   const page = await openDevice({ user: await server.getSeededUser('maya') });
@@ -46,7 +47,7 @@ test('projects of a new account', async ({ server, openDevice }) => {
   await getButton(page, 'New project').click();
   await getButton(page, 'Create project').click();
   await captureScreen(page, 'projects/new-invalid');
-  await getNameField(page).fill(
+  await getTextbox(page, 'Name').fill(
     'Replace the heating, the windows and the roof of the old schoolhouse before next winter',
   );
   await getButton(page, 'Create project').click();

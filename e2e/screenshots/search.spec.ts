@@ -1,5 +1,5 @@
 import { captureScreen, openMoreEntry, SMALL_PHONE_WITH_LARGE_TEXT, test } from '../support';
-import { getButton } from '../support/organise';
+import { getButton } from '../support/editor';
 
 test('search and logbook', async ({ server, openDevice }) => {
   const page = await openDevice({ user: await server.getSeededUser('maya') });

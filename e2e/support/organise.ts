@@ -1,18 +1,10 @@
 import type { Locator, Page } from '@playwright/test';
 
+import { getButton } from './editor';
 import { openTab } from './gestures';
 
-/** A string matches the whole accessible name. */
-export function getButton(page: Page, name: string | RegExp): Locator {
-  return page.getByRole('button', { name, exact: true });
-}
-
-export function getNameField(page: Page): Locator {
-  return page.getByRole('textbox', { name: 'Name', exact: true });
-}
-
 export function getProjectRow(page: Page, name: string): Locator {
-  return page.getByRole('button', { name: new RegExp(`^${name}, .*\\d+ open`) });
+  return getButton(page, new RegExp(`^${name}, .*\\d+ open`));
 }
 
 export async function openProject(page: Page, name: string) {

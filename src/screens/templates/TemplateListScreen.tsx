@@ -95,7 +95,7 @@ export function TemplateListScreen() {
             <EmptyState
               icon="copy-outline"
               title="No templates yet"
-              message="Plan work that comes round again once, then start it from any date."
+              message="Plan recurring work once, then start it from any date."
               action={{ label: 'Create a template', onPress: startTemplate }}
             />
           ) : (
