@@ -69,7 +69,10 @@ test('a category gathers tasks from every project, and deleting it keeps them', 
   await expect(getProjectRow(page, 'Home')).toHaveAccessibleName(/8 open/);
 });
 
-test('the add button gives a task the selected calendar day, and its repeat is previewed', async ({ server, openDevice }) => {
+test('the add button gives a task the selected calendar day, and its repeat is previewed', async ({
+  server,
+  openDevice,
+}) => {
   const page = await openDevice({ user: await server.registerUser() });
 
   await openTab(page, 'Calendar');
@@ -98,7 +101,9 @@ test('search finds a comment despite a typo, offline, and remembers the query', 
 
 test('a task reopened in the Logbook returns to the Inbox', async ({ server, openDevice }) => {
   const user = await server.registerUser();
-  await user.pushChanges([draftCreation('task', randomUUID(), { name: 'Post the parcel', completedAt: server.getNow() })]);
+  await user.pushChanges([
+    draftCreation('task', randomUUID(), { name: 'Post the parcel', completedAt: server.getNow() }),
+  ]);
   const page = await openDevice({ user });
 
   await openMoreEntry(page, 'Logbook');

@@ -27,7 +27,10 @@ export function TemplatePreview({ template, startDate }: { template: Template; s
           </Text>
           <Text variant="metadataStrong" color={deadline ? 'textSecondary' : 'textTertiary'}>
             {deadline
-              ? formatDate(deadline, deadline.slice(0, 4) === startDate.slice(0, 4) ? 'longWithWeekday' : 'shortWithYear')
+              ? formatDate(
+                  deadline,
+                  deadline.slice(0, 4) === startDate.slice(0, 4) ? 'longWithWeekday' : 'shortWithYear',
+                )
               : 'No deadline'}
           </Text>
         </View>

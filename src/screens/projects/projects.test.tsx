@@ -10,7 +10,10 @@ const FREE_ACCOUNT = { plan: 'free', trialEndsAt: '2020-01-01T00:00:00.000Z' } a
 const LIMIT_MESSAGE = /You’re using all 3 projects on the free plan/;
 
 function draftTemplate(name: string) {
-  return draftCreation('template', createUuid(), { name, tasks: [templateTaskSchema.parse({ name: 'Pack', offsetDays: 2 })] });
+  return draftCreation('template', createUuid(), {
+    name,
+    tasks: [templateTaskSchema.parse({ name: 'Pack', offsetDays: 2 })],
+  });
 }
 
 async function openProject(name: string) {
