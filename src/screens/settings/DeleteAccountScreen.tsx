@@ -11,6 +11,7 @@ import { formatCount } from '../../format';
 import { useAccount, useAsyncAction, useRecords, useSession, useUser } from '../../store/hooks';
 import { useOwnedFiles } from '../../store/plans/useOwnedFiles';
 import { FailureBanner } from '../../components/FailureBanner';
+import { SharedProjectTransfers } from '../sharing/SharedProjectTransfers';
 
 export function DeleteAccountScreen() {
   const navigation = useNavigation();
@@ -71,6 +72,7 @@ export function DeleteAccountScreen() {
           description="You’re signed out on every device."
         />
       </Card>
+      <SharedProjectTransfers />
       <Card>
         <SettingsRow
           icon="download-outline"
