@@ -29,7 +29,11 @@ async function uploadFiles(server: TestServer, user: TestUser) {
     const body = new FormData();
     body.set('attachmentId', randomUUID());
     body.set('commentId', commentId);
-    body.set('file', new Blob([new Uint8Array(sizeBytes)], { type: fileName.endsWith('mp4') ? 'video/mp4' : '' }), fileName);
+    body.set(
+      'file',
+      new Blob([new Uint8Array(sizeBytes)], { type: fileName.endsWith('mp4') ? 'video/mp4' : '' }),
+      fileName,
+    );
     await fetch(`${server.url}/files`, { method: 'POST', headers: { Authorization: `Bearer ${user.token}` }, body });
   }
 }
@@ -51,6 +55,7 @@ test('Settings and Upgrade on the free plan', async ({ server, openDevice }) => 
   await uploadFiles(server, user);
   const page = await openDevice({ user, settings: { billingOutcome: 'fail' } });
   await openMoreEntry(page, 'Settings');
+  await expect(getVisibleText(page, 'Free plan')).toBeVisible();
   await captureScreen(page, 'settings/free');
   await captureSheet(page, /^Hours in my day/, 'settings/working-time');
   await captureSheet(page, /^Appearance/, 'settings/appearance');

@@ -4,6 +4,7 @@ import { eq } from 'drizzle-orm';
 import { publishAccount } from '../account/publishAccount';
 import { requireExisting } from '../account/readAccount';
 import { accounts, type AccountRow } from '../auth/tables';
+import { addMilliseconds, MINUTE_MS } from '../clock';
 import { runInTransaction, type Transaction } from '../database/transaction';
 import type { Dependencies } from '../dependencies';
 import { ApiError } from '../http/errors';
@@ -22,6 +23,9 @@ const NO_SUBSCRIPTION: Subscription = {
   paidUntil: null,
   seats: 1,
 };
+
+/** A phone derives the plan from its own clock, in whole minutes, and must see an ended trial as ended at once. */
+const PHONE_CLOCK_LAG_MS = 5 * MINUTE_MS;
 
 function assertSeatCount(seats: number): void {
   const { minTeamSeats, maxTeamSeats } = PLAN_LIMITS;
@@ -61,7 +65,7 @@ export async function setPlan(
     return;
   }
   await setSubscription(transaction, accountId, NO_SUBSCRIPTION);
-  await setTrialEnd(transaction, accountId, transaction.now);
+  await setTrialEnd(transaction, accountId, addMilliseconds(transaction.now, -PHONE_CLOCK_LAG_MS));
 }
 
 /** Changes the plan only to what the store confirms for this account. */

@@ -39,7 +39,7 @@ export function DeleteAccountScreen() {
   return (
     <Screen
       title="Delete account"
-      subtitle={<Text color="textSecondary">This happens straight away and can’t be undone.</Text>}
+      subtitle={<Text color="textSecondary">This is immediate and can’t be undone.</Text>}
       footer={
         <>
           <FailureBanner failure={failure} onRetry={runAction} />

@@ -44,7 +44,7 @@ export function PlanCard({ summary, action }: { summary: PlanSummary; action?: R
       ) : (
         <UsageMeter label="Active projects" value={`${activeProjects.length} · no limit`} />
       )}
-      <StorageMeter summary={summary} />
+      <StorageMeter label="Storage" summary={summary} />
     </Card>
   );
 }

@@ -41,7 +41,7 @@ export function StorageScreen() {
   const header = summary && (
     <>
       <Card isPadded>
-        <StorageMeter summary={summary} />
+        <StorageMeter label="Used" summary={summary} />
         <Text variant="metadata" color="textSecondary">
           Files and text in your Inbox and the projects you own. Deleting a file frees its space straight away.
         </Text>

@@ -32,12 +32,12 @@ export function UsageMeter({ label, value, fraction }: UsageMeterProps) {
   );
 }
 
-export function StorageMeter({ summary: { account, plan } }: { summary: PlanSummary }) {
+export function StorageMeter({ label, summary: { account, plan } }: { label: string; summary: PlanSummary }) {
   const limitBytes = getStorageLimitBytes(plan);
   const usedText = formatBytes(account.storageBytes);
-  if (limitBytes === null) return <UsageMeter label="Storage" value={`${usedText} · no limit`} />;
+  if (limitBytes === null) return <UsageMeter label={label} value={`${usedText} · no limit`} />;
   const value = `${usedText} of ${formatBytes(limitBytes)}`;
-  return <UsageMeter label="Storage" value={value} fraction={account.storageBytes / limitBytes} />;
+  return <UsageMeter label={label} value={value} fraction={account.storageBytes / limitBytes} />;
 }
 
 const styles = StyleSheet.create({

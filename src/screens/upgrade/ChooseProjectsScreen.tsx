@@ -94,7 +94,7 @@ export function ChooseProjectsScreen() {
             onPress={archiveOthers}
           />
           <Button
-            label="Upgrade to keep them all"
+            label="Upgrade to keep all"
             variant="plain"
             size="small"
             onPress={() => navigation.navigate('Upgrade')}

@@ -50,7 +50,7 @@ export function PlanBanner() {
       <Banner
         icon="time-outline"
         title={`Your trial ends in ${formatCount(daysLeft, 'day')}`}
-        message={`Then it’s ${freeActiveProjectCount} active projects, ${formatBytes(freeStorageBytes)} and no sharing. Nothing is deleted.`}
+        message={`Free has ${freeActiveProjectCount} active projects, ${formatBytes(freeStorageBytes)} and no sharing.`}
         action={{ label: 'Upgrade', onPress: () => navigation.navigate('Upgrade') }}
         onDismiss={() => setDismissedDaysLeft(daysLeft)}
       />

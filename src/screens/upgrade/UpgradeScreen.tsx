@@ -13,7 +13,7 @@ import { Text } from '../../components/Text';
 import type { ScreenProps } from '../../navigation/routeTable';
 import { type PlanSummary, usePlan } from '../../store/plans/usePlan';
 import { usePlanOffers } from '../../store/plans/usePlanOffers';
-import { spacing } from '../../theme';
+import { spacing, useIsLargeText } from '../../theme';
 import { FailureBanner } from '../../components/FailureBanner';
 import { PlanOption } from './PlanOption';
 import { describeUpgradeReason, type UpgradeReason } from './planText';
@@ -65,6 +65,7 @@ function UpgradeForm({ summary, reason }: { summary: PlanSummary; reason?: Upgra
   const offer = findOffer(offers, order.plan, order.period);
   const seatCount = order.plan === 'team' ? seatCountSchema.safeParse(order.seatCount).data : 1;
   const savingPercent = getYearlySavingPercent(offers, order.plan);
+  const yearlyLabel = useIsLargeText() || savingPercent <= 0 ? 'Yearly' : `Yearly · save ${savingPercent}%`;
   const isRedundant = isOrderRedundant(order, summary);
   const continueLabel = offer && seatCount ? `Continue · ${formatTotalPrice(offer, seatCount)}` : 'Continue';
 
@@ -94,7 +95,7 @@ function UpgradeForm({ summary, reason }: { summary: PlanSummary; reason?: Upgra
           label="Billing period"
           options={[
             { value: 'monthly', label: 'Monthly' },
-            { value: 'yearly', label: savingPercent > 0 ? `Yearly · save ${savingPercent}%` : 'Yearly' },
+            { value: 'yearly', label: yearlyLabel },
           ]}
           value={order.period}
           onChange={(period) => void form.setFieldValue('period', period)}
@@ -103,8 +104,10 @@ function UpgradeForm({ summary, reason }: { summary: PlanSummary; reason?: Upgra
       }
       footer={
         <>
-          {refusal && <Banner isInline tone="error" message={refusal} style={styles.refusal} />}
-          {!offer && <FailureBanner failure={failure} onRetry={reload} />}
+          <View style={styles.messages}>
+            {refusal && <Banner isInline tone="error" message={refusal} />}
+            {!offer && <FailureBanner failure={failure} onRetry={reload} />}
+          </View>
           <Button
             label={isRedundant ? 'This is your plan' : continueLabel}
             isLoading={runningStep === 'purchase' || (isLoading && !offer)}
@@ -144,5 +147,5 @@ export function UpgradeScreen({ route }: ScreenProps<UpgradeParamList, 'Upgrade'
 
 const styles = StyleSheet.create({
   periods: { marginBottom: -spacing.xs },
-  refusal: { marginBottom: spacing.xs },
+  messages: { gap: spacing.xs, marginBottom: spacing.xs },
 });
