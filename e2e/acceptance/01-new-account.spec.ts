@@ -3,7 +3,7 @@ import { expect, getVisibleText, test } from '../support';
 test('1. a new account has an empty Inbox and a trial with 30 days left', async ({ openDevice }) => {
   const page = await openDevice();
 
-  await page.getByRole('link', { name: 'Create an account' }).click();
+  await page.getByRole('button', { name: 'Create an account' }).click();
   await page.getByRole('textbox', { name: 'Name' }).fill('Ada Lovelace');
   await page.getByRole('textbox', { name: 'E-mail' }).fill('ada@example.com');
   await page.getByRole('textbox', { name: 'Password' }).fill('correct horse battery');

@@ -10,6 +10,13 @@ function compareText(first: string, second: string): number {
   return first < second ? -1 : 1;
 }
 
+/** Several times faster than a comparator callback on an engine without a JIT compiler. */
+function sortByUniqueKey<Item>(items: readonly Item[], getKey: (item: Item) => string): Item[] {
+  const itemsByKey = new Map<string, Item>();
+  for (const item of items) itemsByKey.set(getKey(item), item);
+  return [...itemsByKey.keys()].sort().map((key) => itemsByKey.get(key) as Item);
+}
+
 function getDeadlineKey({ deadline, timeNeededMin, createdAt, id }: Task, zone: ZoneConverter): string {
   const dateKey =
     deadline !== null && isTimedDeadline(deadline)
@@ -24,11 +31,9 @@ export function compareByDeadline(first: Task, second: Task, zone: ZoneConverter
   return compareText(getDeadlineKey(first, zone), getDeadlineKey(second, zone));
 }
 
-/** The order of `compareByDeadline`, converting each deadline once and sorting without a comparator callback. */
+/** The order of `compareByDeadline`, converting each deadline once. */
 export function sortByDeadline(tasks: readonly Task[], zone: ZoneConverter): Task[] {
-  const tasksByKey = new Map<string, Task>();
-  for (const task of tasks) tasksByKey.set(getDeadlineKey(task, zone), task);
-  return [...tasksByKey.keys()].sort().map((key) => tasksByKey.get(key) as Task);
+  return sortByUniqueKey(tasks, (task) => getDeadlineKey(task, zone));
 }
 
 export interface ManuallyOrdered {
@@ -50,7 +55,7 @@ function createDefaultSortKey({ id, createdAt }: ManuallyOrdered): string {
     digits = BASE_62_DIGITS.charAt(61 - (remainder % 62)) + digits;
     remainder = Math.floor(remainder / 62);
   }
-  return `${TIMESTAMP_HEAD}${digits}${id.slice(-12)}1`;
+  return `${TIMESTAMP_HEAD}${digits}${id.replaceAll('-', '')}1`;
 }
 
 const defaultSortKeys = new WeakMap<ManuallyOrdered, string>();
@@ -58,12 +63,22 @@ const defaultSortKeys = new WeakMap<ManuallyOrdered, string>();
 /** A record that was never moved gets its key from `createdAt`, so that moving another next to it is one change. */
 export function getEffectiveSortKey(record: ManuallyOrdered): string {
   if (record.sortKey !== '') return record.sortKey;
-  const sortKey = defaultSortKeys.get(record) ?? createDefaultSortKey(record);
-  defaultSortKeys.set(record, sortKey);
+  let sortKey = defaultSortKeys.get(record);
+  if (sortKey === undefined) {
+    sortKey = createDefaultSortKey(record);
+    defaultSortKeys.set(record, sortKey);
+  }
   return sortKey;
 }
 
 /** Manual order. Records that were never moved are ordered newest first. */
 export function compareBySortKey(first: ManuallyOrdered, second: ManuallyOrdered): number {
   return compareText(getEffectiveSortKey(first), getEffectiveSortKey(second)) || compareText(first.id, second.id);
+}
+
+/** The order of `compareBySortKey`, for long lists. A space sorts before every character of a key. */
+export function sortBySortKey<Item extends ManuallyOrdered>(records: readonly Item[]): Item[] {
+  return sortByUniqueKey(records, (record) =>
+    record.sortKey === '' ? getEffectiveSortKey(record) : `${record.sortKey} ${record.id}`,
+  );
 }

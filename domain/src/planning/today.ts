@@ -36,17 +36,25 @@ export function selectToday(input: TodayInput, zone: ZoneConverter): TodayPlan {
   const tomorrow = addDaysToDate(today, 1);
   const todayInstant = zone.toInstant({ date: today, time: '00:00' });
   const tomorrowInstant = zone.toInstant({ date: tomorrow, time: '00:00' });
-  const isOverdue = ({ deadline, hasTime }: Task) => deadline !== null && deadline < (hasTime ? todayInstant : today);
-  const isDue = ({ deadline, hasTime }: Task) => deadline !== null && deadline < (hasTime ? tomorrowInstant : tomorrow);
 
-  const candidates = input.openTasks.filter((task) => task.starred || isDue(task));
+  // This pass visits every open task, so it calls no other function.
+  const candidates = input.openTasks.filter(
+    ({ starred, deadline, hasTime }) =>
+      starred || (deadline !== null && deadline < (hasTime ? tomorrowInstant : tomorrow)),
+  );
   const tasks = sortByDeadline(selectAgendaTasks(candidates, input), zone);
+  const sections: Pick<TodayPlan, 'overdue' | 'dueToday' | 'starred'> = { overdue: [], dueToday: [], starred: [] };
+  for (const task of tasks) {
+    const { deadline, hasTime } = task;
+    if (deadline === null || deadline >= (hasTime ? tomorrowInstant : tomorrow)) sections.starred.push(task);
+    else if (deadline < (hasTime ? todayInstant : today)) sections.overdue.push(task);
+    else sections.dueToday.push(task);
+  }
+
   const remainingMin = sumTimeNeeded(tasks);
   const completedMin = sumTimeNeeded(input.completedTasks.filter((task) => task.completedById === userId));
   return {
-    overdue: tasks.filter(isOverdue),
-    dueToday: tasks.filter((task) => isDue(task) && !isOverdue(task)),
-    starred: tasks.filter((task) => !isDue(task)),
+    ...sections,
     tasks,
     remainingMin,
     completedMin,

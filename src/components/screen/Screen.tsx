@@ -3,7 +3,7 @@ import { type ReactNode, use, useState } from 'react';
 import { type NativeScrollEvent, type NativeSyntheticEvent, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { spacing, useTheme } from '../../theme';
+import { sizes, spacing, useTheme } from '../../theme';
 import { type Surface, SurfaceContext } from '../surface';
 import { ScreenFooter } from './ScreenFooter';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
@@ -44,6 +44,7 @@ export function Screen(props: ScreenProps) {
   const header = <ScreenHeader {...props} titleEndInset={leading === 'none' ? actionsWidth : 0} />;
   const screenScroll = {
     header: layout === 'fixed' ? null : header,
+    coveredHeight: leading === 'none' && layout !== 'fixed' ? sizes.touchTarget : 0,
     bottomPadding: spacing.lg + (footer ? 0 : bottomInset),
     onScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>) {
       setIsCollapsed(layout !== 'fixed' && nativeEvent.contentOffset.y > collapseOffset);

@@ -1,13 +1,13 @@
 import { useFocusEffect, useScrollToTop } from '@react-navigation/native';
 import type { FlashListRef } from '@shopify/flash-list';
-import { type ReactNode, type Ref, useCallback, useImperativeHandle, useMemo, useRef, useState } from 'react';
+import { type ReactNode, type Ref, use, useCallback, useImperativeHandle, useMemo, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
-import { sizes, spacing } from '../../theme';
 import { CardSlice } from '../Card';
 import { ScreenList } from '../screen/ScreenList';
+import { ScreenScrollContext } from '../screen/screenScroll';
 import { SectionHeader } from '../SectionHeader';
 import { SkeletonRows } from '../SkeletonRows';
 import { createListItems, type TaskListItem, type TaskSection } from './listItems';
@@ -61,6 +61,7 @@ export function TaskList({
   const items = useMemo(() => createListItems(displayedSections), [displayedSections]);
   const { controller, activeIndex, moveTask } = useListReorder(items, listRef);
   const dragContext = useMemo(() => ({ controller, activeIndex }), [controller, activeIndex]);
+  const { coveredHeight } = use(ScreenScrollContext);
   const pullToRefresh = usePullToRefresh();
 
   useScrollToTop(listRef);
@@ -69,8 +70,7 @@ export function TaskList({
     startSelection: () => setSelectedIds([]),
     scrollToSection(sectionKey) {
       const index = items.findIndex((item) => item.section.key === sectionKey);
-      const viewOffset = -(sizes.touchTarget + spacing.sm);
-      if (index >= 0) void listRef.current?.scrollToIndex({ index, animated: true, viewOffset });
+      if (index >= 0) void listRef.current?.scrollToIndex({ index, animated: true, viewOffset: -coveredHeight });
     },
   }));
 

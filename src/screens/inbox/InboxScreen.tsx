@@ -1,4 +1,4 @@
-import { type Account, compareBySortKey, getEffectivePlan, getTrialDaysLeft } from '@daymark/domain';
+import { type Account, sortBySortKey, getEffectivePlan, getTrialDaysLeft } from '@daymark/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useMemo, useRef } from 'react';
 
@@ -28,10 +28,7 @@ export function InboxScreen() {
   const hasLoaded = useHasLoaded();
   const listRef = useRef<TaskListHandle>(null);
   const inboxTasks = useProjectTasks(null);
-  const tasks = useMemo(
-    () => inboxTasks.filter((task) => task.completedAt === null).sort(compareBySortKey),
-    [inboxTasks],
-  );
+  const tasks = useMemo(() => sortBySortKey(inboxTasks.filter((task) => task.completedAt === null)), [inboxTasks]);
   const sections = useMemo(() => [{ key: 'inbox', tasks }], [tasks]);
 
   const openImport = () => navigation.navigate('ImportExport');

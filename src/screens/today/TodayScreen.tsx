@@ -16,6 +16,7 @@ import { useHasLoaded, useWorkspace } from '../../store/hooks';
 import { useTodayPlan } from '../../store/today/useTodayPlan';
 import { spacing } from '../../theme';
 import { NotificationsBanner } from '../deviceSettings/NotificationsBanner';
+import { PlanBanner } from '../upgrade/PlanBanner';
 import { AvailableTimeFilter } from './AvailableTimeFilter';
 import { CapacityBar } from './CapacityBar';
 import { describeFreeTime } from './describeFreeTime';
@@ -109,6 +110,7 @@ export function TodayScreen() {
         rowOptions={{ offersEstimate: true }}
         header={
           <>
+            <PlanBanner />
             <NotificationsBanner />
             {canReschedule && (
               <Banner

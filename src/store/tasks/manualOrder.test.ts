@@ -1,13 +1,13 @@
-import { type ChangeDraft, compareBySortKey, type Task } from '@daymark/domain';
+import { type ChangeDraft, compareBySortKey, sortBySortKey, type Task } from '@daymark/domain';
 import { buildTask } from '@daymark/domain/testing';
 import fc from 'fast-check';
 
 import { createSortKeyAfter, draftReorder } from './manualOrder';
 
 function applyDrafts(tasks: Task[], drafts: ChangeDraft[]): Task[] {
-  return tasks
-    .map((task) => ({ ...task, ...drafts.find((draft) => draft.entityId === task.id)?.payload }))
-    .sort(compareBySortKey);
+  return sortBySortKey(
+    tasks.map((task) => ({ ...task, ...drafts.find((draft) => draft.entityId === task.id)?.payload })),
+  );
 }
 
 const listNames = (tasks: Task[]) => tasks.map((task) => task.name);
