@@ -3,9 +3,10 @@ import { AppState } from 'react-native';
 import { useStore } from 'zustand';
 
 import { useDeviceRuntime } from '../hooks/useDeviceRuntime';
+import { useDowngradePrompt } from '../screens/upgrade/useDowngradePrompt';
 import { useLinkNavigation } from './useLinkNavigation';
 
-/** The part of `DeviceRuntime` that needs a visible app. Mounted once, while a user is signed in. */
+/** The prompts, and the part of `DeviceRuntime`, that need a visible app. Mounted once, while a user is signed in. */
 export function SignedInEffects() {
   const runtime = useDeviceRuntime();
   const needsNotificationPermission = useStore(
@@ -14,6 +15,7 @@ export function SignedInEffects() {
   );
 
   useLinkNavigation();
+  useDowngradePrompt();
 
   useEffect(() => {
     if (needsNotificationPermission) void runtime.reminders.requestPermission();
