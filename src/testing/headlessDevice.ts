@@ -52,7 +52,19 @@ export function setUpFixedDate(now: string): void {
   beforeEach(() => {
     jest.useFakeTimers({
       now: new Date(now),
-      doNotFake: ['setTimeout', 'clearTimeout', 'setImmediate', 'nextTick', 'queueMicrotask', 'performance'],
+      doNotFake: [
+        'setTimeout',
+        'clearTimeout',
+        'setInterval',
+        'clearInterval',
+        'setImmediate',
+        'clearImmediate',
+        'requestAnimationFrame',
+        'cancelAnimationFrame',
+        'nextTick',
+        'queueMicrotask',
+        'performance',
+      ],
     });
   });
   afterEach(() => jest.useRealTimers());
