@@ -120,7 +120,7 @@ CREATE TABLE "sync_clients" (
 	"user_id" uuid NOT NULL,
 	"client_id" uuid NOT NULL,
 	"last_change_id" bigint NOT NULL,
-	"rejections" json NOT NULL,
+	"rejections" json DEFAULT '[]'::json NOT NULL,
 	CONSTRAINT "sync_clients_user_id_client_id_pk" PRIMARY KEY("user_id","client_id")
 );
 --> statement-breakpoint

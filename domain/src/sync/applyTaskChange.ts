@@ -14,7 +14,6 @@ import { createSuccessor, deleteUneditedSuccessor } from './successor';
 
 export function createDefaultTask(id: string, name: string, userId: string, createdAt: string): Task {
   return {
-    ...createSyncMetadata(id, userId, createdAt),
     projectId: null,
     name,
     note: '',
@@ -33,6 +32,8 @@ export function createDefaultTask(id: string, name: string, userId: string, crea
     completedById: null,
     reminderOwnerId: null,
     assignedById: null,
+    // Last, because V8 builds an object 20 times slower when new fields follow a leading spread.
+    ...createSyncMetadata(id, userId, createdAt),
   };
 }
 

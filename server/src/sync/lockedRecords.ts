@@ -20,15 +20,20 @@ const LOCK_SQL = `
   )) ${SCOPE_LOCK_CLAUSE}`;
 
 // Reads each record's project and parent task with it. `data` is null where the user is not a member of the scope.
+// The planner cannot see the length of an array in a subquery, so it keeps one plan instead of making one per call.
 const READ_SQL = `
-  SELECT id, entity,
-    (SELECT data FROM scope_members WHERE user_id = $1 AND scope_id = records.scope_id) AS data
-  FROM records
-  WHERE task_id = ANY($3) OR id = ANY($2::uuid[] || ARRAY(
-    SELECT unnest(ARRAY[nullif(scope_id, $1), task_id]) FROM records WHERE id = ANY($2)
-  ))
+  WITH named AS (SELECT id, entity, scope_id, task_id, data FROM records WHERE id = ANY((SELECT $2::uuid[])::uuid[]))
+  SELECT id, entity, (SELECT data FROM scope_members WHERE user_id = $1 AND scope_id = found.scope_id) AS data
+  FROM (
+    SELECT id, entity, scope_id, data FROM named
+    UNION ALL
+    SELECT id, entity, scope_id, data FROM records
+    WHERE id = ANY(ARRAY(SELECT unnest(ARRAY[nullif(scope_id, $1), task_id]) FROM named))
+    UNION ALL
+    SELECT id, entity, scope_id, data FROM records WHERE task_id = ANY((SELECT $3::uuid[])::uuid[])
+  ) AS found
   UNION ALL
-  SELECT id, null, null FROM scopes WHERE id = ANY($2)`;
+  SELECT id, null, null FROM scopes WHERE id = ANY((SELECT $2)::uuid[])`;
 
 interface ReadRow {
   id: string;
@@ -42,7 +47,7 @@ export class LockedRecords {
   readonly lockedScopeIds = new Set<string>();
   /** The records that the user may see. */
   readonly recordsById = new Map<string, EntityRecord>();
-  readonly childIdsByTask = new Map<string, string[]>();
+  readonly childIdsByTask = new Map<string, Set<string>>();
   /** Ids that belong to any record or scope, visible or not. */
   readonly takenIds = new Set<string>();
   readonly loadedIds = new Set<string>();
@@ -71,7 +76,7 @@ export class LockedRecords {
     ]);
     for (const { id } of lockResult.rows) this.lockedScopeIds.add(id);
     for (const id of ids) this.loadedIds.add(id);
-    for (const taskId of parentTaskIds) this.childIdsByTask.set(taskId, []);
+    for (const taskId of parentTaskIds) this.childIdsByTask.set(taskId, new Set());
     for (const row of readResult.rows) this.addRow(row, parentTaskIds);
     if (needsProjectList) this.projectList = await listVisibleRecords(transaction, userId, 'project');
   }
@@ -86,6 +91,6 @@ export class LockedRecords {
     if (!data) return;
     this.loadedIds.add(id);
     this.recordsById.set(id, { entity, record: data } as EntityRecord);
-    if ('taskId' in data && parentTaskIds.has(data.taskId)) this.childIdsByTask.get(data.taskId)?.push(id);
+    if ('taskId' in data && parentTaskIds.has(data.taskId)) this.childIdsByTask.get(data.taskId)?.add(id);
   }
 }

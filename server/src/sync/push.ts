@@ -5,6 +5,7 @@ import type { Dependencies } from '../dependencies';
 import { ApiError } from '../http/errors';
 import { createInitialRequest, evaluateChanges } from './applyChanges';
 import type { Actor } from './changeBatch';
+import { advanceClient, storeRejections } from './clientState';
 import { commitWrites } from './commitWrites';
 import { LockedRecords } from './lockedRecords';
 import { awaitPipeline } from './pipeline';
@@ -12,9 +13,6 @@ import { IdConflictError } from './recordWrite';
 import { changeSchema, type PushedChange, type PushRequest, type PushResponse, type Rejection } from './schemas';
 
 type NumberedChange = Change & { id: number };
-
-/** The client's progress has the shape of a response. */
-type ClientState = PushResponse;
 
 function createRejection(changeId: number, { code, message }: ChangeRejection): Rejection {
   return { changeId, status: REJECTION_STATUSES[code], code, message };
@@ -31,7 +29,7 @@ function parseChanges(pushedChanges: readonly PushedChange[]): { changes: Number
     previousId = id;
     const { data, error } = changeSchema.safeParse(pushedChange);
     if (data) {
-      changes.push({ ...data, id });
+      changes.push({ id, ...data });
     } else {
       const message = `${error.issues[0]?.path.join('.')}: ${error.issues[0]?.message}`;
       malformed.push(createRejection(id, new ChangeRejection('invalid', message)));
@@ -40,38 +38,20 @@ function parseChanges(pushedChanges: readonly PushedChange[]): { changes: Number
   return { changes, malformed };
 }
 
-async function readClientState({ client }: Transaction, userId: string, clientId: string): Promise<ClientState> {
-  const { rows } = await client.query<{ lastChangeId: string; rejections: Rejection[] }>({
-    name: 'sync_read_client',
-    text: 'SELECT last_change_id AS "lastChangeId", rejections FROM sync_clients WHERE user_id = $1 AND client_id = $2',
-    values: [userId, clientId],
-  });
-  return { lastChangeId: Number(rows[0]?.lastChangeId ?? 0), rejections: rows[0]?.rejections ?? [] };
-}
-
-function writeClientState({ client }: Transaction, userId: string, clientId: string, state: ClientState) {
-  return client.query({
-    name: 'sync_write_client',
-    text: `INSERT INTO sync_clients (user_id, client_id, last_change_id, rejections) VALUES ($1, $2, $3, $4)
-      ON CONFLICT (user_id, client_id) DO UPDATE SET last_change_id = $3, rejections = $4`,
-    values: [userId, clientId, state.lastChangeId, JSON.stringify(state.rejections)],
-  });
-}
-
 async function applyPush(transaction: Transaction, actor: Actor, request: PushRequest): Promise<PushResponse> {
   const { userId } = actor;
   const { changes, malformed } = parseChanges(request.changes);
+  const lastChangeId = request.changes.at(-1)?.id ?? 0;
   const stored = new LockedRecords(transaction, userId);
   // The load locks the user's scope, which keeps their other pushes from the client's row.
   const [, previousState] = await awaitPipeline([
     stored.load(createInitialRequest(actor, changes)),
-    readClientState(transaction, userId, request.clientId),
+    advanceClient(transaction, userId, request.clientId, lastChangeId),
   ]);
   if (!stored.lockedScopeIds.has(userId)) throw new ApiError(401, 'unauthorized', 'The account was deleted');
 
   const pushedIds = new Set(request.changes.map(({ id }) => id));
   const repeatedRejections = previousState.rejections.filter(({ changeId }) => pushedIds.has(changeId));
-  const lastChangeId = request.changes.at(-1)?.id ?? 0;
   if (lastChangeId <= previousState.lastChangeId) return { ...previousState, rejections: repeatedRejections };
 
   const newChanges = changes.filter(({ id }) => id > previousState.lastChangeId);
@@ -86,12 +66,11 @@ async function applyPush(transaction: Transaction, actor: Actor, request: PushRe
   ].sort((left, right) => left.changeId - right.changeId);
 
   // A push starts at the oldest unacknowledged change, so the client has received every earlier rejection.
-  const state = { lastChangeId, rejections };
-  await awaitPipeline([
-    writeClientState(transaction, userId, request.clientId, state),
-    commitWrites(transaction, evaluation.writes, userId),
-  ]);
-  return state;
+  if (rejections.length > 0 || previousState.rejections.length > 0) {
+    await storeRejections(transaction, userId, request.clientId, rejections);
+  }
+  await commitWrites(transaction, evaluation.writes, userId);
+  return { lastChangeId, rejections };
 }
 
 /** Applies each change exactly once: the client's `lastChangeId` commits together with the records. */

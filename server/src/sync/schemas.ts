@@ -17,7 +17,7 @@ export const changeSchema = z.object({
   entityId: idSchema,
   op: z.enum(['upsert', 'delete']),
   payload: z
-    .record(z.string(), z.unknown())
+    .custom<Record<string, unknown>>((payload) => typeof payload === 'object', 'must be an object')
     .nullish()
     .transform((payload) => payload ?? {}),
   createdAt: instantSchema,

@@ -7,12 +7,12 @@ import { notifyUsersAfterCommit } from './scopes';
 /** Reserves `$3[i]` versions in scope `$2[i]`. A row's version is its scope's `base_version` plus its `ordinal`. */
 const RESERVE_VERSIONS_SQL = `
   UPDATE scopes SET version = version + row_count
-  FROM unnest($2::uuid[], $3::int[]) AS reservation (scope_id, row_count) WHERE id = scope_id
+  FROM unnest($2::uuid[], $3::int[]) AS reservation (scope_id, row_count) WHERE id = ANY($2) AND id = scope_id
   RETURNING scope_id, version - row_count AS base_version`;
 
 const RESULT_SQL = `
   SELECT (SELECT count(*)::int FROM stored) AS "storedCount",
-    ARRAY(SELECT DISTINCT user_id FROM scope_members WHERE scope_id IN (SELECT scope_id FROM reserved)) AS "memberIds"`;
+    ARRAY(SELECT DISTINCT user_id FROM scope_members WHERE scope_id = ANY($2)) AS "memberIds"`;
 
 // The condition on the conflict keeps a record that a concurrent transaction created in a scope that is not locked.
 const STORE_RECORDS_SQL = `
@@ -74,7 +74,7 @@ async function storeVersionedRows(transaction: Transaction, name: string, text: 
   const numberedRows = rows.map((row) => {
     const ordinal = (rowCountsByScope.get(row.scope_id) ?? 0) + 1;
     rowCountsByScope.set(row.scope_id, ordinal);
-    return { ...row, ordinal };
+    return { ordinal, ...row };
   });
   const {
     rows: [result],

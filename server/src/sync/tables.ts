@@ -104,7 +104,7 @@ export const syncClients = pgTable(
     clientId: uuid().notNull(),
     lastChangeId: bigint({ mode: 'number' }).notNull(),
     /** The rejections that the client may not have received yet. */
-    rejections: json().notNull(),
+    rejections: json().notNull().default([]),
   },
   (table) => [primaryKey({ columns: [table.userId, table.clientId] })],
 );
