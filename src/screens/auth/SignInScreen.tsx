@@ -16,7 +16,7 @@ import { PromptLink } from '../../components/PromptLink';
 import { SurfaceContext } from '../../components/surface';
 import { Text } from '../../components/Text';
 import { useAsyncAction, useSession } from '../../store/hooks';
-import { createThemedStyles, sizes, spacing } from '../../theme';
+import { createThemedStyles, sizes, spacing, useIsLargeText } from '../../theme';
 import { ButtonGroup } from './ButtonGroup';
 import { EmailField, PasswordField } from './fields';
 import { GoogleButton } from './GoogleButton';
@@ -30,6 +30,7 @@ const KEYBOARD_CLEARANCE = 112;
 export function SignInScreen() {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const isLargeText = useIsLargeText();
   const navigation = useNavigation();
   const { signIn, expiredEmail } = useSession();
   const { runAction, isRunning, failure } = useAsyncAction(signIn, FAILURE_MESSAGES);
@@ -40,6 +41,14 @@ export function SignInScreen() {
     onSubmit: (values) => runAction(formSchema.parse(values)),
   });
   const { email } = form.values;
+  const resetLink = (
+    <Button
+      variant="link"
+      size="small"
+      label="Forgot password?"
+      onPress={() => navigation.navigate('RequestReset', { email })}
+    />
+  );
 
   return (
     <SurfaceContext value="card">
@@ -59,23 +68,17 @@ export function SignInScreen() {
             </Text>
           </View>
           {expiredEmail !== null && (
-            <Banner isInline message="You were signed out. Sign in again, and any changes waiting here will sync." />
+            <Banner isInline message="You were signed out. Your changes are safe and will sync when you sign in." />
           )}
           <FormikProvider value={form}>
             <EmailField onSubmitEditing={() => passwordRef.current?.focus()} />
             <PasswordField
               ref={passwordRef}
               onSubmitEditing={form.submitForm}
-              labelAccessory={
-                <Button
-                  variant="link"
-                  size="small"
-                  label="Forgot password?"
-                  onPress={() => navigation.navigate('RequestReset', { email })}
-                />
-              }
+              labelAccessory={!isLargeText && resetLink}
             />
           </FormikProvider>
+          {isLargeText && resetLink}
           <FailureBanner failure={failure} onRetry={form.submitForm} />
           <ButtonGroup>
             <Button label="Sign in" isLoading={isRunning} onPress={form.submitForm} />

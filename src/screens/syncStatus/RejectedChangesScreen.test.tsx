@@ -19,7 +19,7 @@ async function openRejectedTask() {
   await act(async () => app.services.settings.setState({ isOnline: true }));
   await app.syncNow();
   await pressButton(/Couldn’t sync 1 change/);
-  await screen.findByText('No longer there');
+  await screen.findByText('Project is gone');
   return { ...app, project };
 }
 

@@ -15,17 +15,15 @@ import { useRejectedGroupActions } from './useRejectedGroupActions';
 
 const COLLAPSED_CHANGE_COUNT = 3;
 
-type Row = { key: string } & (
-  | { type: 'header'; group: RejectedGroup }
-  | { type: 'change'; change: RejectedChange }
-  | { type: 'actions'; group: RejectedGroup; hiddenCount: number }
+type Row = { key: string; group: RejectedGroup } & (
+  { type: 'header' } | { type: 'change'; change: RejectedChange } | { type: 'actions'; hiddenCount: number }
 );
 
 function createRows(group: RejectedGroup, isExpanded: boolean): Row[] {
   const changes = isExpanded ? group.changes : group.changes.slice(0, COLLAPSED_CHANGE_COUNT);
   return [
     { type: 'header', key: `header-${group.id}`, group },
-    ...changes.map((change): Row => ({ type: 'change', key: `change-${change.id}`, change })),
+    ...changes.map((change): Row => ({ type: 'change', key: `change-${change.id}`, group, change })),
     { type: 'actions', key: `actions-${group.id}`, group, hiddenCount: group.changes.length - changes.length },
   ];
 }
@@ -44,7 +42,7 @@ export function RejectedChangesScreen() {
     return (
       <CardSlice isFirst={row.type === 'header'} isLast={row.type === 'actions'}>
         {row.type === 'header' && <GroupHeaderRow group={row.group} />}
-        {row.type === 'change' && <ChangeRow change={row.change} />}
+        {row.type === 'change' && <ChangeRow change={row.change} group={row.group} />}
         {row.type === 'actions' && (
           <GroupActionsRow
             group={row.group}

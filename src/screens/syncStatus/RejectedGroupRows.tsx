@@ -10,16 +10,16 @@ import type { RejectedGroup } from '../../store/rejectedChanges/groupRejectedCha
 import { canMoveToInbox } from '../../store/rejectedChanges/resolveRejectedChanges';
 import type { RejectedChange } from '../../store/workspace';
 import { spacing } from '../../theme';
-import { describeChange, REJECTION_REASONS } from './describeChange';
+import { describeChange, describeReason } from './describeChange';
 import type { RejectedGroupActions } from './useRejectedGroupActions';
 
 export function GroupHeaderRow({ group }: { group: RejectedGroup }) {
-  const { title, explanation } = REJECTION_REASONS[group.rejectionCode];
+  const { title, explanation } = describeReason(group);
   return (
     <>
       <SectionHeader title={title} color="coral" detail={formatCount(group.changes.length, 'change')} />
       <View style={styles.summary}>
-        <Text variant="rowStrong" numberOfLines={3}>
+        <Text variant="rowStrong" selectable>
           {group.name || 'Your settings'}
         </Text>
         <Text variant="metadata" color="textSecondary">
@@ -31,8 +31,8 @@ export function GroupHeaderRow({ group }: { group: RejectedGroup }) {
   );
 }
 
-export function ChangeRow({ change }: { change: RejectedChange }) {
-  const { icon, label, texts } = describeChange(change);
+export function ChangeRow({ change, group }: { change: RejectedChange; group: RejectedGroup }) {
+  const { icon, label, texts } = describeChange(change, group);
   return (
     <View style={styles.change}>
       <Icon name={icon} size={18} color="textTertiary" />

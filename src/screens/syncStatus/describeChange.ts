@@ -1,10 +1,10 @@
 import { type EntityName, PLAN_LIMITS, type RejectionCode } from '@daymark/domain';
 
 import type { IconName } from '../../components/Icon';
-import { isCreation } from '../../store/rejectedChanges/groupRejectedChanges';
+import { isCreation, type RejectedGroup } from '../../store/rejectedChanges/groupRejectedChanges';
 import type { RejectedChange } from '../../store/workspace';
 
-export const REJECTION_REASONS: Record<RejectionCode, { title: string; explanation: string }> = {
+const REJECTION_REASONS: Record<RejectionCode, { title: string; explanation: string }> = {
   not_found: { title: 'No longer there', explanation: 'It was deleted, or it’s no longer shared with you.' },
   read_only: { title: 'Read-only', explanation: 'You no longer have permission to make this change.' },
   project_limit: {
@@ -13,6 +13,11 @@ export const REJECTION_REASONS: Record<RejectionCode, { title: string; explanati
   },
   plan_required: { title: 'Not in your plan', explanation: 'Your plan no longer includes this.' },
   invalid: { title: 'Not accepted', explanation: 'Part of this change no longer fits and couldn’t be saved.' },
+};
+
+const MISSING_PROJECT_REASON = {
+  title: 'Project is gone',
+  explanation: 'Its project was deleted, or is no longer shared with you.',
 };
 
 const ENTITY_NOUNS: Record<EntityName, string> = {
@@ -47,7 +52,7 @@ const FIELD_NOUNS: Partial<Record<string, string>> = {
 interface ChangeDescription {
   icon: IconName;
   label: string;
-  /** What the user typed. */
+  /** What the user typed, except the name that heads the group. */
   texts: string[];
 }
 
@@ -63,8 +68,14 @@ function describeAction(change: RejectedChange): Omit<ChangeDescription, 'texts'
   return { icon: 'create-outline', label: `Changed ${fieldNouns.join(', ') || noun}` };
 }
 
-export function describeChange(change: RejectedChange): ChangeDescription {
-  const { name, displayName, note, body } = change.payload;
+export function describeReason({ rejectionCode, changes: [firstChange] }: RejectedGroup) {
+  const isProjectMissing = rejectionCode === 'not_found' && firstChange.entity === 'task' && isCreation(firstChange);
+  return isProjectMissing ? MISSING_PROJECT_REASON : REJECTION_REASONS[rejectionCode];
+}
+
+export function describeChange(change: RejectedChange, group: RejectedGroup): ChangeDescription {
+  const { displayName, note, body } = change.payload;
+  const name = change.payload.name === group.name ? undefined : change.payload.name;
   const texts = [name, displayName, note, body].filter((text): text is string => typeof text === 'string' && !!text);
   return { ...describeAction(change), texts };
 }
