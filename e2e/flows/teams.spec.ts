@@ -8,7 +8,10 @@ import { addByInvitation, getSheetButton, openProjectTab, pushProject, verifyAdd
 
 const BEN = { email: 'ben@example.com', displayName: 'Ben Okoro' };
 
-test('a removed member loses the project and keeps the text that they wrote offline', async ({ server, openDevice }) => {
+test('a removed member loses the project and keeps the text that they wrote offline', async ({
+  server,
+  openDevice,
+}) => {
   const [owner, member] = [await server.registerUser(), await server.registerUser(BEN)];
   const projectId = await pushProject(owner, 'Launch');
   await addByInvitation(server, owner, `/projects/${projectId}`, member);

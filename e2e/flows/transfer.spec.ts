@@ -5,7 +5,10 @@ import { getButton } from '../support/editor';
 import { getProjectRow } from '../support/organise';
 import { chooseImportFiles, openImportExport, TICKTICK_CSV, TODOIST_CSV } from '../support/teams';
 
-test('files import offline and only once, and their export imports into another account', async ({ server, openDevice }) => {
+test('files import offline and only once, and their export imports into another account', async ({
+  server,
+  openDevice,
+}) => {
   const user = await server.registerUser();
   const page = await openDevice({ user });
   await openImportExport(page);

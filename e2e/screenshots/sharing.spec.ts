@@ -1,4 +1,12 @@
-import { captureScreen, expect, getVisibleText, openMoreEntry, openTab, SMALL_PHONE_WITH_LARGE_TEXT, test } from '../support';
+import {
+  captureScreen,
+  expect,
+  getVisibleText,
+  openMoreEntry,
+  openTab,
+  SMALL_PHONE_WITH_LARGE_TEXT,
+  test,
+} from '../support';
 import { dismissSheet, getButton, getTextbox } from '../support/editor';
 import { openProject } from '../support/organise';
 import {

@@ -66,7 +66,11 @@ describe('routes', () => {
 
     const responses = await callAsEveryone(
       fixture,
-      (caller) => send?.(caller, fixture) ?? caller.api[method](path).query(getQuery?.(fixture) ?? {}).send(getBody?.(fixture)),
+      (caller) =>
+        send?.(caller, fixture) ??
+        caller.api[method](path)
+          .query(getQuery?.(fixture) ?? {})
+          .send(getBody?.(fixture)),
     );
 
     expect(responses.map((response) => response.status)).toEqual(expected);
@@ -92,8 +96,25 @@ describe.each(Object.entries(CHANGE_TABLE))('a pushed %s', (_entity, rows) => {
 describe('a pull', () => {
   beforeAll(resetSharedFixture);
 
-  const NO_RECORDS = { projects: 0, tasks: 0, checklistItems: 0, comments: 0, attachments: 0, templates: 0, categories: 0, labels: 0 };
-  const SHARED_RECORDS = { ...NO_RECORDS, projects: 1, tasks: 1, checklistItems: 1, comments: 2, attachments: 1, templates: 1 };
+  const NO_RECORDS = {
+    projects: 0,
+    tasks: 0,
+    checklistItems: 0,
+    comments: 0,
+    attachments: 0,
+    templates: 0,
+    categories: 0,
+    labels: 0,
+  };
+  const SHARED_RECORDS = {
+    ...NO_RECORDS,
+    projects: 1,
+    tasks: 1,
+    checklistItems: 1,
+    comments: 2,
+    attachments: 1,
+    templates: 1,
+  };
 
   it.each([
     ['owner', { ...SHARED_RECORDS, projects: 2, tasks: 2, templates: 2, categories: 1, labels: 1 }],
@@ -101,10 +122,13 @@ describe('a pull', () => {
     ['commenter', SHARED_RECORDS],
     ['removedMember', NO_RECORDS],
     ['stranger', NO_RECORDS],
-  ] as const)('gives the %s their own user and account, and only what is shared', async (callerName, expectedCounts) => {
-    const records = await pullRecords(sharedFixture.callers[callerName]);
+  ] as const)(
+    'gives the %s their own user and account, and only what is shared',
+    async (callerName, expectedCounts) => {
+      const records = await pullRecords(sharedFixture.callers[callerName]);
 
-    const counts = Object.fromEntries(Object.entries(records).map(([collection, list]) => [collection, list.length]));
-    expect(counts).toEqual({ users: 1, accounts: 1, ...expectedCounts });
-  });
+      const counts = Object.fromEntries(Object.entries(records).map(([collection, list]) => [collection, list.length]));
+      expect(counts).toEqual({ users: 1, accounts: 1, ...expectedCounts });
+    },
+  );
 });

@@ -1,6 +1,13 @@
 import { randomUUID } from 'node:crypto';
 
-import { type ChangeDraft, draftCreation, draftDeletion, draftEdit, type EntityName, type RejectionCode } from '@daymark/domain';
+import {
+  type ChangeDraft,
+  draftCreation,
+  draftDeletion,
+  draftEdit,
+  type EntityName,
+  type RejectionCode,
+} from '@daymark/domain';
 
 import type { AccessFixture } from './fixture';
 
@@ -33,7 +40,11 @@ export const CHANGE_TABLE: Record<EntityName, ChangeRow[]> = {
     ['rename', OWNER_ONLY, ({ projectId }) => draftEdit('project', projectId, { name })],
     ['delete', OWNER_ONLY, ({ projectId }) => draftDeletion('project', projectId)],
     ['rename a private one', PRIVATE, ({ privateProjectId }) => draftEdit('project', privateProjectId, { name })],
-    ['create with a taken id', PRIVATE, ({ privateProjectId }) => draftCreation('project', privateProjectId, { name, color: 'teal' })],
+    [
+      'create with a taken id',
+      PRIVATE,
+      ({ privateProjectId }) => draftCreation('project', privateProjectId, { name, color: 'teal' }),
+    ],
   ],
   task: [
     ['add', EDITORS, ({ projectId }) => draftCreation('task', randomUUID(), { name, projectId })],
@@ -43,7 +54,11 @@ export const CHANGE_TABLE: Record<EntityName, ChangeRow[]> = {
     ['move to the Inbox', OWNER_ONLY, ({ taskId }) => draftEdit('task', taskId, { projectId: null })],
     ['edit one in the Inbox', PRIVATE, ({ inboxTaskId }) => draftEdit('task', inboxTaskId, { name })],
     ['create with a taken id', PRIVATE, ({ inboxTaskId }) => draftCreation('task', inboxTaskId, { name })],
-    ['add to a private project', PRIVATE, ({ privateProjectId }) => draftCreation('task', randomUUID(), { name, projectId: privateProjectId })],
+    [
+      'add to a private project',
+      PRIVATE,
+      ({ privateProjectId }) => draftCreation('task', randomUUID(), { name, projectId: privateProjectId }),
+    ],
   ],
   checklistItem: [
     ['add', EDITORS, ({ taskId }) => draftCreation('checklistItem', randomUUID(), { name, taskId })],
@@ -51,7 +66,11 @@ export const CHANGE_TABLE: Record<EntityName, ChangeRow[]> = {
   ],
   comment: [
     ['add', MEMBERS, ({ taskId }) => draftCreation('comment', randomUUID(), { taskId, body: name })],
-    ['add in the Inbox', PRIVATE, ({ inboxTaskId }) => draftCreation('comment', randomUUID(), { taskId: inboxTaskId, body: name })],
+    [
+      'add in the Inbox',
+      PRIVATE,
+      ({ inboxTaskId }) => draftCreation('comment', randomUUID(), { taskId: inboxTaskId, body: name }),
+    ],
     ["delete the owner's", OWNER_ONLY, ({ commentId }) => draftDeletion('comment', commentId)],
     [
       "delete the removed member's",

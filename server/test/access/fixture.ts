@@ -70,7 +70,15 @@ export async function createAccessFixture(server: TestServer) {
   const invitation = await owner.api.post(`/projects/${projectId}/invitations`).send({ email: createTestEmail() });
 
   const callers: Record<CallerName, Caller> = { owner, editor, commenter, removedMember, stranger, signedOut: server };
-  return { ...recordIds, formerCommentId, projectId, invitationId: invitation.body.id as string, owner, targetMember, callers };
+  return {
+    ...recordIds,
+    formerCommentId,
+    projectId,
+    invitationId: invitation.body.id as string,
+    owner,
+    targetMember,
+    callers,
+  };
 }
 
 export type AccessFixture = Awaited<ReturnType<typeof createAccessFixture>>;

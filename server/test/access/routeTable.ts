@@ -48,7 +48,10 @@ export const ROUTE_TABLE: Record<string, RouteRow> = {
     expected: forAnyone(409),
     getBody: ({ owner }) => ({ email: owner.email, password: PASSWORD, displayName: 'Eve', timeZone: 'UTC' }),
   },
-  'POST /auth/login': { expected: forAnyone(401), getBody: ({ owner }) => ({ email: owner.email, password: PASSWORD }) },
+  'POST /auth/login': {
+    expected: forAnyone(401),
+    getBody: ({ owner }) => ({ email: owner.email, password: PASSWORD }),
+  },
   'POST /auth/google': { expected: forAnyone(401), getBody: () => ({ idToken: 'unsigned' }) },
   'POST /auth/reset': { expected: forAnyone(204), getBody: getNewAddress },
   'POST /auth/reset/confirm': {
@@ -81,15 +84,24 @@ export const ROUTE_TABLE: Record<string, RouteRow> = {
   },
 
   'GET /projects/{id}/invitations': { expected: forProjectOwner(200), getPathValues: getProjectPath },
-  'POST /projects/{id}/invitations': { expected: forProjectOwner(201), getPathValues: getProjectPath, getBody: getNewAddress },
+  'POST /projects/{id}/invitations': {
+    expected: forProjectOwner(201),
+    getPathValues: getProjectPath,
+    getBody: getNewAddress,
+  },
   'PATCH /projects/{id}/members/{userId}': {
     expected: forProjectOwner(204),
     getPathValues: getMemberPath,
     getBody: () => ({ role: 'commenter' }),
   },
-  'DELETE /projects/{id}/members/{userId}': { expected: forProjectOwner(204), isDestructive: true, getPathValues: getMemberPath },
+  'DELETE /projects/{id}/members/{userId}': {
+    expected: forProjectOwner(204),
+    isDestructive: true,
+    getPathValues: getMemberPath,
+  },
   'POST /projects/{id}/transfer': {
-    expected: forProjectOwner(204), isDestructive: true,
+    expected: forProjectOwner(204),
+    isDestructive: true,
     getPathValues: getProjectPath,
     getBody: ({ targetMember }) => ({ userId: targetMember.id }),
   },
@@ -99,7 +111,11 @@ export const ROUTE_TABLE: Record<string, RouteRow> = {
     getBody: () => ({ isSharedWithTeam: true }),
   },
 
-  'POST /invitations/{id}/resend': { expected: forProjectOwner(201), isDestructive: true, getPathValues: getInvitationPath },
+  'POST /invitations/{id}/resend': {
+    expected: forProjectOwner(201),
+    isDestructive: true,
+    getPathValues: getInvitationPath,
+  },
   'DELETE /invitations/{id}': { expected: forProjectOwner(204), isDestructive: true, getPathValues: getInvitationPath },
   'GET /invitations': { expected: forAnyUser(200) },
   // The invitation is addressed to none of the callers, and none has its code.
@@ -110,7 +126,11 @@ export const ROUTE_TABLE: Record<string, RouteRow> = {
 
   'GET /team': { expected: [200, 200, 200, 402, 402, 401] },
   'POST /team/invitations': { expected: forTeamOwner(201), getBody: getNewAddress },
-  'DELETE /team/members/{userId}': { expected: forTeamOwner(204), isDestructive: true, getPathValues: ({ targetMember }) => [targetMember.id] },
+  'DELETE /team/members/{userId}': {
+    expected: forTeamOwner(204),
+    isDestructive: true,
+    getPathValues: ({ targetMember }) => [targetMember.id],
+  },
   'PUT /team/seats': { expected: forTeamOwner(204), getBody: () => ({ seats: 12 }) },
   'POST /team/support': { expected: forTeamOwner(204), getBody: () => ({ subject: 'Invoice', message: 'Hello' }) },
   'GET /reports': { expected: [200, 200, 200, 402, 402, 401], getQuery: ({ projectId }) => ({ projectId }) },
