@@ -1,3 +1,4 @@
+import { createStorelessBilling } from '../../src/api/storelessBilling';
 import type { Billing } from '../../src/services/billing';
 import type { GoogleSignIn } from '../../src/services/googleSignIn';
 import type { Push, PushMessage } from '../../src/services/push';
@@ -27,12 +28,7 @@ async function requestJson<Body>(server: Server, path: string, options: { token?
 /** A store whose purchases the development server accepts. */
 export function createFakeBilling(server: Server, settings: DevSettingsStore, token: string): Billing {
   return createSwitchedBilling(settings, {
-    async getPlans() {
-      return (
-        await requestJson<{ offers: Awaited<ReturnType<Billing['getPlans']>> }>(server, '/billing/plans', { token })
-      ).offers;
-    },
-    getStatus: () => requestJson(server, '/billing/status', { token }),
+    ...createStorelessBilling(server, token),
     async purchasePlan(planId, period, seatCount) {
       await requestJson(server, '/dev/billing/purchase', { token, body: { planId, period, seatCount } });
       return 'purchased';

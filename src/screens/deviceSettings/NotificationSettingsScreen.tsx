@@ -39,13 +39,17 @@ export function NotificationSettingsScreen() {
   return (
     <Screen title="Notifications" subtitle="Reminders, assignments and comments">
       <NotificationsBanner isDismissible={false} />
-      <Card header={{ title: 'On this phone', color: 'teal' }}>
+      <Card header={{ title: 'On this phone', color: 'teal' }} hasSeparators>
         <SettingsRow
           icon="notifications-outline"
           label={permission === 'undetermined' ? 'Allow notifications' : 'Notifications'}
-          description={`Mark a task done or snooze it for ${SNOOZE_MIN} minutes, right from its reminder.`}
           value={permission && permission !== 'undetermined' ? PERMISSION_LABELS[permission] : undefined}
           onPress={() => void (permission === 'undetermined' ? reminders.requestPermission() : openSystemSettings())}
+        />
+        <SettingsRow
+          icon="checkmark-done-outline"
+          label="Done and Snooze"
+          description={`Complete a task from its reminder, or snooze it for ${SNOOZE_MIN} minutes.`}
         />
       </Card>
       {user ? (
