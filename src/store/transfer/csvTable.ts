@@ -1,6 +1,7 @@
 import Papa from 'papaparse';
 
 import { ImportError } from './importModel';
+import { visitInSlices } from './slices';
 
 const DELIMITERS = [',', ';', '\t', '|'];
 const HEADER_SEARCH_LENGTH = 20_000;
@@ -71,15 +72,12 @@ export async function readCsvRows(text: string, layout: CsvLayout): Promise<CsvR
     return index;
   }
 
-  const rows = await parseInChunks(text, layout.delimiter);
-  return rows
-    .map((cells, index) => ({
-      rowNumber: index + 1,
-      cells,
-      getCell: (columnName: string) => cells[getColumnIndex(columnName)]?.trim() ?? '',
-    }))
-    .slice(layout.headerRowIndex + 1)
-    .filter((row) => row.cells.some((cell) => cell.trim() !== ''));
+  const rows: CsvRow[] = [];
+  await visitInSlices(await parseInChunks(text, layout.delimiter), (cells, index) => {
+    if (index <= layout.headerRowIndex || cells.every((cell) => cell.trim() === '')) return;
+    rows.push({ rowNumber: index + 1, cells, getCell: (name) => cells[getColumnIndex(name)]?.trim() ?? '' });
+  });
+  return rows;
 }
 
 /** Accepts the decimal forms that spreadsheets write, such as `2.0` and `2,0`. `NaN` for an empty or other cell. */

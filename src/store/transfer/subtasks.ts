@@ -1,4 +1,5 @@
 import type { ImportedTask } from './importModel';
+import { visitInSlices } from './slices';
 
 export interface TaskNode {
   task: ImportedTask;
@@ -40,16 +41,13 @@ function addAsChecklistItem(host: ImportedTask, subtask: ImportedTask): void {
 }
 
 /** Turns each subtask into a checklist item of its nearest task. One with its own date stays a task. */
-export function flattenSubtasks(nodes: readonly TaskNode[]): ImportedTask[] {
+export async function flattenSubtasks(nodes: readonly TaskNode[]): Promise<ImportedTask[]> {
   const tasks: ImportedTask[] = [];
-  for (const node of nodes) {
+  await visitInSlices(nodes, (node) => {
     const host = isTopLevel(node) ? undefined : findHostTask(node);
-    if (host) {
-      addAsChecklistItem(host, node.task);
-      continue;
-    }
+    if (host) return addAsChecklistItem(host, node.task);
     if (node.parent) node.task.noteParagraphs.push(`Part of: ${node.parent.task.name}`);
     tasks.push(node.task);
-  }
+  });
   return tasks;
 }

@@ -134,7 +134,7 @@ export async function readTickTickRows(rows: readonly CsvRow[], environment: Imp
   return {
     format: 'tickTick',
     projects: [...projectsByKey.values()],
-    tasks: flattenSubtasks([...parentIdsByNode.keys()]),
+    tasks: await flattenSubtasks([...parentIdsByNode.keys()]),
     categories: [],
     labels: [],
     templates: [],

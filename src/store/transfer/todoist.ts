@@ -79,7 +79,7 @@ export async function readTodoistRows(
 ): Promise<ImportedFile> {
   const projectName = getProjectName(fileName);
   const projectKey = projectName === 'Inbox' ? null : projectName;
-  const parseSchedule = createScheduleParser(rows, environment);
+  const parseSchedule = await createScheduleParser(rows, environment);
   const generateKey = createKeyGenerator();
   const nodes: TaskNode[] = [];
   const omissions: Omission[] = [];
@@ -133,7 +133,7 @@ export async function readTodoistRows(
   return {
     format: 'todoist',
     projects: projectKey === null ? [] : [{ key: projectKey, name: projectName, isArchived: false, labelNames: [] }],
-    tasks: flattenSubtasks(nodes),
+    tasks: await flattenSubtasks(nodes),
     categories: [],
     labels: [],
     templates: [],

@@ -3,6 +3,7 @@ import { isTimedDeadline, parseSchedulePhrase } from '@daymark/domain';
 import type { CsvRow } from './csvTable';
 import { type ImportedTask, type ImportEnvironment, keepInNote } from './importModel';
 import { createDateNormalizer } from './numericDates';
+import { visitInSlices } from './slices';
 
 const MONTH_NAME = /\b(jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)/i;
 const REPEAT_WORD = /\b(every|ev|after|daily|weekly|monthly|yearly)\b/i;
@@ -12,8 +13,13 @@ type Schedule = ReturnType<typeof parseSchedulePhrase>;
 export type ScheduleParser = (phrase: string) => Schedule;
 
 /** Memoises by phrase, because most tasks of a project share a few phrases. */
-export function createScheduleParser(rows: readonly CsvRow[], environment: ImportEnvironment): ScheduleParser {
-  const normalizeDate = createDateNormalizer(rows.flatMap((row) => Object.values(getDatePhrases(row))));
+export async function createScheduleParser(
+  rows: readonly CsvRow[],
+  environment: ImportEnvironment,
+): Promise<ScheduleParser> {
+  const phrases = new Set<string>();
+  await visitInSlices(rows, (row) => Object.values(getDatePhrases(row)).forEach((phrase) => phrases.add(phrase)));
+  const normalizeDate = createDateNormalizer([...phrases]);
   // Todoist omits the year, so "4 Jan" exported a week later is overdue, not due in 51 weeks.
   const windowStart = new Date(Date.parse(environment.now) - OVERDUE_WINDOW_MS).toISOString();
   const schedulesByPhrase = new Map<string, Schedule>();
