@@ -1,4 +1,4 @@
-import { emailSchema, PLAN_LIMITS } from '@daymark/domain';
+import { emailSchema, PLAN_LIMITS, seatCountSchema } from '@daymark/domain';
 import { z } from 'zod';
 
 import { readAccount, readUser } from '../account/readAccount';
@@ -13,7 +13,7 @@ const USAGE = `Usage: npm run set-plan -- <email> <free|premium|team> [seats]. s
 
 const argumentsSchema = z.union([
   z.tuple([emailSchema, z.enum(['free', 'premium', 'team'])]),
-  z.tuple([emailSchema, z.literal('team'), z.coerce.number().int().min(minTeamSeats).max(maxTeamSeats)]),
+  z.tuple([emailSchema, z.literal('team'), z.coerce.number().pipe(seatCountSchema)]),
 ]);
 
 /** Returns the line to print. */

@@ -1,4 +1,4 @@
-import { PLAN_LIMITS, type PaidPlan } from '@daymark/domain';
+import { PLAN_LIMITS, seatCountSchema, type PaidPlan } from '@daymark/domain';
 import { eq } from 'drizzle-orm';
 
 import { publishAccount } from '../account/publishAccount';
@@ -7,7 +7,7 @@ import { accounts, type AccountRow } from '../auth/tables';
 import { addMilliseconds, MINUTE_MS } from '../clock';
 import { runInTransaction, type Transaction } from '../database/transaction';
 import type { Dependencies } from '../dependencies';
-import { ApiError } from '../http/errors';
+import { ApiError, parseInput } from '../http/errors';
 import { lockRecord } from '../sync/readRecords';
 import { openTeam } from './openTeam';
 
@@ -27,17 +27,11 @@ const NO_SUBSCRIPTION: Subscription = {
 /** A phone derives the plan from its own clock, in whole minutes, and must see an ended trial as ended at once. */
 const PHONE_CLOCK_LAG_MS = 5 * MINUTE_MS;
 
-function assertSeatCount(seats: number): void {
-  const { minTeamSeats, maxTeamSeats } = PLAN_LIMITS;
-  if (Number.isInteger(seats) && seats >= minTeamSeats && seats <= maxTeamSeats) return;
-  throw new ApiError(400, 'invalid', `seats must be between ${minTeamSeats} and ${maxTeamSeats}, received ${seats}`);
-}
-
 /** The only function that changes an account's plan. */
 async function setSubscription(transaction: Transaction, accountId: string, subscription: Subscription): Promise<void> {
   const account = requireExisting(await lockRecord(transaction, 'account', accountId));
   const isTeamPlan = subscription.subscriptionPlan === 'team';
-  if (isTeamPlan) assertSeatCount(subscription.seats);
+  if (isTeamPlan) parseInput(seatCountSchema, subscription.seats, 'seats');
   await transaction.db
     .update(accounts)
     .set({ ...subscription, seats: isTeamPlan ? subscription.seats : 1 })

@@ -67,16 +67,14 @@ describe('directory file storage', () => {
   });
 });
 
-const { TEST_S3_ENDPOINT = '', TEST_S3_ACCESS_KEY_ID = '', TEST_S3_SECRET_ACCESS_KEY = '' } = process.env;
-
-describe.runIf(TEST_S3_ENDPOINT)('S3 file storage', () => {
+describe.runIf(process.env.TEST_S3_ENDPOINT)('S3 file storage', () => {
   testFileStorageContract(async () => {
     const settings = {
-      endpoint: TEST_S3_ENDPOINT,
+      endpoint: process.env.TEST_S3_ENDPOINT ?? '',
       region: 'us-east-1',
       bucket: `daymark-test-${randomUUID()}`,
-      accessKeyId: TEST_S3_ACCESS_KEY_ID,
-      secretAccessKey: TEST_S3_SECRET_ACCESS_KEY,
+      accessKeyId: process.env.TEST_S3_ACCESS_KEY_ID ?? '',
+      secretAccessKey: process.env.TEST_S3_SECRET_ACCESS_KEY ?? '',
     };
     await createS3Client(settings).send(new CreateBucketCommand({ Bucket: settings.bucket }));
     return createS3FileStorage(settings);

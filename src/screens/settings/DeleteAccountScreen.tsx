@@ -3,6 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
+import { FailureBanner } from '../../components/FailureBanner';
 import { useOverlay } from '../../components/overlay/useOverlay';
 import { Screen } from '../../components/screen/Screen';
 import { SettingsRow } from '../../components/SettingsRow';
@@ -10,7 +11,6 @@ import { Text } from '../../components/Text';
 import { formatCount } from '../../format';
 import { useAccount, useAsyncAction, useRecords, useSession, useUser } from '../../store/hooks';
 import { useOwnedFiles } from '../../store/plans/useOwnedFiles';
-import { FailureBanner } from '../../components/FailureBanner';
 import { SharedProjectTransfers } from '../sharing/SharedProjectTransfers';
 
 export function DeleteAccountScreen() {

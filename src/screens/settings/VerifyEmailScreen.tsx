@@ -4,14 +4,14 @@ import { FormikProvider, useFormik } from 'formik';
 import { z } from 'zod';
 
 import { Button } from '../../components/Button';
+import { FailureBanner } from '../../components/FailureBanner';
 import { createValidator } from '../../components/form/createValidator';
 import { FormField } from '../../components/form/FormField';
 import { useOverlay } from '../../components/overlay/useOverlay';
+import { PromptLink } from '../../components/PromptLink';
 import { Screen } from '../../components/screen/Screen';
 import { Text } from '../../components/Text';
 import { useServerAction, useUser } from '../../store/hooks';
-import { FailureBanner } from '../../components/FailureBanner';
-import { PromptLink } from '../../components/PromptLink';
 
 const formSchema = z.object({ code: mailedCodeSchema });
 

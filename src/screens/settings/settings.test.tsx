@@ -1,28 +1,28 @@
 import { buildProject, TEST_USER_ID } from '@daymark/domain/testing';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
+import { openMoreEntry, pressButton, typeInto } from '../../testing/interactions';
 import { renderApp } from '../../testing/renderApp';
 
 const FREE_ACCOUNT = { trialEndsAt: '2020-01-01T00:00:00.000Z', plan: 'free' } as const;
 
-async function pressControl(name: string | RegExp, role: 'button' | 'tab' | 'radio' | 'checkbox' = 'button') {
+async function pressOption(role: 'radio' | 'checkbox', name: string | RegExp) {
   const control = await screen.findByRole(role, { name });
   await act(async () => fireEvent.press(control));
 }
 
 async function renderSettings(options?: Parameters<typeof renderApp>[0]) {
   const app = await renderApp(options);
-  await pressControl('More', 'tab');
-  await pressControl('Settings');
+  await openMoreEntry('Settings');
   return app;
 }
 
 describe('Settings', () => {
   it('saves the hours in the user’s day', async () => {
     const { server, syncNow } = await renderSettings();
-    await pressControl(/^Hours in my day/);
+    await pressButton(/^Hours in my day/);
 
-    await pressControl('30 minutes more');
+    await pressButton('30 minutes more');
     await syncNow();
 
     expect(server.records.getRecord('user', TEST_USER_ID)?.dailyCapacityMin).toBe(390);
@@ -30,9 +30,9 @@ describe('Settings', () => {
 
   it('keeps at least one working day', async () => {
     await renderSettings({ user: { workingWeekdays: [1] } });
-    await pressControl(/^Hours in my day/);
+    await pressButton(/^Hours in my day/);
 
-    await pressControl('Monday', 'checkbox');
+    await pressOption('checkbox', 'Monday');
 
     expect(screen.getByText('Choose at least one day.')).toBeOnTheScreen();
     expect(screen.getByRole('checkbox', { name: 'Monday' })).toBeChecked();
@@ -40,11 +40,11 @@ describe('Settings', () => {
 
   it('warns of unsent changes before signing out', async () => {
     await renderSettings({ settings: { isOnline: false } });
-    await pressControl(/^Hours in my day/);
-    await pressControl('30 minutes more');
-    await pressControl('Done');
+    await pressButton(/^Hours in my day/);
+    await pressButton('30 minutes more');
+    await pressButton('Done');
 
-    await pressControl('Sign out');
+    await pressButton('Sign out');
 
     expect(screen.getByText('1 change not synced yet')).toBeOnTheScreen();
   });
@@ -59,9 +59,9 @@ describe('Settings', () => {
 describe('Upgrade', () => {
   it('stays open with a message when the payment is declined', async () => {
     await renderSettings({ account: FREE_ACCOUNT, settings: { billingOutcome: 'fail' } });
-    await pressControl('Upgrade');
+    await pressButton('Upgrade');
 
-    await pressControl(/^Continue · /);
+    await pressButton(/^Continue · /);
 
     expect(await screen.findByText(/^The payment didn’t go through/)).toBeOnTheScreen();
     expect(screen.getByRole('heading', { name: 'Room for more' })).toBeOnTheScreen();
@@ -69,11 +69,11 @@ describe('Upgrade', () => {
 
   it('refuses a team of fewer than 10 seats', async () => {
     await renderSettings({ account: FREE_ACCOUNT });
-    await pressControl('Upgrade');
-    await pressControl(/^Team/, 'radio');
+    await pressButton('Upgrade');
+    await pressOption('radio', /^Team/);
 
-    await act(async () => fireEvent.changeText(screen.getByLabelText('Seats'), '9'));
-    await pressControl('Continue');
+    await typeInto('Seats', '9');
+    await pressButton('Continue');
 
     expect(await screen.findByText(/^Choose from 10 to/)).toBeOnTheScreen();
   });
@@ -85,8 +85,8 @@ it('keeps no more than 3 projects after a downgrade', async () => {
   server.writeRecords(projects.map((record) => ({ entity: 'project', record })));
   await syncNow();
 
-  for (const { name } of projects) await pressControl(`Keep ${name}`, 'checkbox');
-  await pressControl('Keep 3 and archive 1');
+  for (const { name } of projects) await pressOption('checkbox', `Keep ${name}`);
+  await pressButton('Keep 3 and archive 1');
 
   const archivedProjects = workspace.reader.listRecords('project').filter(({ status }) => status === 'archived');
   expect(archivedProjects).toMatchObject([{ name: 'D', isArchivedByPlanLimit: true }]);

@@ -1,10 +1,11 @@
-import { type BillingPeriod, type PaidPlan, paidPlanSchema, PLAN_LIMITS } from '@daymark/domain';
+import { type BillingPeriod, type PaidPlan, paidPlanSchema, PLAN_LIMITS, seatCountSchema } from '@daymark/domain';
 import { FormikProvider, useFormik } from 'formik';
 import { StyleSheet, View } from 'react-native';
 import { z } from 'zod';
 
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
+import { FailureBanner } from '../../components/FailureBanner';
 import { createValidator } from '../../components/form/createValidator';
 import { Screen } from '../../components/screen/Screen';
 import { SegmentedControl } from '../../components/SegmentedControl';
@@ -14,7 +15,6 @@ import type { ScreenProps } from '../../navigation/routeTable';
 import { type PlanSummary, usePlan } from '../../store/plans/usePlan';
 import { usePlanOffers } from '../../store/plans/usePlanOffers';
 import { spacing, useIsLargeText } from '../../theme';
-import { FailureBanner } from '../../components/FailureBanner';
 import { PlanOption } from './PlanOption';
 import { describeUpgradeReason, type UpgradeReason } from './planText';
 import { findOffer, formatMonthlyPrice, formatTotalPrice, getYearlySavingPercent } from './pricing';
@@ -30,9 +30,9 @@ interface Order {
   seatCount: string;
 }
 
-function createSeatCountSchema(minCount: number) {
-  const message = `Choose from ${minCount} to ${PLAN_LIMITS.maxTeamSeats.toLocaleString()} seats.`;
-  return z.coerce.number(message).int(message).min(minCount, message).max(PLAN_LIMITS.maxTeamSeats, message);
+function createSeatFieldSchema(memberCount: number) {
+  const message = `Your team has ${memberCount} members.`;
+  return z.string().transform(Number).pipe(seatCountSchema.min(memberCount, message));
 }
 
 /** True when buying `order` would change nothing. A seat in another's team already includes everything. */
@@ -48,7 +48,7 @@ function UpgradeForm({ summary, reason }: { summary: PlanSummary; reason?: Upgra
   const { offers, isLoading, failure, reload } = usePlanOffers();
   const { runningStep, refusal, purchasePlan, restorePurchases } = useCheckout();
   const minSeatCount = Math.max(PLAN_LIMITS.minTeamSeats, account.memberIds.length);
-  const seatCountSchema = createSeatCountSchema(minSeatCount);
+  const seatFieldSchema = createSeatFieldSchema(account.memberIds.length);
 
   const form = useFormik<Order>({
     initialValues: {
@@ -57,13 +57,13 @@ function UpgradeForm({ summary, reason }: { summary: PlanSummary; reason?: Upgra
       seatCount: String(Math.max(minSeatCount, account.seats)),
     },
     validate: (order) =>
-      order.plan === 'team' ? createValidator(z.object({ seatCount: seatCountSchema }))(order) : {},
+      order.plan === 'team' ? createValidator(z.object({ seatCount: seatFieldSchema }))(order) : {},
     onSubmit: ({ plan, period, seatCount }) =>
       purchasePlan(plan, period, plan === 'team' ? Number(seatCount) : undefined),
   });
   const order = form.values;
   const offer = findOffer(offers, order.plan, order.period);
-  const seatCount = order.plan === 'team' ? seatCountSchema.safeParse(order.seatCount).data : 1;
+  const seatCount = order.plan === 'team' ? seatFieldSchema.safeParse(order.seatCount).data : 1;
   const savingPercent = getYearlySavingPercent(offers, order.plan);
   const yearlyLabel = useIsLargeText() || savingPercent <= 0 ? 'Yearly' : `Yearly · save ${savingPercent}%`;
   const isRedundant = isOrderRedundant(order, summary);
