@@ -88,14 +88,33 @@ test('task detail states', async ({ server, openDevice }) => {
   await page.route('**/files', (route) => route.abort());
   await page.context().setOffline(false);
   await expect(getButton(page, 'Retry')).toHaveCount(2);
-  await page.mouse.wheel(0, 2000);
+  await getButton(page, 'Retry').last().scrollIntoViewIfNeeded();
   await captureScreen(page, 'task/uploads-failed');
+
+  await server.callApi('POST', '/dev/plan', { email: user.email, plan: 'free' });
+  for (let index = 0; index < 3; index += 1) await attachFile(page, { ...PDF_FILE, buffer: Buffer.alloc(34_000_000) });
+  await expect(getVisibleText(page, 'Storage full – upgrade or remove files.')).toBeVisible();
+  await captureScreen(page, 'task/storage-full');
 
   await getTextbox(page, 'Task name').fill('Sign the lease and every one of its annexes. '.repeat(12));
   await captureScreen(page, 'task/name-too-long');
   await openTaskLink(page, randomUUID());
   await expect(getVisibleText(page, 'This task isn’t here')).toBeVisible();
   await captureScreen(page, 'task/missing');
+});
+
+test('the comments and files of a project', async ({ server, openDevice }) => {
+  const page = await openDevice({ user: await server.getSeededUser('maya') });
+  await openTab(page, 'Projects');
+  await getButton(page, /^Website launch/).click();
+  for (const tabName of ['Comments', 'Files']) {
+    await page.getByRole('tab', { name: tabName }).click();
+    await captureScreen(page, `task/project-${tabName.toLowerCase()}`);
+  }
+  await getButton(page, /^Actions for/)
+    .first()
+    .click();
+  await captureScreen(page, 'task/file-actions');
 });
 
 test('task detail for a comment-only member', async ({ server, openDevice }) => {

@@ -36,7 +36,6 @@ export function useCommentComposer(task: Task, onSent: () => void) {
     setBody('');
     setStagedFiles([]);
     setProblem(undefined);
-    onSent();
 
     for (const file of stagedFiles) {
       await workspace.uploads.enqueueUpload(commentId, file).catch(() => {
@@ -44,6 +43,7 @@ export function useCommentComposer(task: Task, onSent: () => void) {
         setProblem('unreadable');
       });
     }
+    onSent();
   }
 
   return {

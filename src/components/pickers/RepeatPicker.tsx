@@ -12,9 +12,9 @@ import { Button } from '../Button';
 import { FieldError } from '../form/FieldError';
 import { TextField } from '../form/TextField';
 import { IconButton } from '../IconButton';
-import { SegmentedControl } from '../SegmentedControl';
 import { SettingsRow } from '../SettingsRow';
 import { Text } from '../Text';
+import { ChoiceControl } from './ChoiceControl';
 import {
   createRepeatFormValues,
   createRepeatSelection,
@@ -70,7 +70,7 @@ export function RepeatPicker({ task, pickUntilDate, onSelect }: RepeatPickerProp
 
   return (
     <>
-      <SegmentedControl
+      <ChoiceControl
         label="Frequency"
         options={FREQUENCY_OPTIONS}
         value={values.freq}
@@ -99,7 +99,7 @@ export function RepeatPicker({ task, pickUntilDate, onSelect }: RepeatPickerProp
         <WeekdayPicker weekdays={values.weekdays} onChange={(weekdays) => updateValues({ weekdays })} />
       )}
       <FieldError message={errors.weekdays?.toString()} />
-      <SegmentedControl
+      <ChoiceControl
         label="Count the next date"
         options={MODE_OPTIONS}
         value={values.recurrenceMode}

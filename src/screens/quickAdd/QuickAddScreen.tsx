@@ -23,6 +23,11 @@ export function QuickAddScreen({ route: { params } }: ScreenProps<QuickAddParamL
 
   useDiscardConfirmation(quickAdd.text.trim() !== '');
 
+  function startDictation() {
+    quickAdd.clearOutcome();
+    dictation.startListening();
+  }
+
   function closeCard() {
     Keyboard.dismiss();
     navigation.goBack();
@@ -63,7 +68,7 @@ export function QuickAddScreen({ route: { params } }: ScreenProps<QuickAddParamL
                 onCancel={dictation.cancelListening}
               />
             ) : (
-              <QuickAddForm quickAdd={quickAdd} onDictate={dictation.startListening} />
+              <QuickAddForm quickAdd={quickAdd} onDictate={startDictation} />
             )}
           </SurfaceContext>
         </View>

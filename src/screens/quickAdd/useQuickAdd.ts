@@ -124,6 +124,7 @@ export function useQuickAdd(params: QuickAddParams | undefined) {
     setText,
     appendTranscript: (transcript: string) =>
       updateDraft({ text: appendText(draft.text, transcript, ' '), source: 'voice' }),
+    clearOutcome: () => setOutcome({}),
     findMatches,
     pickFields,
     clearFields,

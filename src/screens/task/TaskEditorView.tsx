@@ -22,6 +22,7 @@ import { useTaskEditor } from './useTaskEditor';
 
 /** Long enough for a new comment to be laid out. */
 const SCROLL_DELAY_MS = 100;
+const MAX_LARGE_TITLE_LENGTH = 80;
 
 export function TaskEditorView({ task }: { task: Task }) {
   const editor = useTaskEditor(task);
@@ -54,7 +55,7 @@ export function TaskEditorView({ task }: { task: Task }) {
                 {...nameInput.inputProps}
                 label="Task name"
                 placeholder="Task name"
-                variant="taskTitle"
+                variant={nameInput.inputProps.value.length > MAX_LARGE_TITLE_LENGTH ? 'heading' : 'taskTitle'}
                 returnKeyType="done"
                 readOnly={!canEdit}
                 color={isCompleted ? 'textTertiary' : 'text'}

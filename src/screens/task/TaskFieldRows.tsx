@@ -13,7 +13,7 @@ import { formatDeadline, formatTime } from '../../format';
 import { formatRepeatRule, formatTimeZone } from '../../format/repeats';
 import { useServices } from '../../services/ServicesContext';
 import { useCategories, useToday, useWorkspace } from '../../store/hooks';
-import { sizes, spacing } from '../../theme';
+import { sizes, spacing, useIsLargeText } from '../../theme';
 import type { TaskEditor } from './useTaskEditor';
 
 interface FieldRowProps {
@@ -29,20 +29,23 @@ interface FieldRowProps {
 
 function FieldRow({ icon, label, value, placeholder, children, isDisabled, onPress }: FieldRowProps) {
   const valueText = value || placeholder;
+  const isStacked = useIsLargeText();
   return (
     <Touchable aria-label={`${label}, ${valueText}`} disabled={isDisabled} onPress={() => onPress()} style={styles.row}>
       <Icon name={icon} size={21} color="textSecondary" />
-      <Text variant="rowRegular">{label}</Text>
-      <View style={styles.value}>
-        {(value && children) || (
-          <Text
-            variant={value ? 'rowStrong' : 'rowRegular'}
-            color={value ? 'text' : 'textTertiary'}
-            style={styles.valueText}
-          >
-            {valueText}
-          </Text>
-        )}
+      <View style={[styles.texts, isStacked && styles.stackedTexts]}>
+        <Text variant="rowRegular">{label}</Text>
+        <View style={[styles.value, !isStacked && styles.trailingValue]}>
+          {(value && children) || (
+            <Text
+              variant={value ? 'rowStrong' : 'rowRegular'}
+              color={value ? 'text' : 'textTertiary'}
+              style={[styles.valueText, !isStacked && styles.trailingText]}
+            >
+              {valueText}
+            </Text>
+          )}
+        </View>
       </View>
     </Touchable>
   );
@@ -141,15 +144,11 @@ export function TaskFieldRows({ editor }: { editor: TaskEditor }) {
 
 const styles = StyleSheet.create({
   row: { minHeight: sizes.touchTarget + spacing.xs, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  value: {
-    flex: 1,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'flex-end',
-    gap: spacing.xs + 2,
-    paddingVertical: spacing.sm,
-  },
-  valueText: { flexShrink: 1, textAlign: 'right' },
+  texts: { flex: 1, flexDirection: 'row', alignItems: 'center', columnGap: spacing.md, paddingVertical: spacing.sm },
+  stackedTexts: { flexDirection: 'column', alignItems: 'stretch' },
+  value: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.xs + 2 },
+  trailingValue: { flex: 1, justifyContent: 'flex-end' },
+  valueText: { flexShrink: 1 },
+  trailingText: { textAlign: 'right' },
   repeatActions: { alignItems: 'flex-end', marginTop: -spacing.xs, paddingBottom: spacing.sm },
 });
