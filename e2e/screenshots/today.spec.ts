@@ -1,5 +1,9 @@
+import { randomUUID } from 'node:crypto';
+
+import { draftCreation, draftDeletion } from '@daymark/domain';
+
 import { captureScreen, expect, openTab, SMALL_PHONE_WITH_LARGE_TEXT, test } from '../support';
-import { getTaskRow, pushTasks } from '../support/tasks';
+import { getTaskRow, pushTasks, selectByLongPress } from '../support/tasks';
 
 test('Today and More', async ({ server, openDevice }) => {
   const page = await openDevice({ user: await server.getSeededUser('maya') });
@@ -47,4 +51,25 @@ test('Today on a small phone', async ({ server, openDevice }) => {
 
   await page.getByRole('button', { name: 'Fit my day' }).click();
   await captureScreen(page, 'today/fit-my-day-small-large-text');
+});
+
+test('Today with a read-only task and a refused change', async ({ server, openDevice }) => {
+  const user = await server.getSeededUser('rosa');
+  const projectId = randomUUID();
+  await user.pushChanges([draftCreation('project', projectId, { name: 'Offsite', color: 'green' })]);
+  await pushTasks(user, [{ name: 'Book the venue', deadline: '2027-01-11', timeNeededMin: 30 }]);
+  const page = await openDevice({ user });
+  await openTab(page, 'Today');
+  await page.getByRole('button', { name: 'Today options' }).click();
+  await page.getByRole('button', { name: 'Include everyone’s tasks' }).click();
+  await expect(page.getByRole('dialog', { includeHidden: true })).toHaveCount(0);
+
+  await page.context().setOffline(true);
+  await selectByLongPress(page, 'Book the venue');
+  await page.getByRole('button', { name: 'Move', exact: true }).click();
+  await page.getByRole('button', { name: 'Offsite' }).click();
+  await user.pushChanges([draftDeletion('project', projectId)]);
+  await page.context().setOffline(false);
+  await expect(page.getByRole('button', { name: 'Couldn’t sync 1 change' })).toBeVisible();
+  await captureScreen(page, 'today/refused-and-read-only');
 });

@@ -16,7 +16,8 @@ export function Text({ variant = 'body', color = 'text', isCentered, style, ...p
   const { colors } = useTheme();
   const textScale = useTextScale();
   const variantStyle = typography[variant];
-  const maxScale = variantStyle.fontFamily === fonts.display ? MAX_TITLE_SCALE : MAX_TEXT_SCALE;
+  const maxScale =
+    props.maxFontSizeMultiplier ?? (variantStyle.fontFamily === fonts.display ? MAX_TITLE_SCALE : MAX_TEXT_SCALE);
   const scale = props.allowFontScaling === false ? 1 : Math.min(textScale, maxScale);
   return (
     <NativeText

@@ -1,6 +1,6 @@
 import { DarkTheme, DefaultTheme, NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
-import { useMemo, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 
 import { OverlayHost } from '../components/overlay/OverlayHost';
 import { createOverlayStore } from '../components/overlay/overlayStore';
@@ -9,7 +9,7 @@ import { authRoutes } from '../screens/auth/routes';
 import { useSession } from '../store/hooks';
 import { sizes, useTheme } from '../theme';
 import { workspaceRoutes } from './routes';
-import { renderStackScreens, Stack } from './stack';
+import { renderStackScreens, Stack, STACK_OPTIONS } from './stack';
 import { TabNavigator } from './TabNavigator';
 
 function useNavigationTheme() {
@@ -27,6 +27,13 @@ export function RootNavigator({ onReady }: { onReady: () => void }) {
   const [overlayStore] = useState(() =>
     createOverlayStore(() => navigationRef.current?.getRootState()?.routes.at(-1)?.key),
   );
+
+  useEffect(() => {
+    // An undo belongs to the session that made the change.
+    const { toast, hideToast } = overlayStore.getState();
+    if (status === 'signedOut' && toast?.action) hideToast();
+  }, [overlayStore, status]);
+
   if (status === 'loading') return null;
 
   return (
@@ -34,7 +41,7 @@ export function RootNavigator({ onReady }: { onReady: () => void }) {
       <StatusBar style={theme.dark ? 'light' : 'dark'} />
       <NavigationContainer ref={navigationRef} theme={theme} onReady={onReady}>
         <Stack.Navigator
-          screenOptions={{ headerShown: false }}
+          screenOptions={STACK_OPTIONS}
           screenLayout={({ route, children }) => (
             <OverlayHost routeKey={route.key} bottomBarHeight={route.name === 'Tabs' ? sizes.tabBar : 0}>
               {children}

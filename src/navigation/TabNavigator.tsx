@@ -10,15 +10,13 @@ import { projectTabRoutes } from '../screens/projects/routes';
 import { TodayScreen } from '../screens/today/TodayScreen';
 import type { TabParamList } from './routes';
 import { SignedInEffects } from './SignedInEffects';
-import { renderStackScreens, Stack } from './stack';
+import { renderStackScreens, Stack, STACK_OPTIONS } from './stack';
 import { TabBar } from './TabBar';
 
 const Tab = createBottomTabNavigator<TabParamList>();
 
 function ProjectsNavigator() {
-  return (
-    <Stack.Navigator screenOptions={{ headerShown: false }}>{renderStackScreens(projectTabRoutes)}</Stack.Navigator>
-  );
+  return <Stack.Navigator screenOptions={STACK_OPTIONS}>{renderStackScreens(projectTabRoutes)}</Stack.Navigator>;
 }
 
 export function TabNavigator() {
@@ -38,8 +36,8 @@ export function TabNavigator() {
       >
         <Tab.Screen name="Inbox" component={InboxScreen} />
         <Tab.Screen name="Today" component={TodayScreen} />
-        {calendarTabRoutes.Calendar && <Tab.Screen name="Calendar" component={calendarTabRoutes.Calendar.component} />}
-        {projectTabRoutes.ProjectList && <Tab.Screen name="Projects" component={ProjectsNavigator} />}
+        <Tab.Screen name="Calendar" component={calendarTabRoutes.Calendar.component} />
+        <Tab.Screen name="Projects" component={ProjectsNavigator} />
         <Tab.Screen name="More" component={MoreScreen} />
       </Tab.Navigator>
       <SignedInEffects />

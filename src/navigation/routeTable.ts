@@ -8,7 +8,7 @@ export interface ScreenProps<ParamList extends ParamListBase, Name extends keyof
 
 /** The screens that one area adds to a navigator, by route name. */
 export type RouteTable<ParamList extends ParamListBase> = {
-  [Name in keyof ParamList]?: {
+  [Name in keyof ParamList]: {
     component: FunctionComponent<ScreenProps<ParamList, Name>>;
     options?: NativeStackNavigationOptions;
   };
@@ -18,6 +18,7 @@ export type RouteTable<ParamList extends ParamListBase> = {
 export const SLIDE_UP_OPTIONS: NativeStackNavigationOptions = {
   animation: 'slide_from_bottom',
   animationDuration: 280,
+  fullScreenGestureEnabled: true,
   gestureDirection: 'vertical',
   gestureResponseDistance: { bottom: 120 },
 };

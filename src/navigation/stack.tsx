@@ -3,6 +3,9 @@ import type { FunctionComponent } from 'react';
 
 export const Stack = createNativeStackNavigator();
 
+/** From iOS 26, a right swipe anywhere goes back by default, which would take over a task row's swipe. */
+export const STACK_OPTIONS: NativeStackNavigationOptions = { headerShown: false, fullScreenGestureEnabled: false };
+
 interface RouteDefinition {
   component: FunctionComponent<never>;
   options?: NativeStackNavigationOptions;

@@ -77,6 +77,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     marginBottom: sizes.cardMargin,
     flexDirection: 'row',
     flexWrap: 'wrap',
+    alignContent: 'center',
     justifyContent: 'flex-end',
     columnGap: spacing.lg,
     paddingHorizontal: spacing.lg + 2,

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { sizes, spacing } from '../../theme';
 import { Text } from '../Text';
@@ -15,6 +15,10 @@ export interface ScreenHeaderProps {
   headerContent?: ReactNode;
 }
 
+/** On a narrow phone, a title at a larger scale would break inside a long word. */
+const NARROW_WIDTH = 375;
+const NARROW_TITLE_SCALE = 1.1;
+
 function renderSubtitle(content: ReactNode): ReactNode {
   if (typeof content !== 'string') return content;
   return (
@@ -27,11 +31,18 @@ function renderSubtitle(content: ReactNode): ReactNode {
 /** `titleEndInset` leaves room for the top bar's actions, where they share the title's line. */
 export function ScreenHeader(props: ScreenHeaderProps & { titleEndInset: number }) {
   const { title, titleAccessory, subtitle, subtitleEnd, headerContent, titleEndInset } = props;
+  const maxTitleScale = useWindowDimensions().width < NARROW_WIDTH ? NARROW_TITLE_SCALE : undefined;
   if (title === undefined) return null;
   return (
     <View style={styles.header}>
       <View style={[styles.titleRow, { paddingEnd: titleEndInset }]}>
-        <Text role="heading" variant="screenTitle" numberOfLines={3} style={styles.title}>
+        <Text
+          role="heading"
+          variant="screenTitle"
+          numberOfLines={3}
+          maxFontSizeMultiplier={maxTitleScale}
+          style={styles.title}
+        >
           {title}
         </Text>
         {titleAccessory}

@@ -1,6 +1,12 @@
 import { type ReactNode, useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Animated, { useAnimatedStyle, useSharedValue, withDelay, withTiming } from 'react-native-reanimated';
+import Animated, {
+  ReduceMotion,
+  useAnimatedStyle,
+  useSharedValue,
+  withDelay,
+  withTiming,
+} from 'react-native-reanimated';
 
 import { durationsMs } from '../../theme';
 
@@ -13,8 +19,9 @@ export function CollapsingRow({ isCollapsing, children }: { isCollapsing: boolea
   const visibleFraction = useSharedValue(1);
 
   useEffect(() => {
-    const collapse = withDelay(durationsMs.completionDelay, withTiming(0, { duration: durationsMs.normal }));
-    visibleFraction.set(isCollapsing ? collapse : 1);
+    // Reduced motion skips the collapse but keeps the delay.
+    const collapse = withTiming(0, { duration: durationsMs.normal, reduceMotion: ReduceMotion.System });
+    visibleFraction.set(isCollapsing ? withDelay(durationsMs.completionDelay, collapse, ReduceMotion.Never) : 1);
   }, [isCollapsing, visibleFraction]);
 
   const style = useAnimatedStyle(() => ({

@@ -1,7 +1,7 @@
 import { createContext, type Ref, use } from 'react';
 import { View, type ViewProps } from 'react-native';
 
-import { createThemedStyles } from '../../theme';
+import { createThemedStyles, radii, sizes, spacing } from '../../theme';
 import { DraggableRow } from '../reorder/DraggableRow';
 import type { DragController } from '../reorder/useDragReorder';
 
@@ -15,7 +15,8 @@ export function TaskListCell({ index, style, children, ...props }: ViewProps & {
   const isLifted = index === drag.activeIndex;
   return (
     <View {...props} style={[style, isLifted && styles.liftedCell]}>
-      <DraggableRow index={index} controller={drag.controller} style={isLifted && styles.liftedRow}>
+      <DraggableRow index={index} controller={drag.controller}>
+        {isLifted && <View style={styles.shadow} />}
         {children}
       </DraggableRow>
     </View>
@@ -24,5 +25,13 @@ export function TaskListCell({ index, style, children, ...props }: ViewProps & {
 
 const useStyles = createThemedStyles(({ colors }) => ({
   liftedCell: { zIndex: 1 },
-  liftedRow: { filter: `drop-shadow(0 4px 10px ${colors.shadow})`, opacity: 0.96 },
+  shadow: {
+    position: 'absolute',
+    top: 0,
+    bottom: spacing.md,
+    left: sizes.cardMargin,
+    right: sizes.cardMargin,
+    borderRadius: radii.card,
+    boxShadow: `0 6px 20px 6px ${colors.shadow}`,
+  },
 }));
