@@ -43,8 +43,8 @@ export const calendarDateSchema = z.iso.date({ abort: true }).refine(isSupported
 /** Normalised to `toISOString` form, so that instants compare as strings. */
 export const instantSchema = z.iso
   .datetime({ offset: true, abort: true })
-  .refine(isSupportedYear, YEAR_MESSAGE)
-  .overwrite((instant) => new Date(instant).toISOString());
+  .overwrite((instant) => new Date(instant).toISOString())
+  .refine(isSupportedYear, YEAR_MESSAGE);
 
 export const deadlineSchema = z.union([calendarDateSchema, instantSchema], 'Choose a valid date.');
 
