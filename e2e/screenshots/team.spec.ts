@@ -16,7 +16,7 @@ test('Team and Reports, as the owner', async ({ server, openDevice }) => {
   await getButton(page, 'Invite').click();
   await captureScreen(page, 'team/seats-full');
   await getSheetButton(page, 'Add seats').click();
-  await getButton(page, 'One seat more').click();
+  await getButton(page, 'Add a seat').click();
   await captureScreen(page, 'team/change-seats');
   await getSheetButton(page, 'Save').click();
   await expect(getVisibleText(page, '11 of 12 seats used')).toBeVisible();

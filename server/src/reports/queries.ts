@@ -9,27 +9,28 @@ export interface WeeklyFigures extends ReportFigures {
   weekIndex: number;
 }
 
-// `width_bucket` turns each date into a week index, so one scan of the tasks serves every week. An index below 0 or
-// from the week count up is outside the period. A task is overdue from its first overdue week until it is completed.
+// `width_bucket` turns each date into a week index, so one scan of the tasks serves every week. Index -1 is before
+// the period, and the week count ($6) is after it or never. A task is overdue from its week until it is completed.
 const WEEKLY_FIGURES_SQL = `
-  WITH task AS MATERIALIZED (
-    SELECT assignee_id, completed_by_id, coalesce(time_needed_min, 0) AS minutes,
+  WITH task_group AS MATERIALIZED (
+    SELECT assignee_id, completed_by_id,
       coalesce(width_bucket(completed_at, $3::timestamptz[]) - 1, $6) AS completed_week,
       coalesce(width_bucket(deadline_at, $3::timestamptz[]), width_bucket(deadline_date, $2::date[])) - 1 AS due_week,
-      coalesce(width_bucket(deadline_at, $5::timestamptz[]), width_bucket(deadline_date, $4::date[])) AS overdue_week
+      coalesce(deadline_at < $5, deadline_date < $4) AS is_past_due,
+      count(*) AS task_count, coalesce(sum(time_needed_min), 0) AS minutes
     FROM records
     WHERE project_id = ANY($1::uuid[]) AND deleted_at IS NULL
       AND (completed_at IS NULL OR greatest(completed_at, deadline_at) >= ($3::timestamptz[])[1]
         OR deadline_date >= ($2::date[])[1])
-  ), overdue_range AS (
-    SELECT assignee_id, overdue_week, completed_week, count(*) AS task_count
-    FROM task WHERE overdue_week < completed_week GROUP BY 1, 2, 3
+    GROUP BY 1, 2, 3, 4, 5
   ), figure (user_id, week, completed, overdue, estimated_min, completed_min) AS (
-    SELECT completed_by_id, completed_week, count(*), 0::bigint, 0::bigint, sum(minutes) FROM task GROUP BY 1, 2
+    SELECT completed_by_id, completed_week, task_count, 0::bigint, 0::bigint, minutes FROM task_group
     UNION ALL
-    SELECT assignee_id, due_week, 0, 0, sum(minutes), 0 FROM task GROUP BY 1, 2
+    SELECT assignee_id, due_week, 0, 0, minutes, 0 FROM task_group
     UNION ALL
-    SELECT assignee_id, generate_series(overdue_week, completed_week - 1), 0, task_count, 0, 0 FROM overdue_range
+    SELECT assignee_id, week, 0, task_count, 0, 0
+    FROM task_group JOIN generate_series(0, $6 - 1) AS week ON week >= due_week AND week < completed_week
+    WHERE is_past_due
   )
   SELECT user_id AS "userId", week AS "weekIndex", sum(completed)::int AS completed, sum(overdue)::int AS overdue,
     sum(estimated_min)::int AS "estimatedMin", sum(completed_min)::int AS "completedMin"
@@ -38,8 +39,8 @@ const WEEKLY_FIGURES_SQL = `
 export async function queryWeeklyFigures(
   pool: Pool,
   projectIds: string[],
-  { weekStarts, boundaryDates, boundaryInstants, cutoffDates, cutoffInstants }: ReportPeriod,
+  { weekStarts, boundaryDates, boundaryInstants, today, now }: ReportPeriod,
 ): Promise<WeeklyFigures[]> {
-  const parameters = [projectIds, boundaryDates, boundaryInstants, cutoffDates, cutoffInstants, weekStarts.length];
+  const parameters = [projectIds, boundaryDates, boundaryInstants, today, now, weekStarts.length];
   return (await pool.query<WeeklyFigures>(WEEKLY_FIGURES_SQL, parameters)).rows;
 }

@@ -1,6 +1,6 @@
+import { readUser } from '../account/readAccount';
 import { defineRoute, type Route } from '../http/defineRoute';
 import { ApiError } from '../http/errors';
-import { requireUser } from '../sharing/authorization';
 import { getZoneConverter } from '../sync/zoneConverter';
 import { listSeatHolders, listTeamProjects, requireTeamId } from '../team/seats';
 import { queryWeeklyFigures } from './queries';
@@ -29,7 +29,7 @@ export const reportRoutes: Route[] = [
     async handle({ query, session: { userId, accountId } }, dependencies) {
       const now = dependencies.clock.now();
       const teamId = await requireTeamId(dependencies, userId, now);
-      const viewer = await requireUser(dependencies, userId);
+      const viewer = await readUser(dependencies, userId);
       const timeZone = query.timeZone ?? viewer.timeZone;
       const zone = getZoneConverter(timeZone);
       if (!zone) throw new ApiError(400, 'invalid', `timeZone must be an IANA time zone, received ${timeZone}`);

@@ -6,9 +6,8 @@ export interface ReportPeriod {
   /** The first date of each week, and then the date after the last week. */
   boundaryDates: string[];
   boundaryInstants: string[];
-  /** A task is overdue in a week if it is due before that week's cutoff: its end, or now for the current week. */
-  cutoffDates: string[];
-  cutoffInstants: string[];
+  today: string;
+  now: string;
 }
 
 /** The period ends with the week that contains `lastDate`, and never later than the current week. */
@@ -28,7 +27,7 @@ export function createReportPeriod(
     weekStarts: boundaryDates.slice(0, -1),
     boundaryDates,
     boundaryInstants,
-    cutoffDates: boundaryDates.slice(1).map((date) => (date < today ? date : today)),
-    cutoffInstants: boundaryInstants.slice(1).map((instant) => (instant < now ? instant : now)),
+    today,
+    now,
   };
 }

@@ -1,12 +1,12 @@
 import { and, eq, notInArray, sql } from 'drizzle-orm';
 
+import { readUser } from '../account/readAccount';
 import type { Transaction } from '../database/transaction';
 import { findRecords, listUserScopes, readRecords } from '../sync/readRecords';
 import { lockScopes } from '../sync/scopes';
 import { records } from '../sync/tables';
 import { writeRecords } from '../sync/writeRecords';
 import { releaseSeat } from '../team/membership';
-import { requireUser } from './authorization';
 import { removeProjectMember } from './members';
 import { invitations } from './tables';
 
@@ -31,7 +31,7 @@ async function anonymizeComments(transaction: Transaction, userId: string, owned
 
 /** Detaches a user from other people's projects and from their team, before the account is deleted. */
 export async function releaseMemberships(transaction: Transaction, userId: string): Promise<void> {
-  const { email, accountId } = await requireUser(transaction, userId);
+  const { email, accountId } = await readUser(transaction, userId);
   const scopes = await listUserScopes(transaction, userId);
   await lockScopes(
     transaction,

@@ -4,7 +4,7 @@ import type { Session } from '../auth/sessions';
 import type { Database } from '../database/connection';
 import type { Transaction } from '../database/transaction';
 import { ApiError } from '../http/errors';
-import { listScopeRecords, readRecord, readVisibleRecord } from '../sync/readRecords';
+import { listScopeRecords, readVisibleRecord } from '../sync/readRecords';
 import { lockScopes } from '../sync/scopes';
 
 export type Actor = Pick<Session, 'userId' | 'accountId'>;
@@ -33,12 +33,6 @@ export async function lockOwnedProject(transaction: Transaction, userId: string,
   const project = await lockProject(transaction, userId, projectId);
   assertProjectOwner(project, userId);
   return project;
-}
-
-export async function requireUser(holder: DatabaseHolder, userId: string) {
-  const user = await readRecord(holder, 'user', userId);
-  if (!user) throw new ApiError(404, 'not_found', `user ${userId} does not exist`);
-  return user;
 }
 
 export async function requireAccountOfUser(holder: DatabaseHolder, userId: string) {

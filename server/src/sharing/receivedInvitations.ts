@@ -9,7 +9,7 @@ import { readRecord } from '../sync/readRecords';
 import { lockScopes } from '../sync/scopes';
 import { scopeMembers } from '../sync/tables';
 import { joinTeam } from '../team/membership';
-import { type Actor, type DatabaseHolder, requireUser } from './authorization';
+import { type Actor, type DatabaseHolder } from './authorization';
 import type { InvitationReference, ReceivedInvitation } from './schemas';
 import { type InvitationRow, invitations } from './tables';
 
@@ -38,12 +38,13 @@ function matchesReference(holder: DatabaseHolder, userId: string, reference: Inv
   return and(eq(invitations.id, reference.invitationId), isAddressedTo(holder, userId));
 }
 
-/** `undefined` when the project has been deleted. */
+/** `undefined` when the project or the sender's account has been deleted. */
 export async function describeInvitation(
   holder: DatabaseHolder,
   { id, kind, scopeId, role, expiresAt, inviterId }: InvitationRow,
 ): Promise<ReceivedInvitation | undefined> {
-  const inviterName = (await requireUser(holder, inviterId)).displayName;
+  const inviterName = (await readRecord(holder, 'user', inviterId))?.displayName;
+  if (inviterName === undefined) return undefined;
   if (kind === 'team') return { id, kind, scopeId, role, expiresAt, inviterName, name: inviterName };
   const project = await readRecord(holder, 'project', scopeId);
   if (!project || project.deleted) return undefined;

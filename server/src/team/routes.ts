@@ -3,13 +3,14 @@ import { eq } from 'drizzle-orm';
 import { z } from 'zod';
 
 import { publishAccount } from '../account/publishAccount';
+import { readUser } from '../account/readAccount';
 import { accounts } from '../auth/tables';
 import { runInTransaction } from '../database/transaction';
 import { defineRoute, type Route } from '../http/defineRoute';
 import { ApiError } from '../http/errors';
 import { consumeRateLimit } from '../http/rateLimit';
 import { enqueueMail } from '../mail/jobs';
-import { type DatabaseHolder, requireUser } from '../sharing/authorization';
+import type { DatabaseHolder } from '../sharing/authorization';
 import { listSentInvitations } from '../sharing/sentInvitations';
 import { removeTeamMember } from './membership';
 import { teamSchema } from './schemas';
@@ -73,14 +74,17 @@ export const teamRoutes: Route[] = [
   defineRoute({
     method: 'put',
     path: '/team/seats',
-    summary: 'Change the number of seats',
+    summary: 'Change the number of seats of an invoiced team',
     auth: 'user',
     body: z.object({ seats: seatCountSchema }),
-    errors: { ...TEAM_OWNER_ERRORS, 409: '`seats_in_use`: fewer than the seats in use' },
+    errors: { ...TEAM_OWNER_ERRORS, 409: '`seats_in_use`: fewer than the seats in use; `store_billed`: buy the new count in the store' },
     handle: ({ body: { seats }, session }, dependencies) =>
       runInTransaction(dependencies, async (transaction) => {
         await requireTeamId(transaction, session.userId, transaction.now);
         const team = await lockOwnedTeam(transaction, session);
+        if (team.billingPeriod !== 'none') {
+          throw new ApiError(409, 'store_billed', 'the seats of a store subscription change only with a receipt');
+        }
         const usedSeats = await countUsedSeats(transaction, team.id, transaction.now);
         if (seats < usedSeats) {
           throw new ApiError(409, 'seats_in_use', `seats must be at least ${usedSeats}, received ${seats}`);
@@ -104,7 +108,7 @@ export const teamRoutes: Route[] = [
       if (!supportEmail) throw new ApiError(409, 'support_unavailable', 'SUPPORT_EMAIL is not set');
       await consumeRateLimit(dependencies, SUPPORT_RATE_LIMIT, session.userId);
 
-      const { displayName, email } = await requireUser(dependencies, session.userId);
+      const { displayName, email } = await readUser(dependencies, session.userId);
       await runInTransaction(dependencies, (transaction) =>
         enqueueMail(transaction, {
           to: supportEmail,

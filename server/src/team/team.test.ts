@@ -1,3 +1,4 @@
+import { eq } from 'drizzle-orm';
 import { describe, expect, it } from 'vitest';
 
 import { setUserPlan } from '../../test/support/plans';
@@ -5,6 +6,7 @@ import { addTeamMember, createTeam, readInvitationCode } from '../../test/suppor
 import { addProjectMember, createProject, createRecord, pullRecords } from '../../test/support/sync';
 import { setUpTestServer } from '../../test/support/testServer';
 import { createTestEmail, registerUser, type TestUser } from '../../test/support/users';
+import { accounts } from '../auth/tables';
 
 const SUPPORT_EMAIL = 'support@example.com';
 const server = setUpTestServer({ environment: { SUPPORT_EMAIL } });
@@ -85,6 +87,15 @@ describe('seats', () => {
     const response = await owner.api.put('/team/seats').send({ seats: 10 });
 
     expect(response.body).toEqual({ code: 'seats_in_use', message: 'seats must be at least 11, received 10' });
+  });
+
+  it('refuses an unpaid change to a store subscription', async () => {
+    const { owner } = await createTeam(server);
+    await server.dependencies.db.update(accounts).set({ billingPeriod: 'yearly' }).where(eq(accounts.id, owner.accountId));
+
+    const response = await owner.api.put('/team/seats').send({ seats: 50 });
+
+    expect(response.body.code).toBe('store_billed');
   });
 
   it('hides pending invitations from a member', async () => {

@@ -1,13 +1,14 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Banner } from '../../components/Banner';
 import { Chip } from '../../components/Chip';
 import { ChipRow } from '../../components/ChipRow';
 import { ColorDot } from '../../components/ColorDot';
+import { EmptyState } from '../../components/EmptyState';
 import { IconButton } from '../../components/IconButton';
 import { useOverlay } from '../../components/overlay/useOverlay';
 import { Screen } from '../../components/screen/Screen';
+import { ScreenScrollView } from '../../components/screen/ScreenScrollView';
 import { formatDate } from '../../format';
 import { useServices } from '../../services/ServicesContext';
 import { useRecords } from '../../store/hooks';
@@ -91,12 +92,6 @@ function TeamReport({ team }: { team: Team }) {
         </View>
       )}
       <CachedDataBanner query={query} />
-      {report && !hasFigures(report) && (
-        <Banner
-          title="Nothing to report in these weeks"
-          message="Figures appear as your team completes tasks in shared projects."
-        />
-      )}
     </>
   );
 
@@ -124,7 +119,18 @@ function TeamReport({ team }: { team: Team }) {
         </>
       }
     >
-      {report && week ? (
+      {!report && <QueryPlaceholder query={query} />}
+      {report && !hasFigures(report) && (
+        <ScreenScrollView>
+          {notices}
+          <EmptyState
+            icon="stats-chart-outline"
+            title="Nothing to report in these weeks"
+            message="Figures appear as your team completes tasks in shared projects."
+          />
+        </ScreenScrollView>
+      )}
+      {report && week && hasFigures(report) && (
         <ReportContent
           report={report}
           week={week}
@@ -132,8 +138,6 @@ function TeamReport({ team }: { team: Team }) {
           onSelectWeek={(index) => setWeeksAgo(weeksAgo + weekIndex - index)}
           onRefresh={query.reload}
         />
-      ) : (
-        <QueryPlaceholder query={query} />
       )}
     </Screen>
   );

@@ -4,13 +4,13 @@ import { useEffect } from 'react';
 import { z } from 'zod';
 
 import { Button } from '../../components/Button';
+import { FailureBanner } from '../../components/FailureBanner';
 import { createValidator } from '../../components/form/createValidator';
 import { FormField } from '../../components/form/FormField';
 import { Screen } from '../../components/screen/Screen';
 import { Text } from '../../components/Text';
 import { useServerAction } from '../../store/hooks';
 import type { ReceivedInvitation } from '../../store/sharing/invitationHooks';
-import { FailureBanner } from '../../components/FailureBanner';
 
 const formSchema = z.object({ code: invitationCodeSchema });
 

@@ -6,13 +6,13 @@ import { sendRequest } from '../../api/request';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
+import { FailureBanner } from '../../components/FailureBanner';
 import { useOverlay } from '../../components/overlay/useOverlay';
 import { Screen } from '../../components/screen/Screen';
 import { useOpenProject } from '../../hooks/useOpenProject';
 import { useAsyncAction, useWorkspace } from '../../store/hooks';
+import { usePlan } from '../../store/plans/usePlan';
 import { type ReceivedInvitation, useInvalidateInvitations } from '../../store/sharing/invitationHooks';
-import { FailureBanner } from '../../components/FailureBanner';
-import { usePlan } from './usePlan';
 
 const RESPONSE_MESSAGES = {
   ...INVITATION_ERROR_MESSAGES,
@@ -43,7 +43,7 @@ export function InvitationDetails({ invitation, code }: { invitation: ReceivedIn
   const { showToast } = useOverlay();
   const openProject = useOpenProject();
   const invalidateInvitations = useInvalidateInvitations();
-  const plan = usePlan();
+  const plan = usePlan()?.plan;
   const [answer, setAnswer] = useState<Answer>('accept');
   const { kind, scopeId } = invitation;
 

@@ -5,12 +5,12 @@ import { z } from 'zod';
 import type { ApiClient } from '../../api/client';
 import type { ApiResult } from '../../api/request';
 import { Button } from '../../components/Button';
+import { FailureBanner } from '../../components/FailureBanner';
 import { createValidator } from '../../components/form/createValidator';
 import { useOverlay } from '../../components/overlay/useOverlay';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { useServerAction, useUser } from '../../store/hooks';
 import { useInvalidateInvitations } from '../../store/sharing/invitationHooks';
-import { FailureBanner } from '../../components/FailureBanner';
 import { EmailField } from '../auth/fields';
 import { ROLE_LABELS, SEND_INVITATION_MESSAGES } from './messages';
 

@@ -7,6 +7,7 @@ import { EmptyState } from '../../components/EmptyState';
 import { ScreenScrollView } from '../../components/screen/ScreenScrollView';
 import { SettingsRow } from '../../components/SettingsRow';
 import { useIsOnline, useWorkspace } from '../../store/hooks';
+import { usePlan } from '../../store/plans/usePlan';
 import { useProjectInvitations } from '../../store/sharing/invitationHooks';
 import { CardList } from './CardList';
 import { ROLE_LABELS } from './messages';
@@ -14,7 +15,6 @@ import { MemberRow } from './PersonRow';
 import { createInvitationSection } from './SentInvitationRow';
 import { TeamSharingRow } from './TeamSharingRow';
 import { useMemberActions } from './useMemberActions';
-import { usePlan } from './usePlan';
 import { useServerConfirmation } from './useServerConfirmation';
 import { useShareProject } from './useShareProject';
 
@@ -49,7 +49,7 @@ function LeaveProjectCard({ project }: { project: Project }) {
 export function ProjectMembers({ project }: { project: Project }) {
   const isOwner = project.ownerId === useWorkspace().userId;
   const isOnline = useIsOnline();
-  const plan = usePlan();
+  const plan = usePlan()?.plan;
   const shareProject = useShareProject();
   const { showMemberMenu } = useMemberActions(project);
   const { data, failure, reload } = useProjectInvitations(project.id, isOwner);

@@ -1,8 +1,8 @@
 import type { MemberRole, Project, ProjectMember } from '@daymark/domain';
 
 import { useOverlay } from '../../components/overlay/useOverlay';
+import { usePlan } from '../../store/plans/usePlan';
 import { MemberRemovalForm } from './MemberRemovalForm';
-import { usePlan } from './usePlan';
 import { useServerConfirmation } from './useServerConfirmation';
 
 const ROLE_CHANGES: Record<MemberRole, { label: string; description: string }> = {
@@ -14,7 +14,7 @@ const ROLE_CHANGES: Record<MemberRole, { label: string; description: string }> =
 export function useMemberActions(project: Project) {
   const { showMenu, showSheet } = useOverlay();
   const confirmRequest = useServerConfirmation();
-  const plan = usePlan();
+  const plan = usePlan()?.plan;
   const { id } = project;
 
   function confirmRoleChange({ userId, displayName }: ProjectMember, role: MemberRole) {

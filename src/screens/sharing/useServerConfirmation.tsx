@@ -1,10 +1,10 @@
 import type { ApiClient } from '../../api/client';
 import type { ApiResult } from '../../api/request';
 import { Button } from '../../components/Button';
+import { FailureBanner } from '../../components/FailureBanner';
 import { useOverlay } from '../../components/overlay/useOverlay';
 import type { FailureMessages } from '../../store/failure';
 import { useServerAction } from '../../store/hooks';
-import { FailureBanner } from '../../components/FailureBanner';
 
 interface ConfirmationRequest {
   confirmLabel: string;

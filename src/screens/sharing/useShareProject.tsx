@@ -3,15 +3,15 @@ import { useNavigation } from '@react-navigation/native';
 
 import { useOverlay } from '../../components/overlay/useOverlay';
 import { useWorkspace } from '../../store/hooks';
+import { usePlan } from '../../store/plans/usePlan';
 import { InvitationForm } from './InvitationForm';
-import { usePlan } from './usePlan';
 
 /** Returns a function that opens the invitation form, or Upgrade on the free plan. */
 export function useShareProject(): (project: Project) => void {
   const navigation = useNavigation();
   const workspace = useWorkspace();
   const { showSheet } = useOverlay();
-  const plan = usePlan();
+  const plan = usePlan()?.plan;
 
   return ({ id, name }) => {
     if (plan === 'free') return navigation.navigate('Upgrade', { reason: 'sharing' });

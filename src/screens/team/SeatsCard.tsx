@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../../components/Button';
@@ -6,20 +7,26 @@ import { useOverlay } from '../../components/overlay/useOverlay';
 import { ProgressBar } from '../../components/ProgressBar';
 import { Text } from '../../components/Text';
 import { formatCount } from '../../format';
+import { useAccount } from '../../store/hooks';
 import { spacing } from '../../theme';
 import { InvitationForm } from '../sharing/InvitationForm';
 import { SeatCountForm } from './SeatCountForm';
 
 export function SeatsCard({ seats, usedSeats }: { seats: number; usedSeats: number }) {
   const { showSheet, confirm } = useOverlay();
+  const navigation = useNavigation();
+  const isInvoiced = useAccount()?.billingPeriod === 'none';
   const isFull = usedSeats >= seats;
 
   const showSeatCountForm = () =>
     showSheet({
       title: 'Change seats',
-      message: 'Your plan is priced per seat. You, each member and each open invitation take one.',
+      message: 'Your plan is invoiced per seat. You, each member and each open invitation take one.',
       render: (closeSheet) => <SeatCountForm seats={seats} usedSeats={usedSeats} onSaved={closeSheet} />,
     });
+
+  /** A store subscription changes through a purchase, which Upgrade prices. */
+  const changeSeats = isInvoiced ? showSeatCountForm : () => navigation.navigate('Upgrade', { reason: 'team' });
 
   const showInvitationForm = () =>
     showSheet({
@@ -39,7 +46,7 @@ export function SeatsCard({ seats, usedSeats }: { seats: number; usedSeats: numb
       message: 'To invite someone else, add seats, remove a member or revoke an invitation.',
       confirmLabel: 'Add seats',
     });
-    if (shouldAddSeats) showSeatCountForm();
+    if (shouldAddSeats) changeSeats();
   }
 
   return (
@@ -64,7 +71,7 @@ export function SeatsCard({ seats, usedSeats }: { seats: number; usedSeats: numb
           variant="secondary"
           size="small"
           style={styles.action}
-          onPress={showSeatCountForm}
+          onPress={changeSeats}
         />
       </View>
     </Card>

@@ -5,13 +5,13 @@ import { useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Button } from '../../components/Button';
+import { FailureBanner } from '../../components/FailureBanner';
 import { createValidator } from '../../components/form/createValidator';
 import { FormField } from '../../components/form/FormField';
 import { useOverlay } from '../../components/overlay/useOverlay';
 import { Screen } from '../../components/screen/Screen';
 import { Text } from '../../components/Text';
 import { useServerAction, useUser } from '../../store/hooks';
-import { FailureBanner } from '../../components/FailureBanner';
 
 export function SupportScreen() {
   const navigation = useNavigation();

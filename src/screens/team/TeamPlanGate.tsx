@@ -8,7 +8,7 @@ import { Screen } from '../../components/screen/Screen';
 import { SettingsRow, type SettingsRowProps } from '../../components/SettingsRow';
 import { SkeletonRows } from '../../components/SkeletonRows';
 import { useAccount } from '../../store/hooks';
-import { usePlan } from '../sharing/usePlan';
+import { usePlan } from '../../store/plans/usePlan';
 
 export type Team = NonNullable<Account['team']>;
 
@@ -27,7 +27,7 @@ interface TeamPlanGateProps {
 export function TeamPlanGate({ title, offer, children }: TeamPlanGateProps) {
   const navigation = useNavigation();
   const team = useAccount()?.team;
-  const plan = usePlan();
+  const plan = usePlan()?.plan;
   if (plan === 'team' && team) return children(team);
   if (plan === undefined) {
     return (

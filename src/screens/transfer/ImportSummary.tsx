@@ -37,8 +37,8 @@ export function ImportSummary({ plan, isDone }: { plan: ImportPlan; isDone: bool
           icon="archive-outline"
           title={`${archivedCountText} ${isDone ? 'arrived' : 'will arrive'} archived`}
           message={
-            `The free plan has ${PLAN_LIMITS.freeActiveProjectCount} active projects. You can read ` +
-            `${formatProjectNames(planLimitedProjectNames)} in the archive, and restore them when you upgrade.`
+            `The free plan has ${PLAN_LIMITS.freeActiveProjectCount} active projects. You can read these in the archive, ` +
+            `and restore them when you upgrade: ${formatProjectNames(planLimitedProjectNames)}.`
           }
         />
       )}
