@@ -1,11 +1,11 @@
 import { getEffectivePlan, mergePatch, type Project, type ProjectMember, type Task } from '@daymark/domain';
-import { and, eq, isNotNull, isNull } from 'drizzle-orm';
+import { and, eq, isNotNull, isNull, or } from 'drizzle-orm';
 
 import { publishAccount } from '../account/publishAccount';
 import type { Transaction } from '../database/transaction';
 import { ApiError } from '../http/errors';
 import { grantScopeAccess, revokeScopeAccess } from '../sync/membership';
-import { findRecords } from '../sync/readRecords';
+import { findRecords, isAnyOf } from '../sync/readRecords';
 import { records } from '../sync/tables';
 import { patchRecord, writeRecords } from '../sync/writeRecords';
 import { requireAccountOfUser } from './authorization';
@@ -43,6 +43,19 @@ export async function reassignOpenTasks(
   await writeRecords(transaction, writes, actorId);
 }
 
+/** An unused invitation to the user, or one that they sent as an earlier owner, would let them back in. */
+export async function revokeInvitationsOfUser(
+  { db }: Transaction,
+  scopeIds: readonly string[],
+  { userId, email }: Pick<ProjectMember, 'userId' | 'email'>,
+): Promise<void> {
+  const involvesUser = or(eq(invitations.email, email), eq(invitations.inviterId, userId));
+  await db
+    .update(invitations)
+    .set({ status: 'revoked' })
+    .where(and(isAnyOf(invitations.scopeId, scopeIds), eq(invitations.status, 'pending'), involvesUser));
+}
+
 export async function removeProjectMember(
   transaction: Transaction,
   project: Project,
@@ -55,11 +68,7 @@ export async function removeProjectMember(
     throw new ApiError(400, 'invalid', `assigneeId must be a remaining member, received ${assigneeId}`);
   }
   await revokeScopeAccess(transaction, [project.id], [userId]);
-  // An unused invitation to the same address would let the user back in.
-  await transaction.db
-    .update(invitations)
-    .set({ status: 'revoked' })
-    .where(and(eq(invitations.scopeId, project.id), eq(invitations.email, email), eq(invitations.status, 'pending')));
+  await revokeInvitationsOfUser(transaction, [project.id], { userId, email });
 
   // Only a shared project has assignees.
   const isStillShared = project.members.length > 2 || project.isSharedWithTeam;

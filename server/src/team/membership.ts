@@ -6,7 +6,7 @@ import { accounts } from '../auth/tables';
 import type { Transaction } from '../database/transaction';
 import { ApiError } from '../http/errors';
 import { type Actor, requireAccountOfUser } from '../sharing/authorization';
-import { changeProjectOwner, removeProjectMember } from '../sharing/members';
+import { changeProjectOwner, removeProjectMember, revokeInvitationsOfUser } from '../sharing/members';
 import { invitations } from '../sharing/tables';
 import { grantScopeAccess, revokeScopeAccess } from '../sync/membership';
 import { listScopeRecords, readRecord } from '../sync/readRecords';
@@ -110,5 +110,7 @@ export async function removeTeamMember(transaction: Transaction, teamId: string,
     const project = await readRecord(transaction, 'project', teamProject.id);
     if (project) await removeProjectMember(transaction, project, userId, { assigneeId: null, actorId: ownerId });
   }
+  const scopeIds = [teamId, ...projects.map((project) => project.id)];
+  await revokeInvitationsOfUser(transaction, scopeIds, { userId, email: member.email });
   await releaseSeat(transaction, { userId, accountId: member.accountId });
 }

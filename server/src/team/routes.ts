@@ -77,7 +77,10 @@ export const teamRoutes: Route[] = [
     summary: 'Change the number of seats of an invoiced team',
     auth: 'user',
     body: z.object({ seats: seatCountSchema }),
-    errors: { ...TEAM_OWNER_ERRORS, 409: '`seats_in_use`: fewer than the seats in use; `store_billed`: buy the new count in the store' },
+    errors: {
+      ...TEAM_OWNER_ERRORS,
+      409: '`seats_in_use`: fewer than the seats in use; `store_billed`: buy the new count in the store',
+    },
     handle: ({ body: { seats }, session }, dependencies) =>
       runInTransaction(dependencies, async (transaction) => {
         await requireTeamId(transaction, session.userId, transaction.now);

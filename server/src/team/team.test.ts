@@ -91,7 +91,10 @@ describe('seats', () => {
 
   it('refuses an unpaid change to a store subscription', async () => {
     const { owner } = await createTeam(server);
-    await server.dependencies.db.update(accounts).set({ billingPeriod: 'yearly' }).where(eq(accounts.id, owner.accountId));
+    await server.dependencies.db
+      .update(accounts)
+      .set({ billingPeriod: 'yearly' })
+      .where(eq(accounts.id, owner.accountId));
 
     const response = await owner.api.put('/team/seats').send({ seats: 50 });
 
@@ -189,6 +192,28 @@ describe('removing a team member', () => {
 
     expect((await pullRecords(owner)).projects).toMatchObject([{ name: 'Shop', ownerId: owner.id }]);
     expect((await pullRecords(member)).projects).toMatchObject([{ name: 'Home' }]);
+  });
+
+  it('revokes the invitations that they sent for a project that is handed over', async () => {
+    const { owner, member } = await createTeam(server);
+    const projectId = await createProject(member);
+    await addProjectMember(server, projectId, owner);
+    await member.api.post(`/projects/${projectId}/invitations`).send({ email: createTestEmail() }).expect(201);
+
+    await owner.api.delete(`/team/members/${member.id}`).expect(204);
+
+    await owner.api.get(`/projects/${projectId}/invitations`).expect(200, { invitations: [] });
+  });
+
+  it("revokes their unused invitations to the team's projects", async () => {
+    const { owner, member } = await createTeam(server);
+    const projectId = await createProject(owner);
+    await addProjectMember(server, projectId, await registerUser(server));
+    await owner.api.post(`/projects/${projectId}/invitations`).send({ email: member.email }).expect(201);
+
+    await owner.api.delete(`/team/members/${member.id}`).expect(204);
+
+    await owner.api.get(`/projects/${projectId}/invitations`).expect(200, { invitations: [] });
   });
 
   it('leaves their projects alone once the plan has ended', async () => {

@@ -66,13 +66,7 @@ export function SeatsCard({ seats, usedSeats }: { seats: number; usedSeats: numb
           style={styles.action}
           onPress={isFull ? explainFullTeam : showInvitationForm}
         />
-        <Button
-          label="Change seats"
-          variant="secondary"
-          size="small"
-          style={styles.action}
-          onPress={changeSeats}
-        />
+        <Button label="Change seats" variant="secondary" size="small" style={styles.action} onPress={changeSeats} />
       </View>
     </Card>
   );
