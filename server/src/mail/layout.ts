@@ -26,7 +26,7 @@ const STYLES = {
   card: 'padding:28px;border-radius:18px;background:#FFFFFF;overflow-wrap:anywhere',
   heading: 'margin:0 0 12px;font-size:24px;line-height:1.25',
   paragraph: 'margin:0 0 12px;white-space:pre-line',
-  code: 'margin:20px 0;padding:16px;border-radius:12px;background:#D2F8EA;font:700 28px ui-monospace,Menlo,monospace;letter-spacing:4px;text-align:center',
+  code: 'margin:20px 0;padding:16px;border-radius:12px;background:#D2F8EA;font:700 22px ui-monospace,Menlo,monospace;letter-spacing:2px;text-align:center',
   action:
     'display:inline-block;margin:8px 0;padding:12px 24px;border-radius:16px;background:#11191C;color:#FFFFFF;font-weight:600;text-decoration:none',
   footnote: 'margin:16px 0 0;color:#4A575D;font-size:13px',

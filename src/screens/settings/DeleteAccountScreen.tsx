@@ -43,7 +43,12 @@ export function DeleteAccountScreen() {
       footer={
         <>
           <FailureBanner failure={failure} onRetry={runAction} />
-          <Button label="Delete my account" variant="destructive" isLoading={isRunning} onPress={confirmDeletion} />
+          <Button
+            label="Delete my account"
+            variant="destructive"
+            isLoading={isRunning}
+            onPress={() => void confirmDeletion()}
+          />
         </>
       }
     >

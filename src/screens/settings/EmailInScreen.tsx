@@ -48,7 +48,7 @@ export function EmailInScreen() {
           description="Anyone who knows the address can add tasks. Replace it if unwanted ones arrive."
           hasChevron={false}
           isLoading={isRunning}
-          onPress={confirmRotation}
+          onPress={() => void confirmRotation()}
         />
       </Card>
       {failure && <Banner tone="error" message={failure.message} action={{ label: 'Retry', onPress: rotateAddress }} />}

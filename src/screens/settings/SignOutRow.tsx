@@ -32,7 +32,7 @@ export function SignOutRow() {
       label="Sign out"
       hasChevron={false}
       isLoading={isRunning}
-      onPress={confirmSignOut}
+      onPress={() => void confirmSignOut()}
     />
   );
 }
