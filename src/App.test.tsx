@@ -1,4 +1,5 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { DeviceEventEmitter, Platform } from 'react-native';
 
 import { ErrorBoundary } from './components/ErrorBoundary';
 import { Text } from './components/Text';
@@ -23,6 +24,18 @@ it('hides the screen from a screen reader while a sheet covers it', async () => 
 
   expect(screen.getByRole('tab', { name: 'Today' })).toBeOnTheScreen();
 });
+
+if (Platform.OS === 'android') {
+  it('closes a sheet with the back button and stays on the tab', async () => {
+    await renderApp();
+    fireEvent.press(screen.getByRole('tab', { name: 'Today' }));
+    await pressButton('Today options');
+
+    act(() => DeviceEventEmitter.emit('hardwareBackPress'));
+
+    expect(screen.getByRole('tab', { name: 'Today' })).toBeSelected();
+  });
+}
 
 it('renders again after an error when the user retries', async () => {
   const consoleSpy = jest.spyOn(console, 'error').mockImplementation(() => {});

@@ -23,9 +23,9 @@ function useNavigationTheme() {
 export function RootNavigator({ onReady }: { onReady: () => void }) {
   const { status } = useSession();
   const theme = useNavigationTheme();
-  const navigationRef = useNavigationContainerRef();
+  const navigation = useNavigationContainerRef();
   const [overlayStore] = useState(() =>
-    createOverlayStore(() => navigationRef.current?.getRootState()?.routes.at(-1)?.key),
+    createOverlayStore(() => (navigation.isReady() ? navigation.getRootState()?.routes.at(-1)?.key : undefined)),
   );
 
   useEffect(() => {
@@ -39,7 +39,7 @@ export function RootNavigator({ onReady }: { onReady: () => void }) {
   return (
     <OverlayContext value={overlayStore}>
       <StatusBar style={theme.dark ? 'light' : 'dark'} />
-      <NavigationContainer ref={navigationRef} theme={theme} onReady={onReady}>
+      <NavigationContainer ref={navigation} theme={theme} onReady={onReady}>
         <Stack.Navigator
           screenOptions={STACK_OPTIONS}
           screenLayout={({ route, children }) => (
