@@ -6,7 +6,7 @@ import { renderApp } from '../../testing/renderApp';
 
 async function pressButton(name: string | RegExp) {
   const button = (await screen.findAllByRole('button', { name })).at(-1);
-  await act(async () => fireEvent.press(button));
+  await act(async () => void fireEvent.press(button));
 }
 
 /** Opens the screen with a task that was added offline to a project which another device deleted. */

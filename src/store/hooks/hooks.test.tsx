@@ -5,7 +5,15 @@ import type { ReactNode } from 'react';
 import { createJsonResponse } from '../../../dev/apiServer';
 import { openMemoryDevice } from '../../testing/memoryDevices';
 import type { SimulatedDevice } from '../../testing/simulatedDevice';
-import { useRecord, useServerAction, useServerQuery, useTasksCompletedOn, useToday, WorkspaceContext } from '.';
+import {
+  useRecord,
+  useServerAction,
+  useServerNow,
+  useServerQuery,
+  useTasksCompletedOn,
+  useToday,
+  WorkspaceContext,
+} from '.';
 
 function renderOnDevice<Result>(device: SimulatedDevice, useHook: () => Result) {
   const wrapper = ({ children }: { children: ReactNode }) => (
@@ -48,6 +56,18 @@ it('moves to the next date at midnight', () => {
   act(() => jest.advanceTimersByTime(30_000));
 
   expect(result.current).toBe('2027-01-12');
+});
+
+it('reaches the end of a trial that the server ended within this minute', async () => {
+  jest.useFakeTimers({ now: new Date('2027-01-11T10:00:10Z') });
+  const { device, server, session } = await openMemoryDevice();
+  const { result } = renderOnDevice(device, useServerNow);
+  jest.setSystemTime(new Date('2027-01-11T10:00:20Z'));
+  server.registerUser(session.user, { trialEndsAt: '2027-01-11T10:00:20.000Z' });
+
+  await act(() => device.sync());
+
+  expect(result.current).toBe('2027-01-11T10:00:20.000Z');
 });
 
 it('serves the last response of a query while offline', async () => {

@@ -48,11 +48,18 @@ export function useToday(): string {
   return useSyncExternalStore(subscribeToMinutes, () => deviceZoneConverter.toWallClock(new Date().toISOString()).date);
 }
 
-/** The start of the current minute on the server's clock. Plan rules take this, so that both sides agree. */
+/**
+ * The server's time, for plan rules, so that both sides agree. It advances each minute, and when a record arrives
+ * that may have ended a plan within this minute.
+ */
 export function useServerNow(): string {
   const workspace = useWorkspace();
-  const getSnapshot = () => getMinuteStart(Date.parse(workspace.getServerNow()));
-  // A pull may correct the clock.
+  function getSnapshot(): string {
+    const now = workspace.getServerNow();
+    const minuteStart = getMinuteStart(Date.parse(now));
+    const { planChangedAt } = workspace.store.getState();
+    return minuteStart < planChangedAt && planChangedAt <= now ? planChangedAt : minuteStart;
+  }
   useSyncExternalStore(workspace.store.subscribe, getSnapshot);
   return useSyncExternalStore(subscribeToMinutes, getSnapshot);
 }

@@ -41,6 +41,8 @@ export interface WorkspaceOptions {
 export interface WorkspaceState {
   /** Rises whenever `reader` has changed. */
   revision: number;
+  /** The server's time when the account or a project, which carry the end of a plan, last changed in `reader`. */
+  planChangedAt: string;
   isOnline: boolean;
   phase: SyncPhase;
   /** The changes that the server has not acknowledged. */
@@ -67,6 +69,7 @@ export class Workspace {
   readonly responseCache: KeyValueStore;
   readonly store = createStore<WorkspaceState>(() => ({
     revision: 0,
+    planChangedAt: '',
     isOnline: true,
     phase: 'idle',
     pendingCount: 0,
@@ -228,7 +231,9 @@ export class Workspace {
   }
 
   private publishState(updates: readonly RecordUpdate[]): void {
-    this.store.setState(({ revision }) => ({
+    const mayChangePlan = updates.some(({ entity }) => entity === 'account' || entity === 'project');
+    this.store.setState(({ revision, planChangedAt }) => ({
+      planChangedAt: mayChangePlan ? this.getServerNow() : planChangedAt,
       revision: updates.length > 0 ? revision + 1 : revision,
       phase: this.engine.getPhase(),
       pendingCount: this.replica.queue.countUnacknowledged(),
