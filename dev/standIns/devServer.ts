@@ -1,3 +1,5 @@
+import { getAuthorizationHeaders } from '../../src/api/client';
+import { sendRequest } from '../../src/api/request';
 import { createStorelessBilling } from '../../src/api/storelessBilling';
 import type { Billing } from '../../src/services/billing';
 import type { GoogleSignIn } from '../../src/services/googleSignIn';
@@ -10,19 +12,18 @@ type Server = Pick<Services, 'apiUrl' | 'fetch'>;
 
 const PUSH_POLL_INTERVAL_MS = 2000;
 
-async function requestJson<Body>(server: Server, path: string, options: { token?: string; body?: object } = {}) {
-  const response = await server.fetch(
-    new Request(server.apiUrl + path, {
-      method: options.body ? 'POST' : 'GET',
-      headers: {
-        'Content-Type': 'application/json',
-        ...(options.token && { Authorization: `Bearer ${options.token}` }),
-      },
-      body: options.body && JSON.stringify(options.body),
-    }),
-  );
-  if (!response.ok) throw new Error(`${path} returned status ${response.status}`);
-  return JSON.parse((await response.text()) || '{}') as Body;
+/** The `/dev` routes are not in the OpenAPI file, so the typed client cannot call them. */
+function requestJson<Body>(server: Server, path: string, options: { token?: string; body?: object } = {}) {
+  const { token, body } = options;
+  return sendRequest<Body>(async (signal) => {
+    const headers = { 'Content-Type': 'application/json', ...(token && getAuthorizationHeaders(token)) };
+    const method = body ? 'POST' : 'GET';
+    const response = await server.fetch(
+      new Request(server.apiUrl + path, { method, headers, signal, body: JSON.stringify(body) }),
+    );
+    const data = JSON.parse((await response.text()) || '{}');
+    return { data, error: data, response };
+  });
 }
 
 /** A store whose purchases the development server accepts. */
