@@ -90,6 +90,12 @@ export function createTransferFixture(accountOverrides: Partial<Account> = {}) {
     return plan;
   }
 
+  function getFirstId(entity: EntityName): string {
+    const [record] = listRecords(entity);
+    if (!record) throw new Error(`the account has no ${entity}`);
+    return record.id;
+  }
+
   const exportDocument = () => createExportDocument(getSnapshot(), now);
 
   /** The tasks with names in place of ids, which makes two accounts comparable. */
@@ -104,7 +110,7 @@ export function createTransferFixture(accountOverrides: Partial<Account> = {}) {
     }));
   }
 
-  return { commitChanges, importFiles, exportDocument, listRecords, listTasks };
+  return { commitChanges, importFiles, exportDocument, getFirstId, listRecords, listTasks };
 }
 
 /** Imports one file into a new account. */

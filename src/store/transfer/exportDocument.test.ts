@@ -113,27 +113,29 @@ describe('JSON export', () => {
   });
 
   it('leaves out a deleted comment', async () => {
-    const { commitChanges, listRecords, listTasks } = await importFile('TYPE,CONTENT\ntask,A\nnote,Old\nnote,New');
+    const { commitChanges, getFirstId, listTasks } = await importFile('TYPE,CONTENT\ntask,A\nnote,Old\nnote,New');
 
-    commitChanges([draftDeletion('comment', listRecords('comment')[0]!.id)]);
+    commitChanges([draftDeletion('comment', getFirstId('comment'))]);
 
     expect((await listTasks())[0]?.commentBodies).toEqual(['New']);
   });
 
   it("imports another member's comment with its author and file names as text", async () => {
     const document = await (await importFile('TYPE,CONTENT\ntask,A\nnote,Done')).exportDocument();
-    Object.assign(document.tasks[0]!.comments[0]!, { authorName: 'Rosa', fileNames: ['plan.pdf'] });
+    const json = JSON.stringify(document)
+      .replace('"authorName":null', '"authorName":"Rosa"')
+      .replace('"fileNames":[]', '"fileNames":["plan.pdf"]');
 
-    const { tasks } = await importFile(JSON.stringify(document), 'export.json');
+    const { tasks } = await importFile(json, 'export.json');
 
     expect(tasks[0]?.commentBodies).toEqual(['Rosa: Done\nFile: plan.pdf']);
   });
 
   it('names the task and field of a damaged export', async () => {
     const document = await (await importFile('TYPE,CONTENT\ntask,A')).exportDocument();
-    Object.assign(document.tasks[0]!, { deadline: 'soon' });
+    const json = JSON.stringify(document).replace('"deadline":null', '"deadline":"soon"');
 
-    const result = importFile(JSON.stringify(document), 'export.json');
+    const result = importFile(json, 'export.json');
 
     await expect(result).rejects.toThrow('Task 1 of this export is damaged at “deadline”.');
   });

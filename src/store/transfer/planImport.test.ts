@@ -29,8 +29,8 @@ describe('planImport', () => {
   });
 
   it('adds only the new rows of a later export and keeps edits', async () => {
-    const { importFiles, commitChanges, listRecords, listTasks } = await importFile(CSV);
-    commitChanges([draftEdit('task', listRecords('task')[0]!.id, { name: 'Water roses' })]);
+    const { importFiles, commitChanges, getFirstId, listTasks } = await importFile(CSV);
+    commitChanges([draftEdit('task', getFirstId('task'), { name: 'Water roses' })]);
 
     await importFiles({ 'Garden.csv': CSV.replace('\n', '\ntask,Weed,1\n') });
 
@@ -38,8 +38,8 @@ describe('planImport', () => {
   });
 
   it('imports a project again after it was deleted', async () => {
-    const { importFiles, commitChanges, listRecords } = await importFile(CSV);
-    commitChanges([draftDeletion('project', listRecords('project')[0]!.id)]);
+    const { importFiles, commitChanges, getFirstId } = await importFile(CSV);
+    commitChanges([draftDeletion('project', getFirstId('project'))]);
 
     const plan = await importFiles({ 'Garden.csv': CSV });
 
@@ -77,9 +77,9 @@ describe('planImport', () => {
   });
 
   it('adds new rows to the Inbox when their project accepts no task', async () => {
-    const { importFiles, commitChanges, listRecords } = createTransferFixture(FREE_ACCOUNT);
+    const { importFiles, commitChanges, getFirstId, listRecords } = createTransferFixture(FREE_ACCOUNT);
     await importFiles({ 'Garden.csv': CSV });
-    commitChanges([draftEdit('project', listRecords('project')[0]!.id, { status: 'archived' })]);
+    commitChanges([draftEdit('project', getFirstId('project'), { status: 'archived' })]);
 
     await importFiles({ 'Garden.csv': `${CSV}\ntask,Weed,1` });
 
