@@ -1,3 +1,5 @@
+import { z } from 'zod';
+
 import type { User } from '../records/account';
 import { ENTITIES, type EntityName, type EntityRecord } from '../records/entities';
 import type { Project, Tag } from '../records/project';
@@ -59,6 +61,10 @@ function reduceTag(entity: 'category' | 'label', change: Change, context: Change
 }
 
 function reduceTemplate(change: Change, context: ChangeContext): Template {
+  // `validate` stops at the first problem, where parsing would collect one for each item of the nested lists.
+  if (change.op === 'upsert' && !z.validate(ENTITIES.template.patchSchema, change.payload)) {
+    throw new ChangeRejection('invalid', 'payload does not match the template schema');
+  }
   const patch = parsePatch(ENTITIES.template.patchSchema, change);
   const existing = findTargetRecord(context, 'template', change);
   const template = existing

@@ -1,4 +1,4 @@
-import { type Change, ChangeRejection, LIMITS, REJECTION_STATUSES } from '@daymark/domain';
+import { type Change, ChangeRejection, REJECTION_STATUSES } from '@daymark/domain';
 
 import { runInTransaction, type Transaction } from '../database/transaction';
 import type { Dependencies } from '../dependencies';
@@ -79,10 +79,6 @@ export async function pushChanges(
   actor: Actor,
   request: PushRequest,
 ): Promise<PushResponse> {
-  if (request.changes.length > LIMITS.pushChangeCount) {
-    const message = `changes must hold at most ${LIMITS.pushChangeCount} items, received ${request.changes.length}`;
-    throw new ApiError(413, 'payload_too_large', message);
-  }
   const attemptPush = () => runInTransaction(dependencies, (transaction) => applyPush(transaction, actor, request));
   return attemptPush().catch((error: unknown) => {
     if (error instanceof IdConflictError) return attemptPush();

@@ -4,10 +4,13 @@ import {
   type EntityName,
   idSchema,
   instantSchema,
+  LIMITS,
   REJECTION_STATUSES,
   type RejectionCode,
 } from '@daymark/domain';
 import { z } from 'zod';
+
+import { ApiError } from '../http/errors';
 
 const MAX_PULL_TIMEOUT_SECONDS = 25;
 
@@ -35,7 +38,17 @@ const pushedChangeSchema = z.object({
 });
 export type PushedChange = z.infer<typeof pushedChangeSchema>;
 
-export const pushRequestSchema = z.object({ clientId: idSchema, changes: z.array(pushedChangeSchema) });
+/** Runs before the items are validated, so that a million malformed ones cost nothing. */
+function assertChangeCount(changes: unknown): unknown {
+  if (!Array.isArray(changes) || changes.length <= LIMITS.pushChangeCount) return changes;
+  const message = `changes must hold at most ${LIMITS.pushChangeCount} items, received ${changes.length}`;
+  throw new ApiError(413, 'payload_too_large', message);
+}
+
+export const pushRequestSchema = z.object({
+  clientId: idSchema,
+  changes: z.preprocess(assertChangeCount, z.array(pushedChangeSchema).max(LIMITS.pushChangeCount)),
+});
 export type PushRequest = z.infer<typeof pushRequestSchema>;
 
 const rejectionSchema = z.object({
