@@ -86,11 +86,24 @@ function createBody({ requestBody }: Operation, context: ArbitraryContext): fc.A
   const [type, content] = Object.entries(requestBody?.content ?? {})[0] ?? [];
   if (!content) return fc.constant(undefined);
   const value = createValue(content.schema, context);
-  const types = fc.constantFrom('application/json', 'application/json; charset=koi8-r', 'multipart/form-data; boundary=x', '');
+  const types = fc.constantFrom(
+    'application/json',
+    'application/json; charset=koi8-r',
+    'multipart/form-data; boundary=x',
+    '',
+  );
   return fc.oneof(
-    { weight: 8, arbitrary: value.map((body) => (type === 'application/json' ? new Blob([JSON.stringify(body)], { type }) : encodeForm(body))) },
+    {
+      weight: 8,
+      arbitrary: value.map((body) =>
+        type === 'application/json' ? new Blob([JSON.stringify(body)], { type }) : encodeForm(body),
+      ),
+    },
     { weight: 1, arbitrary: value.map((body) => new Blob([toText(body).slice(0, -1)], { type })) },
-    { weight: 1, arbitrary: fc.tuple(fc.uint8Array(), types).map(([bytes, otherType]) => new Blob([bytes], { type: otherType })) },
+    {
+      weight: 1,
+      arbitrary: fc.tuple(fc.uint8Array(), types).map(([bytes, otherType]) => new Blob([bytes], { type: otherType })),
+    },
   );
 }
 
@@ -125,7 +138,9 @@ it('accepts or rejects any payload of any entity, and stores only valid records'
       entity: fc.constant(entity),
       entityId: fc.oneof(fc.constantFrom(...context.knownIds), fc.uuid()),
       op: fc.constant('upsert' as const),
-      payload: fc.subarray(fields, { maxLength: Math.min(4, fields.length) }).chain((entries) => fc.record(Object.fromEntries(entries))),
+      payload: fc
+        .subarray(fields, { maxLength: Math.min(4, fields.length) })
+        .chain((entries) => fc.record(Object.fromEntries(entries))),
     });
   });
 

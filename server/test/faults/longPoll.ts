@@ -11,7 +11,8 @@ const HEAD_START_MS = 500;
  */
 export async function startLongPoll({ workspace: { api } }: SimulatedDevice): Promise<() => Promise<string[]>> {
   const pull = async (since?: string) =>
-    (await api.GET('/sync/pull', { params: { query: { clientId: crypto.randomUUID(), since, timeoutSeconds: 25 } } })).data;
+    (await api.GET('/sync/pull', { params: { query: { clientId: crypto.randomUUID(), since, timeoutSeconds: 25 } } }))
+      .data;
   const page = pull((await pull())?.cursor);
   await sleep(HEAD_START_MS);
   return async () => (await page)?.records.tasks.map(({ name }) => name) ?? [];

@@ -57,7 +57,10 @@ it('stores and counts a file once when the server is killed in the middle of its
   form.set('commentId', commentId);
   form.set('file', new Blob([content]), 'contract.txt');
   const encodedForm = new Response(form);
-  const headers = { authorization: `Bearer ${ada.token}`, 'content-type': encodedForm.headers.get('content-type') ?? '' };
+  const headers = {
+    authorization: `Bearer ${ada.token}`,
+    'content-type': encodedForm.headers.get('content-type') ?? '',
+  };
   const partialUpload = request(`${instance.url}/files`, { method: 'POST', headers }).on('error', () => {});
   partialUpload.write(Buffer.from(await encodedForm.arrayBuffer(), 0, 1_000_000));
   await waitUntil(() => countStoredFiles(deployment));
@@ -100,7 +103,10 @@ it('sends a mail again when the server is killed before the mail server accepts 
   const { mail, pool } = deployment;
   mail.recipients.length = 0;
   mail.beforeAccept = () => instance.stop('SIGKILL');
-  await ada.api.post('/auth/reset').send({ email: ada.email }).catch(() => undefined);
+  await ada.api
+    .post('/auth/reset')
+    .send({ email: ada.email })
+    .catch(() => undefined);
   await waitUntil(() => !instance.isRunning());
 
   // The queue releases a dead worker's jobs after four hours. This is its command for doing so at once.

@@ -42,7 +42,9 @@ it('applies a push once when both instances receive it', async () => {
 });
 
 it('runs each job once', async () => {
-  const users = await Promise.all([first, second, first, second, first, second].map((instance) => registerUser(instance)));
+  const users = await Promise.all(
+    [first, second, first, second, first, second].map((instance) => registerUser(instance)),
+  );
 
   await deployment.waitForDueJobs();
 

@@ -34,7 +34,8 @@ function createText({ format }: JsonSchema, context: ArbitraryContext): fc.Arbit
   if (format === 'uuid') return fc.oneof(fc.constantFrom(...context.knownIds), fc.uuid());
   if (format === 'email') return fc.emailAddress();
   if (format === 'date') return fc.constantFrom('2027-01-11', '1900-01-01', '8999-12-31');
-  if (format === 'date-time') return fc.constantFrom('2027-01-11T10:00:00Z', '1900-01-01T00:00:00+23:59', '8999-12-31T23:59:59-23:59');
+  if (format === 'date-time')
+    return fc.constantFrom('2027-01-11T10:00:00Z', '1900-01-01T00:00:00+23:59', '8999-12-31T23:59:59-23:59');
   return fc.oneof(fc.string({ minLength: 8 }), fc.constantFrom(...EDGE_TEXTS));
 }
 
