@@ -1,3 +1,5 @@
+import { draftDeletion, type Project } from '@daymark/domain';
+
 import { captureScreen, openMoreEntry, openTab, SMALL_PHONE_WITH_LARGE_TEXT, test } from '../support';
 import { getButton, getTextbox } from '../support/editor';
 import { chooseProjectAction, getProjectRow, openProject } from '../support/organise';
@@ -64,6 +66,14 @@ test('projects with limited access', async ({ server, openDevice }) => {
   const memberPage = await openDevice({ user: await server.getSeededUser('rosa') });
   await openProject(memberPage, 'Hiring');
   await captureScreen(memberPage, 'projects/read-only');
+  const owner = await server.getSeededUser('maya');
+  const { projects } = await owner.pullRecords();
+  await owner.pushChanges([draftDeletion('project', projects.find(({ name }: Project) => name === 'Hiring').id)]);
+  await getButton(memberPage, 'Back to projects').waitFor();
+  await captureScreen(memberPage, 'projects/gone');
+  await openMoreEntry(memberPage, 'Templates');
+  await getButton(memberPage, /^Client onboarding/).click();
+  await captureScreen(memberPage, 'templates/read-only');
 
   const freePage = await openDevice({ user: await server.getSeededUser('finn') });
   await openTab(freePage, 'Projects');

@@ -16,6 +16,7 @@ import { ScreenScrollView } from '../../components/screen/ScreenScrollView';
 import { SettingsRow } from '../../components/SettingsRow';
 import { SkeletonRows } from '../../components/SkeletonRows';
 import { Text } from '../../components/Text';
+import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import type { ScreenProps } from '../../navigation/routeTable';
 import { useAccount, useHasLoaded, useRecords, useServerNow } from '../../store/hooks';
 import { useProjectLabels } from '../../store/projects/projectHooks';
@@ -56,6 +57,7 @@ export function ProjectListScreen({ route }: ScreenProps<ProjectTabParamList, 'P
   const labels = useProjectLabels();
   const activeCountText = useActiveCountText(allProjects);
   const startProject = useStartProject();
+  const pullToRefresh = usePullToRefresh();
   const [isArchiveExpanded, setIsArchiveExpanded] = useState(false);
 
   const selectedLabel = labels.find((label) => label.id === route.params?.labelId);
@@ -159,6 +161,7 @@ export function ProjectListScreen({ route }: ScreenProps<ProjectTabParamList, 'P
         </ScreenScrollView>
       ) : (
         <ScreenList
+          {...pullToRefresh}
           header={header}
           ListFooterComponent={joinButton}
           data={[...createCardItems(activeProjects), ...createCardItems(archiveRows)]}

@@ -2,6 +2,17 @@ import SearchableMap from 'minisearch/SearchableMap';
 
 import { tokenizeText } from './tokenize';
 
+/** The union of `idSets`. It starts from the largest, which is copied natively, and not at all if it is the only one. */
+export function mergeIdSets(idSets: ReadonlySet<string>[]): ReadonlySet<string> {
+  const [largestSet, ...otherSets] = idSets
+    .filter((ids) => ids.size > 0)
+    .sort((first, second) => second.size - first.size);
+  if (otherSets.length === 0) return largestSet ?? new Set();
+  const mergedIds = new Set(largestSet);
+  for (const ids of otherSets) for (const id of ids) mergedIds.add(id);
+  return mergedIds;
+}
+
 /**
  * An inverted index from terms to ids, on MiniSearch's radix tree. The `MiniSearch` class itself computes a
  * relevance score for every match, which exceeds a frame's budget without a JIT, and results are not ordered by it.
@@ -22,11 +33,7 @@ export class TextIndex {
 
   /** The ids whose text has a term that starts with one of `prefixes`. */
   findIds(prefixes: readonly string[]): ReadonlySet<string> {
-    const idSets = prefixes.flatMap((prefix) => [...this.idsByTerm.atPrefix(prefix).values()]);
-    if (idSets.length <= 1) return idSets[0] ?? new Set();
-    const ids = new Set<string>();
-    for (const idSet of idSets) for (const id of idSet) ids.add(id);
-    return ids;
+    return mergeIdSets(prefixes.flatMap((prefix) => [...this.idsByTerm.atPrefix(prefix).values()]));
   }
 
   /** The indexed terms that differ from `term` by one inserted, removed or replaced character. */

@@ -1,6 +1,6 @@
 import type { Project, RecordReader, TagSummary, Task } from '@daymark/domain';
 
-import { TextIndex } from './TextIndex';
+import { mergeIdSets, TextIndex } from './TextIndex';
 import { isUnspacedText, tokenizeQuery } from './tokenize';
 
 /** Projects and categories: the records that group tasks. They are few, so their index is rebuilt on a change. */
@@ -62,13 +62,13 @@ function listSpellings(term: string, { tasks, groups }: SearchSources): string[]
 }
 
 /** A task needs one word in its own text; the other words may match its project or a category. */
-function listCandidateIds(matches: TermMatches[]): Set<string> {
+function listCandidateIds(matches: TermMatches[]): ReadonlySet<string> {
   const countIds = ({ nameIds, detailIds }: TermMatches) => nameIds.size + detailIds.size;
   const [rarestRequiredTerm] = matches
     .filter((match) => match.groupIds.size === 0)
     .sort((first, second) => countIds(first) - countIds(second));
   const terms = rarestRequiredTerm ? [rarestRequiredTerm] : matches;
-  return new Set(terms.flatMap(({ nameIds, detailIds }) => [...nameIds, ...detailIds]));
+  return mergeIdSets(terms.flatMap(({ nameIds, detailIds }) => [nameIds, detailIds]));
 }
 
 /** `null` unless every term matches `task`. */
