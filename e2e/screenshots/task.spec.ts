@@ -95,6 +95,7 @@ test('task detail states', async ({ server, openDevice }) => {
   for (let index = 0; index < 3; index += 1) await attachFile(page, { ...PDF_FILE, buffer: Buffer.alloc(34_000_000) });
   await expect(getVisibleText(page, 'Storage full – upgrade or remove files.')).toBeVisible();
   await captureScreen(page, 'task/storage-full');
+  await getButton(page, 'Dismiss').click();
 
   await getTextbox(page, 'Task name').fill('Sign the lease and every one of its annexes. '.repeat(12));
   await captureScreen(page, 'task/name-too-long');

@@ -1,5 +1,4 @@
-export type { QuickAddProject } from './findPhrases';
 export * from './parseQuickAdd';
 export { filterByNamePrefix, type NamedRecord, normalizeName } from './readReference';
-export { parseSchedulePhrase, type ScheduleContext, type ScheduleFields } from './resolveSchedule';
+export { parseSchedulePhrase } from './resolveSchedule';
 export * from './taskCreation';

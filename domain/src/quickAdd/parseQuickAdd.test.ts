@@ -76,6 +76,7 @@ describe('deadlines', () => {
     ['Call Rosa at 9am', 'Call Rosa', '2027-01-12T09:00:00.000Z'],
     ['Call Rosa at 16:30', 'Call Rosa', '2027-01-11T16:30:00.000Z'],
     ['Call Rosa tomorrow at 5', 'Call Rosa', '2027-01-12T17:00:00.000Z'],
+    ['Dinner at 7 tomorrow', 'Dinner at 7', '2027-01-12'],
     ['Call Rosa tomorrow morning', 'Call Rosa', '2027-01-12T09:00:00.000Z'],
     ['Call Rosa tonight at 8', 'Call Rosa', '2027-01-11T20:00:00.000Z'],
     ['Call Rosa tomorrow 12am', 'Call Rosa', '2027-01-12T00:00:00.000Z'],

@@ -20,9 +20,9 @@ export interface QuickAddContext extends ScheduleContext {
 /** `start` and `end` are UTF-16 offsets into the text; `phrase` is that range in lower case. */
 export type QuickAddMatch = PhraseMeaning & { start: number; end: number; phrase: string };
 
-export type QuickAddFields = Partial<Omit<TaskFields, 'name'>>;
+type QuickAddFields = Partial<Omit<TaskFields, 'name'>>;
 
-export interface QuickAddResult {
+interface QuickAddResult {
   /** Empty only when the text is blank. */
   name: string;
   /** Only the fields that the text set. */

@@ -19,6 +19,8 @@ const MERIDIEM_PATTERN = /^([ap])\.?m\.?$/;
 
 /** Without am or pm, the hours 1 to 6 mean the afternoon. */
 const LAST_ASSUMED_AFTERNOON_HOUR = 6;
+/** "At 7" is as likely to be dinner as breakfast. */
+const AMBIGUOUS_HOUR_WORDS = ['7', '8'];
 
 function getDayPartMeridiem(word: string): string | undefined {
   if (word === 'morning') return 'a';
@@ -61,6 +63,7 @@ function readClockTime(words: readonly string[], startIndex: number): Reading<Ti
     statedMeridiem ??
     getDayPartMeridiem(getWord(words, startIndex - 1)) ??
     getDayPartMeridiem(getWord(words, endIndex));
+  if (meridiem === undefined && AMBIGUOUS_HOUR_WORDS.includes(word)) return null;
   if (meridiem !== undefined && isTwelveHourValue) hour = (hour % 12) + (meridiem === 'p' ? 12 : 0);
   else if (hour <= LAST_ASSUMED_AFTERNOON_HOUR && !hourText.startsWith('0')) hour += 12;
 

@@ -12,7 +12,7 @@ export interface Occurrence {
   reminderAt: string | null;
 }
 
-export type RepeatingTask = Pick<Task, 'deadline' | 'repeat' | 'reminderAt' | 'completedAt'>;
+type RepeatingTask = Pick<Task, 'deadline' | 'repeat' | 'reminderAt' | 'completedAt'>;
 
 /** `rule` without the fields that describe only the current occurrence. */
 export function omitOccurrenceState(rule: RepeatRule): RepeatRule {

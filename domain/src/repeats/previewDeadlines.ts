@@ -4,7 +4,7 @@ import type { Task } from '../records/task';
 import { createNextOccurrence } from './nextOccurrence';
 
 /** Both dates are inclusive. */
-export type PreviewRange = { maxCount: number } | { startDate: string; endDate: string };
+type PreviewRange = { maxCount: number } | { startDate: string; endDate: string };
 
 /** The deadlines that follow the task's own, assuming that each occurrence is completed on its deadline. */
 export function previewDeadlines(

@@ -5,7 +5,7 @@ import type { ZoneConverter } from '../dates/zoneConverter';
 import type { RepeatRule, Task } from '../records/task';
 import { omitOccurrenceState } from './nextOccurrence';
 
-export type ReschedulePatch = Pick<Task, 'deadline' | 'hasTime'> & Partial<Pick<Task, 'repeat' | 'reminderAt'>>;
+type ReschedulePatch = Pick<Task, 'deadline' | 'hasTime'> & Partial<Pick<Task, 'repeat' | 'reminderAt'>>;
 
 function rescheduleOccurrence(rule: RepeatRule, previousDeadline: string, deadline: string): RepeatRule {
   const { originalDeadline, ...otherFields } = rule;

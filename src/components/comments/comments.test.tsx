@@ -65,6 +65,19 @@ it('opens an uploaded file', async () => {
   await waitFor(() => expect(services.files.openedFiles).toMatchObject([{ fileName: 'lease.txt' }]));
 });
 
+it('uploads a file that the server refused when the user retries', async () => {
+  const { services, syncNow } = await renderTaskDetail();
+  jest.spyOn(services.files, 'uploadFile').mockResolvedValueOnce({ status: 413, body: '{"code":"storage_full"}' });
+  await attachFile(services);
+  await pressButton('Send comment');
+  await syncNow();
+  await screen.findByText('Storage full – upgrade or remove files.', {}, NETWORK_WAIT);
+
+  await pressButton('Retry');
+
+  expect(await screen.findByRole('button', { name: 'Open lease.txt, 6 B' }, NETWORK_WAIT)).toBeOnTheScreen();
+});
+
 it('deletes the files of a deleted comment', async () => {
   const { workspace, task } = await renderTaskWithAttachment();
 

@@ -4,7 +4,7 @@ import { type StyleProp, StyleSheet, TextInput, type TextInputProps, View, type 
 import { type ColorRole, fonts, type TextVariant, typography, useTextScale, useTheme } from '../../theme';
 import { Text } from '../Text';
 
-export interface TextRange {
+interface TextRange {
   start: number;
   end: number;
 }

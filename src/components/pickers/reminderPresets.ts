@@ -3,7 +3,7 @@ import { addDaysToDate, deviceZoneConverter, isTimedDeadline } from '@daymark/do
 import { formatLongDuration } from '../../format';
 import { MORNING_TIME } from './DeadlinePicker';
 
-export interface ReminderPreset {
+interface ReminderPreset {
   label: string;
   reminderAt: string;
 }

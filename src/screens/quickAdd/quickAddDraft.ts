@@ -33,7 +33,7 @@ export interface QuickAddDraft {
   source: TaskFields['source'];
 }
 
-export interface ParsedLine {
+interface ParsedLine {
   name: string;
   fields: ChipFields;
   /** The offsets refer to the draft's whole text. */

@@ -1,4 +1,4 @@
-export interface TaskLine {
+interface TaskLine {
   text: string;
   /** The offset of `text` in the whole input. */
   start: number;
