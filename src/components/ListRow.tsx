@@ -63,7 +63,7 @@ const styles = StyleSheet.create({
     columnGap: spacing.sm,
     paddingEnd: spacing.md,
   },
-  accessory: { paddingVertical: spacing.xs },
+  accessory: { paddingVertical: spacing.sm },
   main: {
     flexGrow: 1,
     // An accessory that leaves less than this, as with large text, moves to its own line.
