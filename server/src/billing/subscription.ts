@@ -24,7 +24,7 @@ const NO_SUBSCRIPTION: Subscription = {
   seats: 1,
 };
 
-/** A phone derives the plan from its own clock, in whole minutes, and must see an ended trial as ended at once. */
+/** A phone derives the plan from its estimate of this clock, and must see an ended trial as ended at once. */
 const PHONE_CLOCK_LAG_MS = 5 * MINUTE_MS;
 
 /** The only function that changes an account's plan. */
