@@ -37,12 +37,12 @@ function readPhrase(words: readonly string[], index: number, context: PhraseCont
   const sigil = word.length > 1 ? REFERENCE_SIGILS.get(word.charAt(0)) : undefined;
   if (sigil) {
     const reference = readReference(words, index, context[sigil.collection]);
-    return reference && { ...reference, value: { kind: sigil.kind, id: reference.value.id } };
+    return reference && { endIndex: reference.endIndex, value: { kind: sigil.kind, id: reference.value.id } };
   }
   const duration = readDuration(words, index);
-  if (duration) return { ...duration, value: { kind: 'timeNeeded', minutes: duration.value } };
+  if (duration) return { endIndex: duration.endIndex, value: { kind: 'timeNeeded', minutes: duration.value } };
   const schedule = readSchedule(words, index, context);
-  return schedule && { ...schedule, value: { kind: 'schedule', schedule: schedule.value } };
+  return schedule && { endIndex: schedule.endIndex, value: { kind: 'schedule', schedule: schedule.value } };
 }
 
 /** Every phrase that the grammar accepts, in text order and without overlaps, regardless of the words around it. */
@@ -51,7 +51,7 @@ export function findPhrases(words: readonly string[], context: PhraseContext): P
   let index = 0;
   while (index < words.length) {
     const reading = readPhrase(words, index, context);
-    if (reading) phrases.push({ ...reading, startIndex: index });
+    if (reading) phrases.push({ value: reading.value, startIndex: index, endIndex: reading.endIndex });
     index = reading?.endIndex ?? index + 1;
   }
   return phrases;

@@ -42,7 +42,8 @@ function findMatches(text: string, phraseContext: PhraseContext, rejectedPhrases
     .map(({ value, startIndex, endIndex }) => {
       const start = tokens[startIndex]?.start ?? 0;
       const end = tokens[endIndex - 1]?.end ?? 0;
-      return { ...value, start, end, phrase: text.slice(start, end).toLowerCase() };
+      // Without a JIT, a spread followed by new properties is the slowest step of a parse.
+      return Object.assign({ start, end, phrase: text.slice(start, end).toLowerCase() }, value);
     })
     .filter((match) => !rejectedPhrases.includes(match.phrase));
 }

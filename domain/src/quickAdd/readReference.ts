@@ -5,8 +5,6 @@ export interface NamedRecord {
   name: string;
 }
 
-const MAX_NAME_WORD_COUNT = 6;
-
 /** Ignores case, accents and separators, so that `+cafe-launch` finds "Café launch". */
 export function normalizeName(name: string): string {
   return name
@@ -27,9 +25,12 @@ function getNormalizedName(record: NamedRecord): string {
   return name;
 }
 
+function filterByNormalizedPrefix<Named extends NamedRecord>(records: readonly Named[], prefix: string): Named[] {
+  return records.filter((record) => getNormalizedName(record).startsWith(prefix));
+}
+
 export function filterByNamePrefix<Named extends NamedRecord>(records: readonly Named[], prefix: string): Named[] {
-  const normalizedPrefix = normalizeName(prefix);
-  return records.filter((record) => getNormalizedName(record).startsWith(normalizedPrefix));
+  return filterByNormalizedPrefix(records, normalizeName(prefix));
 }
 
 /**
@@ -42,18 +43,19 @@ export function readReference<Named extends NamedRecord>(
   records: readonly Named[],
 ): Reading<Named> | null {
   const prefix = normalizeName(getWord(words, index).slice(1));
-  const candidates = prefix === '' ? [] : filterByNamePrefix(records, prefix);
+  const candidates = prefix === '' ? [] : filterByNormalizedPrefix(records, prefix);
   const [firstCandidate] = candidates;
   if (firstCandidate === undefined) return null;
 
   let wholeNameMatch: Reading<Named[]> | undefined;
   let name = prefix;
-  for (let endIndex = index + 1; endIndex <= index + MAX_NAME_WORD_COUNT; endIndex += 1) {
-    const value = candidates.filter((record) => getNormalizedName(record) === name);
+  let remaining = candidates;
+  for (let endIndex = index + 1; remaining.length > 0; endIndex += 1) {
+    const value = remaining.filter((record) => getNormalizedName(record) === name);
     if (value.length > 0) wholeNameMatch = { value, endIndex };
-    const nextWord = normalizeName(getWord(words, endIndex));
+    const nextWord = value.length === remaining.length ? '' : normalizeName(getWord(words, endIndex));
     name += nextWord;
-    if (nextWord === '' || !candidates.some((record) => getNormalizedName(record).startsWith(name))) break;
+    remaining = nextWord === '' ? [] : filterByNormalizedPrefix(remaining, name);
   }
   if (wholeNameMatch) {
     const [value, homonym] = wholeNameMatch.value;

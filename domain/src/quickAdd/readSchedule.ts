@@ -48,7 +48,7 @@ function readDatePart(
 
 /** `null` when both have the same part, or when an offset meets any other part. */
 export function mergeSchedules(first: Schedule, second: Schedule): Schedule | null {
-  const merged = { ...first, ...second };
+  const merged: Schedule = Object.assign({}, first, second);
   const partCount = Object.keys(merged).length;
   const isDisjoint = partCount === Object.keys(first).length + Object.keys(second).length;
   return isDisjoint && (merged.offsetMin === undefined || partCount === 1) ? merged : null;

@@ -20,7 +20,7 @@ export function splitTokens(text: string): Token[] {
   const tokens: Token[] = [];
   const runPattern = /\S+/g;
   for (let match = runPattern.exec(text); match !== null; match = runPattern.exec(text)) {
-    const [run] = match;
+    const run = match[0];
     let length = run.length;
     while (length > 0 && TRAILING_PUNCTUATION.includes(run.charAt(length - 1))) length -= 1;
     if (length < run.length && WORD_WITH_OWN_PUNCTUATION.test(run.slice(0, length + 1))) length += 1;

@@ -67,7 +67,9 @@ it('opens an uploaded file', async () => {
 
 it('uploads a file that the server refused when the user retries', async () => {
   const { services, syncNow } = await renderTaskDetail();
-  jest.spyOn(services.files, 'uploadFile').mockResolvedValueOnce({ status: 413, body: '{"code":"storage_full"}' });
+  jest
+    .spyOn(services.files, 'uploadFile')
+    .mockResolvedValueOnce({ status: 413, body: '{"code":"storage_full","message":""}' });
   await attachFile(services);
   await pressButton('Send comment');
   await syncNow();
