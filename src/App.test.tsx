@@ -3,9 +3,8 @@ import { DeviceEventEmitter, Platform } from 'react-native';
 
 import { ErrorBoundary } from './components/ErrorBoundary';
 import { Text } from './components/Text';
+import { pressButton } from './testing/interactions';
 import { renderApp } from './testing/renderApp';
-
-const pressButton = (name: string) => act(async () => fireEvent.press(screen.getByRole('button', { name })));
 
 it('copies the e-mail-in address from the Inbox', async () => {
   const { services, user } = await renderApp();

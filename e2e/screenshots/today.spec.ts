@@ -71,5 +71,9 @@ test('Today with a read-only task and a refused change', async ({ server, openDe
   await user.pushChanges([draftDeletion('project', projectId)]);
   await page.context().setOffline(false);
   await expect(page.getByRole('button', { name: 'Couldn’t sync 1 change' })).toBeVisible();
+  await captureScreen(page, 'today/refused');
+
+  await getTaskRow(page, 'Review homepage copy').hover();
+  await page.mouse.wheel(0, 450);
   await captureScreen(page, 'today/refused-and-read-only');
 });

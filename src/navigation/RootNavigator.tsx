@@ -1,4 +1,4 @@
-import { DarkTheme, DefaultTheme, NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
+import { createNavigationContainerRef, DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useMemo, useState } from 'react';
 
@@ -23,7 +23,7 @@ function useNavigationTheme() {
 export function RootNavigator({ onReady }: { onReady: () => void }) {
   const { status } = useSession();
   const theme = useNavigationTheme();
-  const navigation = useNavigationContainerRef();
+  const [navigation] = useState(() => createNavigationContainerRef());
   const [overlayStore] = useState(() =>
     createOverlayStore(() => (navigation.isReady() ? navigation.getRootState()?.routes.at(-1)?.key : undefined)),
   );

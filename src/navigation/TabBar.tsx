@@ -46,7 +46,12 @@ export function TabBar({ state, navigation, insets, onAddPress }: BottomTabBarPr
               style={styles.tab}
             >
               <Icon name={isActive ? icons.active : icons.inactive} size={24} color={color} />
-              <Text variant={isActive ? 'captionStrong' : 'caption'} color={color} allowFontScaling={false}>
+              <Text
+                variant={isActive ? 'captionStrong' : 'caption'}
+                color={color}
+                allowFontScaling={false}
+                style={styles.label}
+              >
                 {route.name}
               </Text>
             </Touchable>
@@ -73,6 +78,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   },
   tabs: { flex: 1, flexDirection: 'row' },
   tab: { flex: 1, alignItems: 'center', paddingTop: spacing.xs, gap: 2 },
+  label: { letterSpacing: -0.3 },
   addButton: {
     width: sizes.tabBar,
     height: sizes.tabBar,

@@ -27,11 +27,6 @@ function getDeadlineKey({ deadline, timeNeededMin, createdAt, id }: Task, zone: 
 }
 
 /** By deadline (on one day, timed before all-day; none last), then by time needed, shortest first. */
-export function compareByDeadline(first: Task, second: Task, zone: ZoneConverter): number {
-  return compareText(getDeadlineKey(first, zone), getDeadlineKey(second, zone));
-}
-
-/** The order of `compareByDeadline`, converting each deadline once. */
 export function sortByDeadline(tasks: readonly Task[], zone: ZoneConverter): Task[] {
   return sortByUniqueKey(tasks, (task) => getDeadlineKey(task, zone));
 }

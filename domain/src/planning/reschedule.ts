@@ -29,7 +29,7 @@ export function getPinReason(task: Task, sharedProjectIds: ReadonlySet<string>):
   return task.projectId !== null && sharedProjectIds.has(task.projectId) ? 'shared' : null;
 }
 
-export function listNextWorkingDates({
+function listNextWorkingDates({
   today,
   workingWeekdays,
 }: Pick<RescheduleInput, 'today' | 'workingWeekdays'>): string[] {

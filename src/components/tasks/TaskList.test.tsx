@@ -4,6 +4,7 @@ import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-
 import { v4 as createUuid } from 'uuid';
 
 import { setUpFixedDate } from '../../testing/headlessDevice';
+import { pressButton } from '../../testing/interactions';
 import { renderApp } from '../../testing/renderApp';
 import * as taskMetadata from './useTaskMetadata';
 
@@ -12,7 +13,6 @@ setUpFixedDate('2027-01-11T10:00:00');
 const OWNER_ID = '00000000-0000-4000-8000-000000000009';
 
 const getButton = (name: string | RegExp) => screen.getByRole('button', { name });
-const pressButton = (name: string | RegExp) => act(async () => fireEvent.press(getButton(name)));
 const getCheckbox = (name: string) => screen.getByRole('checkbox', { name });
 
 function runRowAction(taskName: string, actionName: string): void {

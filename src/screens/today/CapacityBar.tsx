@@ -32,8 +32,9 @@ export function CapacityBar({ tasks, completedMin, dailyCapacityMin }: CapacityB
   const { colors, palette } = useTheme();
   const projectColors = new Map(useRecords('project').map((project) => [project.id, project.color]));
   const taskSegments = tasks.flatMap(({ id, projectId, timeNeededMin }) => {
-    const colorName = projectColors.get(projectId ?? '') ?? 'slate';
-    return timeNeededMin === null ? [] : { key: id, minutes: timeNeededMin, color: palette[colorName].mark };
+    const colorName = projectColors.get(projectId ?? '');
+    const color = colorName ? palette[colorName].mark : colors.outline;
+    return timeNeededMin === null ? [] : { key: id, minutes: timeNeededMin, color };
   });
   const plannedMin = taskSegments.reduce((total, { minutes }) => total + minutes, completedMin);
   const segments = [

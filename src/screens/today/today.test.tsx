@@ -1,16 +1,15 @@
 import type { Task } from '@daymark/domain';
 import { buildProject, buildTask, TEST_USER_ID } from '@daymark/domain/testing';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { setUpFixedDate } from '../../testing/headlessDevice';
+import { pressButton } from '../../testing/interactions';
 import { renderApp } from '../../testing/renderApp';
 
 setUpFixedDate('2027-01-11T10:00:00');
 
 const TODAY = '2027-01-11';
 const MEMBER_ID = '00000000-0000-4000-8000-000000000009';
-
-const pressButton = (name: string | RegExp) => act(async () => fireEvent.press(screen.getByRole('button', { name })));
 
 async function renderToday(options: Parameters<typeof renderApp>[0]) {
   const { workspace } = await renderApp(options);
