@@ -20,13 +20,16 @@ function useNavigationTheme() {
   }, [isDark, colors]);
 }
 
+function createRootState() {
+  const navigationRef = createNavigationContainerRef();
+  const getTopRouteKey = () => navigationRef.current?.getRootState()?.routes.at(-1)?.key;
+  return { navigationRef, overlayStore: createOverlayStore(getTopRouteKey) };
+}
+
 export function RootNavigator({ onReady }: { onReady: () => void }) {
   const { status } = useSession();
   const theme = useNavigationTheme();
-  const [navigation] = useState(() => createNavigationContainerRef());
-  const [overlayStore] = useState(() =>
-    createOverlayStore(() => (navigation.isReady() ? navigation.getRootState()?.routes.at(-1)?.key : undefined)),
-  );
+  const [{ navigationRef, overlayStore }] = useState(createRootState);
 
   useEffect(() => {
     // An undo belongs to the session that made the change.
@@ -39,7 +42,7 @@ export function RootNavigator({ onReady }: { onReady: () => void }) {
   return (
     <OverlayContext value={overlayStore}>
       <StatusBar style={theme.dark ? 'light' : 'dark'} />
-      <NavigationContainer ref={navigation} theme={theme} onReady={onReady}>
+      <NavigationContainer ref={navigationRef} theme={theme} onReady={onReady}>
         <Stack.Navigator
           screenOptions={STACK_OPTIONS}
           screenLayout={({ route, children }) => (
