@@ -24,6 +24,8 @@ function createPlatformProject(platform) {
 
 module.exports = {
   testTimeout: 60_000,
+  // Jest's default leaves one core idle, which is half of a two-core machine.
+  maxWorkers: '100%',
   projects: [
     { ...sharedOptions, displayName: 'domain', testMatch: ['<rootDir>/domain/**/*.test.ts'] },
     {
