@@ -8,8 +8,8 @@ export const SCHEMA_VERSION = 1;
 interface SyncState {
   schemaVersion: number;
   clientId: string;
-  /** The highest change id whose key has been removed, so that ids keep rising after the queue empties. */
-  lastRemovedChangeId: number;
+  /** The highest change id that a push may have delivered. It also keeps ids rising after the queue empties. */
+  lastSentChangeId: number;
   /** Present only while the stored records are exactly those that the cursor describes. */
   cursor: string;
   clockOffsetMs: number;

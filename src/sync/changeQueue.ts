@@ -33,7 +33,7 @@ export class ChangeQueue {
   private lastIssuedId: number;
 
   constructor(private readonly database: UserDatabase) {
-    this.lastIssuedId = database.getState('lastRemovedChangeId') ?? 0;
+    this.lastIssuedId = database.getState('lastSentChangeId') ?? 0;
   }
 
   *loadChanges(keys: string[]): SlicedJob {
@@ -47,10 +47,6 @@ export class ChangeQueue {
       yield;
     }
     this.rejectedChanges = rejectedChanges;
-  }
-
-  getLastIssuedId(): number {
-    return this.lastIssuedId;
   }
 
   getLastAcceptedId(): number {
@@ -114,7 +110,7 @@ export class ChangeQueue {
   *removeAcceptedThrough(changeId: number): SlicedJob {
     for (const id of this.acceptedIds) {
       if (id > changeId) continue;
-      this.removeStoredChange(id);
+      this.database.changes.removeKey(String(id));
       this.acceptedIds.delete(id);
       this.pendingChanges.delete(id);
       yield;
@@ -123,13 +119,7 @@ export class ChangeQueue {
 
   removeRejected(changes: readonly RejectedChange[]): void {
     const ids = new Set(changes.map((change) => change.id));
-    for (const id of ids) this.removeStoredChange(id);
+    for (const id of ids) this.database.changes.removeKey(String(id));
     this.rejectedChanges = this.rejectedChanges.filter((change) => !ids.has(change.id));
-  }
-
-  /** While the newest change's key exists, it records the last issued id. */
-  private removeStoredChange(id: number): void {
-    if (id === this.lastIssuedId) this.database.setState('lastRemovedChangeId', id);
-    this.database.changes.removeKey(String(id));
   }
 }

@@ -8,6 +8,8 @@ import type { ClientIdentity } from './clientIdentity';
 import type { Replica } from './replica';
 import type { SlicedJob } from './slices';
 
+type Rejections = PushResponse['rejections'];
+
 /** UTF-8 needs at most this many bytes per UTF-16 code unit. */
 const MAX_BYTES_PER_CODE_UNIT = 3;
 const ENVELOPE_BYTES = 1000;
@@ -37,8 +39,14 @@ export class Pusher {
     let hasRejections = false;
     try {
       while (queue.countUnacknowledged() > 0) {
+        const clientId = await this.identity.getClientId();
+        if (!this.identity.isVerified(clientId)) {
+          // An empty push reads the server's `lastChangeId`, which a real one would overwrite.
+          await this.postChanges(clientId, []);
+          continue;
+        }
         const batch = this.selectBatch();
-        const rejections = await this.sendBatch(batch);
+        const rejections = await this.sendBatch(clientId, batch);
         if (!rejections) continue;
         hasRejections ||= rejections.length > 0;
         await this.replica.runJob(this.acknowledgeBatch(batch, rejections));
@@ -60,15 +68,21 @@ export class Pusher {
     return batch;
   }
 
+  /** Resolves to `undefined` when `clientId` is no longer this queue's. */
+  private async postChanges(clientId: string, batch: PendingChange[]): Promise<Rejections | undefined> {
+    const body = { clientId, changes: batch.map(omitSubject) };
+    this.identity.markSent(batch.at(-1)?.id ?? 0);
+    const response = await sendRequest((signal) => this.api.POST('/sync/push', { body, signal }), {
+      signal: this.signal,
+    });
+    const isIdSequenceValid = await this.identity.verifyIdSequence(clientId, response.lastChangeId);
+    return isIdSequenceValid ? response.rejections : undefined;
+  }
+
   /** Resolves to `undefined` when the changes must be sent again in a new batch. */
-  private async sendBatch(batch: PendingChange[]): Promise<PushResponse['rejections'] | undefined> {
-    const body = { clientId: await this.identity.getClientId(), changes: batch.map(omitSubject) };
+  private async sendBatch(clientId: string, batch: PendingChange[]): Promise<Rejections | undefined> {
     try {
-      const response = await sendRequest((signal) => this.api.POST('/sync/push', { body, signal }), {
-        signal: this.signal,
-      });
-      const isIdSequenceValid = await this.identity.verifyIdSequence(body.clientId, response.lastChangeId);
-      return isIdSequenceValid ? response.rejections : undefined;
+      return await this.postChanges(clientId, batch);
     } catch (error) {
       const isTimeout = error instanceof ConnectionError && error.reason === 'timeout';
       if (isTimeout || isUnreadableBatch(error)) this.maxBatchSize = Math.ceil(batch.length / 2);
@@ -79,7 +93,7 @@ export class Pusher {
     }
   }
 
-  private *acknowledgeBatch(batch: PendingChange[], rejections: PushResponse['rejections']): SlicedJob {
+  private *acknowledgeBatch(batch: PendingChange[], rejections: Rejections): SlicedJob {
     const codesByChangeId = new Map(rejections.map(({ changeId, code }) => [changeId, code]));
     for (const change of batch) {
       const code = codesByChangeId.get(change.id);

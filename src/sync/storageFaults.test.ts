@@ -108,6 +108,16 @@ describe('a full storage', () => {
     expect(device.listOpenTaskNames()).toEqual(['Call supplier']);
   });
 
+  it('does not stop a push', async () => {
+    const { device, listServerTaskNames } = await openMemoryDevice();
+    device.createTask('Call supplier');
+    device.faults.fullAtWriteCount = 0;
+
+    await device.sync();
+
+    expect(listServerTaskNames()).toEqual(['Call supplier']);
+  });
+
   it('shows in the sync status', async () => {
     const { device } = await openOutdatedDevice(false);
     device.faults.fullAtWriteCount = 0;

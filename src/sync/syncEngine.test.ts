@@ -8,7 +8,7 @@ import { getClientIdKey } from './clientIdentity';
 
 type PushAnswer = (changeCount: number) => Response | Promise<Response> | undefined;
 
-/** Records each push, and lets `answerPush` answer in place of the server. */
+/** Records each push that has changes, and lets `answerPush` answer in place of the server. */
 function observePushes(device: SimulatedDevice, answerPush: PushAnswer = () => undefined) {
   const pushes: { timeMs: number; clientId: string; changeCount: number; byteCount: number }[] = [];
   const startMs = Date.now();
@@ -16,6 +16,7 @@ function observePushes(device: SimulatedDevice, answerPush: PushAnswer = () => u
     if (request.method !== 'POST') return forward(request);
     const text = await request.clone().text();
     const { clientId, changes } = JSON.parse(text);
+    if (changes.length === 0) return forward(request);
     const byteCount = Buffer.byteLength(text);
     pushes.push({ timeMs: Date.now() - startMs, clientId, changeCount: changes.length, byteCount });
     return answerPush(changes.length) ?? forward(request);
@@ -212,17 +213,35 @@ describe('backups', () => {
     expect(new Set(pushes.map((push) => push.clientId)).size).toBe(2);
   });
 
-  it('lose no new change when they rewind the change ids of the same phone', async () => {
+  it.each([
+    ['fewer', ['After 1']],
+    ['as many', ['After 1', 'After 2']],
+    ['more', ['After 1', 'After 2', 'After 3']],
+  ])('lose nothing when the same phone then makes %s changes as the backup lacks', async (_description, names) => {
     const { device, listServerTaskNames } = await openMemoryDevice();
     createTasks(device, 2);
     await device.sync();
-    new UserDatabase(device.services.storage, TEST_USER_ID).setState('lastRemovedChangeId', 0);
+    new UserDatabase(device.services.storage, TEST_USER_ID).setState('lastSentChangeId', 0);
+    await device.restart();
+    for (const name of names) device.createTask(name);
     await device.restart();
 
-    device.createTask('After');
     await device.sync();
 
-    expect(listServerTaskNames()).toEqual(['After', 'Task 0', 'Task 1']);
+    expect(listServerTaskNames()).toEqual([...names, 'Task 0', 'Task 1']);
+  });
+
+  it('are not assumed when a restart follows a lost response', async () => {
+    const { device } = await openMemoryDevice();
+    const pushes = observePushes(device);
+    device.createTask('Call supplier');
+    device.loseNextResponse('/sync/push');
+    await device.sync();
+    await device.restart();
+
+    await device.sync();
+
+    expect(new Set(pushes.map((push) => push.clientId)).size).toBe(1);
   });
 
   it('of the server receive again a change that it accepted and forgot', async () => {
