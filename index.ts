@@ -5,6 +5,7 @@ import { createStorelessBilling } from './src/api/storelessBilling';
 import { App } from './src/App';
 import { getApiUrl } from './src/services/native/apiUrl';
 import { createNativeServices } from './src/services/native/nativeServices';
+import { reloadOnTimeZoneChange } from './src/services/native/timeZoneChange';
 import { PUSH_WITHOUT_TRANSPORT } from './src/services/push';
 import type { Services } from './src/services/services';
 import { getDeviceRuntime } from './src/store/device/DeviceRuntime';
@@ -18,5 +19,6 @@ const services: Services = {
 
 // The system can run a background task or a notification action without mounting a screen.
 getDeviceRuntime(services);
+reloadOnTimeZoneChange();
 
 registerRootComponent(() => createElement(App, { services }));

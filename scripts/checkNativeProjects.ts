@@ -52,13 +52,15 @@ const EXPECTED_CONTENTS: Record<string, (string | RegExp)[]> = {
     ),
     'android:scheme="daymark"',
     'android:scheme="app.daymark.mobile"',
-    'android.intent.action.SEND',
+    // expo-share-intent delivers the text of no other type.
+    /android.intent.action.SEND"\/>\s*<data android:mimeType="text\/plain"/,
     'com.google.android.gms.actions.CREATE_NOTE',
     '@xml/shortcuts',
   ],
   'android/app/src/main/java/app/daymark/mobile/CreateNoteActivity.kt': ['package app.daymark.mobile'],
+  'android/app/src/main/java/app/daymark/mobile/MainActivity.kt': [/setDataAndType\(null, null\)[^]*super\.onCreate/],
   'android/app/src/main/res/xml/shortcuts.xml': ['actions.intent.CREATE_THING', 'app.daymark.mobile.MainActivity'],
-  'android/app/src/main/res/values/strings.xml': ['shortcut_add', 'shortcut_dictate'],
+  'android/app/src/main/res/values/strings.xml': ['shortcut_add', 'shortcut_dictate', /supportsRTL[^>]*>false</],
   'android/app/src/main/res/drawable-xxxhdpi/notification_icon.png': [],
   'android/gradle.properties': ['@notifee/react-native/android/libs'],
   'watch/android/app/src/main/AndroidManifest.xml': [

@@ -8,6 +8,7 @@ import { createNetInfoConnectivity } from '../src/services/native/connectivity';
 import { haptics } from '../src/services/native/haptics';
 import { getDeviceLocale } from '../src/services/native/locale';
 import { createMmkvStorage, secureStorage } from '../src/services/native/storage';
+import { reloadOnTimeZoneChange } from '../src/services/native/timeZoneChange';
 import { recognizeSpeech } from './src/native/speech';
 import type { WatchServices } from './src/services';
 import { WatchApp } from './src/WatchApp';
@@ -29,5 +30,7 @@ const services: WatchServices = {
   isScreenRound: width === height,
   recognizeSpeech,
 };
+
+reloadOnTimeZoneChange();
 
 registerRootComponent(() => createElement(WatchApp, { services }));

@@ -26,8 +26,10 @@ export function createMemoryCalendar(settings: DevSettingsStore): MemoryCalendar
       currentCalendarId = createUuid();
       return currentCalendarId;
     },
-    async deleteCalendars() {
+    listAppCalendarIds: async () => (currentCalendarId === undefined ? [] : [currentCalendarId]),
+    async deleteCalendar(calendarId) {
       assertPermission();
+      if (calendarId !== currentCalendarId) return;
       currentCalendarId = undefined;
       events.clear();
     },

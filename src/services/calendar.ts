@@ -11,8 +11,10 @@ export interface DeviceCalendar {
   hasCalendar(calendarId: string): Promise<boolean>;
   /** Resolves to the id of a new, empty calendar. */
   createCalendar(): Promise<string>;
-  /** Deletes the calendar `knownCalendarId` with its events, and any that an earlier installation left. */
-  deleteCalendars(knownCalendarId?: string): Promise<void>;
+  /** The calendars that the app created, in any installation and on any device of the same calendar account. */
+  listAppCalendarIds(): Promise<string[]>;
+  /** Deletes the calendar with its events. Does nothing when it no longer exists. */
+  deleteCalendar(calendarId: string): Promise<void>;
   /** Updates the event `eventId`, or creates one if there is none. Resolves to the event's id. */
   saveEvent(calendarId: string, event: CalendarEvent, eventId?: string): Promise<string>;
   /** Does nothing when the event no longer exists. */

@@ -59,9 +59,9 @@ export function TodayList({ state, isScreenRound, onComplete }: TodayListProps) 
           <Text role="heading" style={textStyles.title}>
             Today
           </Text>
-          <Text aria-live="polite" style={[textStyles.detail, textStyles.centered]}>
-            {getSubtitle(state)}
-          </Text>
+          <View aria-live="polite">
+            <Text style={[textStyles.detail, textStyles.centered]}>{getSubtitle(state)}</Text>
+          </View>
         </View>
       }
       ListEmptyComponent={<EmptyList {...state} />}

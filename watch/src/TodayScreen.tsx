@@ -67,17 +67,6 @@ export function TodayScreen({ services, watchStore }: { services: WatchServices;
     });
   }
 
-  const [refusedAction] = state.refusedActions;
-  if (refusedAction) {
-    return (
-      <MessageScreen
-        icon="alert-circle-outline"
-        title={refusedAction.kind === 'create' ? 'Couldn’t add this task' : 'Couldn’t complete this task'}
-        detail={refusedAction.text}
-        onDismiss={() => saveAction(() => watchStore.dismissRefusal())}
-      />
-    );
-  }
   if (message) return <MessageScreen {...message} onDismiss={() => setMessage(undefined)} />;
 
   return (

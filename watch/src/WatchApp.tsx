@@ -5,18 +5,36 @@ import { useStore } from 'zustand';
 
 import { setFormatLocale } from '../../src/format';
 import { fontAssets } from '../../src/theme/fontAssets';
+import { MessageScreen } from './MessageScreen';
 import { PairingScreen } from './PairingScreen';
 import type { WatchServices } from './services';
 import { colors } from './theme';
 import { TodayScreen } from './TodayScreen';
 import { WatchStore } from './WatchStore';
 
+function CurrentScreen({ services, watchStore }: { services: WatchServices; watchStore: WatchStore }) {
+  const isPaired = useStore(watchStore.store, (state) => state.status === 'paired');
+  const refusedAction = useStore(watchStore.store, (state) => state.refusedActions.at(0));
+
+  if (refusedAction) {
+    return (
+      <MessageScreen
+        icon="alert-circle-outline"
+        title={refusedAction.kind === 'create' ? 'Couldn’t add this task' : 'Couldn’t complete this task'}
+        detail={refusedAction.text}
+        onDismiss={() => watchStore.dismissRefusal()}
+      />
+    );
+  }
+  const Screen = isPaired ? TodayScreen : PairingScreen;
+  return <Screen services={services} watchStore={watchStore} />;
+}
+
 export function WatchApp({ services }: { services: WatchServices }) {
   const [watchStore] = useState(() => new WatchStore(services));
   const status = useStore(watchStore.store, (state) => state.status);
   const [areFontsLoaded, fontError] = useFonts(fontAssets);
   const isReady = status !== 'loading' && (areFontsLoaded || fontError !== null);
-  const CurrentScreen = status === 'paired' ? TodayScreen : PairingScreen;
 
   useEffect(() => {
     setFormatLocale(services.getLocale());

@@ -91,3 +91,13 @@ it('forgets the list and the token when the watch is unpaired', async () => {
 
   expect((await restartWatch()).store.getState()).toMatchObject({ status: 'unpaired', tasks: null });
 });
+
+it('keeps the text of an unsent dictation, and no queue, when the watch is unpaired', async () => {
+  const { server, watch, restartWatch } = await startPairedWatch();
+  server.postStatus = 401;
+  watch.createTask('Buy milk');
+
+  await watch.synchronize();
+
+  expect((await restartWatch()).store.getState()).toMatchObject({ queue: [], refusedActions: [{ text: 'Buy milk' }] });
+});

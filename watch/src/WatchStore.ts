@@ -3,7 +3,7 @@ import { createStore } from 'zustand/vanilla';
 import { type ApiClient, createApiClient } from '../../src/api/client';
 import type { paths } from '../../src/api/generated/schema';
 import { ResponseError, sendRequest } from '../../src/api/request';
-import { readJson, writeJson } from '../../src/db/jsonStore';
+import { readJson, StorageError, writeJson } from '../../src/db/jsonStore';
 import type { KeyValueStore } from '../../src/services/storage';
 import { createSerialTask } from '../../src/store/device/serialTask';
 import type { WatchServices } from './services';
@@ -63,7 +63,7 @@ export class WatchStore {
 
   async restoreSession(): Promise<void> {
     const token = await this.services.secureStorage.getString(TOKEN_KEY);
-    if (token === undefined) this.store.setState({ status: 'unpaired' });
+    if (token === undefined) this.store.setState({ ...this.readData(), status: 'unpaired' });
     else this.openSession(token);
   }
 
@@ -90,22 +90,38 @@ export class WatchStore {
     void this.synchronize();
   }
 
+  /** A full storage does not keep the refusal on screen; it is displayed again after a restart. */
   dismissRefusal(): void {
-    this.saveData({ refusedActions: this.store.getState().refusedActions.slice(1) });
+    const refusedActions = this.store.getState().refusedActions.slice(1);
+    try {
+      this.saveData({ refusedActions });
+    } catch (error) {
+      if (!(error instanceof StorageError)) throw error;
+      this.store.setState({ refusedActions });
+    }
   }
 
   private openSession(token: string): void {
     // `runSync` ends the session on a 401.
     this.api = createApiClient(this.services, { token, onUnauthorized: () => {} });
-    this.store.setState({ ...(readJson<WatchData>(this.storage, DATA_KEY) ?? EMPTY_DATA), status: 'paired' });
+    this.store.setState({ ...this.readData(), status: 'paired' });
   }
 
-  /** The next user to pair this watch must not see or send the previous one's tasks. */
+  /**
+   * The next user to pair this watch must not see the previous one's list or send their queue. An unsent dictation has
+   * no other copy, so it becomes a refusal, which is displayed before the next pairing code.
+   */
   private async endSession(): Promise<void> {
+    const { queue, refusedActions } = this.store.getState();
+    const unsentDictations = [...refusedActions, ...queue].filter(({ kind }) => kind === 'create');
+    this.saveData({ ...EMPTY_DATA, refusedActions: unsentDictations });
     this.api = undefined;
-    this.storage.clearKeys();
     await this.services.secureStorage.removeKey(TOKEN_KEY);
-    this.store.setState({ ...EMPTY_DATA, status: 'unpaired', hasSyncFailed: false });
+    this.store.setState({ status: 'unpaired', hasSyncFailed: false });
+  }
+
+  private readData(): WatchData {
+    return readJson<WatchData>(this.storage, DATA_KEY) ?? EMPTY_DATA;
   }
 
   private saveData(patch: Partial<WatchData>): void {

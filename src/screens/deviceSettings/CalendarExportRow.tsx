@@ -13,7 +13,7 @@ export function CalendarExportRow() {
   const { openSystemSettings } = useServices();
   const { confirm, showToast } = useOverlay();
   const { calendarExport } = useDeviceRuntime();
-  const { isEnabled, permission, hasFailed } = useStore(calendarExport.store);
+  const { isEnabled, permission, hasFailed, isReplaced } = useStore(calendarExport.store);
   const enabling = useAsyncAction(() => calendarExport.enableExport());
 
   async function enableExport() {
@@ -33,6 +33,7 @@ export function CalendarExportRow() {
 
   function getDescription() {
     if (permission === 'denied') return 'Calendar access is not allowed';
+    if (isEnabled && isReplaced) return 'Another device updates this calendar. Switch off and on to use this one.';
     return isEnabled && hasFailed ? 'Couldn’t update your calendar. Daymark will try again.' : undefined;
   }
 

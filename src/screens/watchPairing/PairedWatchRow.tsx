@@ -18,7 +18,8 @@ export function PairedWatchRow({ watch: { id, name, createdAt }, onUnpaired }: P
   async function unpairWatch() {
     const isConfirmed = await confirm({
       title: `Unpair ${name}?`,
-      message: 'It stops showing your tasks, and anything that it hasn’t sent yet is discarded.',
+      message:
+        'It stops showing your tasks. If it has a dictation that it hasn’t sent, it shows you the words instead.',
       confirmLabel: 'Unpair watch',
       isDestructive: true,
     });

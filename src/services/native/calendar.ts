@@ -44,6 +44,12 @@ function findEvent(eventId: string): Promise<Calendar.ExpoCalendarEvent | undefi
 
 const listCalendars = () => Calendar.getCalendars(Calendar.EntityTypes.EVENT);
 
+/** The colour and the Android account tell the app's calendar from one that the user gave the same title. */
+function isAppCalendar({ title, color, ownerAccount }: Calendar.ExpoCalendar): boolean {
+  if (Platform.OS === 'android') return ownerAccount === CALENDAR_TITLE;
+  return title === CALENDAR_TITLE && color?.toUpperCase() === CALENDAR_COLOR;
+}
+
 export const calendar: DeviceCalendar = {
   getPermission: async () => toPermissionStatus(await Calendar.getCalendarPermissions()),
   requestPermission: async () => toPermissionStatus(await Calendar.requestCalendarPermissions()),
@@ -57,16 +63,8 @@ export const calendar: DeviceCalendar = {
     });
     return id;
   },
-  async deleteCalendars(knownCalendarId) {
-    // The colour and the Android account tell the app's calendar from one that the user gave the same title.
-    for (const candidate of await listCalendars()) {
-      const isOwnCalendar =
-        Platform.OS === 'android'
-          ? candidate.ownerAccount === CALENDAR_TITLE
-          : candidate.title === CALENDAR_TITLE && candidate.color?.toUpperCase() === CALENDAR_COLOR;
-      if (isOwnCalendar || candidate.id === knownCalendarId) await candidate.delete();
-    }
-  },
+  listAppCalendarIds: async () => (await listCalendars()).filter(isAppCalendar).map(({ id }) => id),
+  deleteCalendar: async (calendarId) => (await listCalendars()).find(({ id }) => id === calendarId)?.delete(),
   async saveEvent(calendarId, event, eventId) {
     // An update clears the fields that it omits, so both paths write all of them.
     const details = { title: event.title, notes: event.notes, allDay: event.isAllDay, ...getEventTimes(event) };

@@ -1,4 +1,5 @@
 import NetInfo from '@react-native-community/netinfo';
+import { AppState } from 'react-native';
 
 import type { Connectivity } from '../connectivity';
 
@@ -9,6 +10,8 @@ export function createNetInfoConnectivity(apiUrl: string): Connectivity {
     reachabilityUrl: `${apiUrl}/health`,
     reachabilityTest: async (response) => response.ok,
   });
+  // iOS sends no network events to a suspended app, and a check that the suspension interrupted counts as offline.
+  AppState.addEventListener('change', (state) => state === 'active' && void NetInfo.refresh());
 
   return {
     // Either field is null until it is known, and a request may be attempted meanwhile.

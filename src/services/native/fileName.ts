@@ -1,8 +1,11 @@
 /** File systems allow 255 bytes; the remainder is for the extension. */
 const MAX_STEM_BYTES = 220;
 
-/** Path separators, control characters, and the quote that the iOS uploader does not escape in its multipart header. */
-const UNSAFE_CHARACTERS = /[/\\"\p{Cc}]/gu;
+/**
+ * Path separators, control characters, the quote that the iOS uploader does not escape in its multipart header, and
+ * the characters that expo-file-system leaves unencoded and `java.net.URI` then rejects on Android.
+ */
+const UNSAFE_CHARACTERS = /[/\\"\p{Cc}[\]^|]/gu;
 
 /** A name that is valid on disk, keeps the extension, and cannot leave its directory. */
 export function toSafeFileName(fileName: string): string {

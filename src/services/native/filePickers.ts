@@ -4,7 +4,12 @@ import * as ImagePicker from 'expo-image-picker';
 
 import type { Files, LocalFile } from '../files';
 
-const PHOTO_OPTIONS: ImagePicker.ImagePickerOptions = { mediaTypes: ['images'], quality: 0.85 };
+const PHOTO_OPTIONS: ImagePicker.ImagePickerOptions = {
+  mediaTypes: ['images'],
+  quality: 0.85,
+  // By default iOS returns HEIC, which a project member's Android phone may be unable to display.
+  preferredAssetRepresentationMode: ImagePicker.UIImagePickerPreferredAssetRepresentationMode.Compatible,
+};
 
 /** The size is read from the copy, because a picker may omit it or report the original's. */
 function describeFile(uri: string, fileName?: string | null, mime?: string | null): LocalFile {

@@ -1,4 +1,4 @@
-import { File, Paths } from 'expo-file-system';
+import { File, Paths, UploadType } from 'expo-file-system';
 
 import { listQueuedCaptures, removeQueuedCapture } from './captureQueue';
 import { files } from './files';
@@ -46,6 +46,45 @@ describe('stored files', () => {
       .catch(() => {});
 
     expect(await files.findStoredFileUri('file-4')).toBeUndefined();
+  });
+});
+
+describe('upload', () => {
+  const upload = jest.spyOn(File.prototype, 'upload');
+  const options = {
+    file: { uri: 'file:///attachments/plan.txt', fileName: 'plan.txt', mime: 'text/plain', sizeBytes: 14 },
+    url: 'http://api.test/files',
+    headers: { Authorization: 'Bearer token' },
+    fields: { attachmentId: 'file-1' },
+    signal: new AbortController().signal,
+    onProgress: jest.fn(),
+  };
+
+  beforeEach(() => {
+    upload.mockResolvedValue({ status: 201, body: '{}', headers: {} });
+  });
+
+  it('sends a cancellable multipart request in the server’s format', async () => {
+    await files.uploadFile(options);
+
+    expect(upload).toHaveBeenLastCalledWith('http://api.test/files', {
+      httpMethod: 'POST',
+      uploadType: UploadType.MULTIPART,
+      fieldName: 'file',
+      mimeType: 'text/plain',
+      parameters: { attachmentId: 'file-1' },
+      headers: { Authorization: 'Bearer token' },
+      signal: options.signal,
+      onProgress: expect.any(Function),
+    });
+  });
+
+  it('limits the progress to the file size, although the multipart body is larger', async () => {
+    await files.uploadFile(options);
+
+    upload.mock.lastCall?.[1]?.onProgress?.({ bytesSent: 320, totalBytes: 320 });
+
+    expect(options.onProgress).toHaveBeenLastCalledWith(14);
   });
 });
 

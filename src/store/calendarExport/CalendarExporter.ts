@@ -15,6 +15,8 @@ interface CalendarExportState {
   permission: PermissionStatus | undefined;
   /** The latest update failed; the next change or launch tries again. */
   hasFailed: boolean;
+  /** Another device has since started exporting to the same calendar account, so this one writes nothing. */
+  isReplaced: boolean;
 }
 
 /** Exports the deadlines of the workspace that `getWorkspace` returns; `null` removes the events. */
@@ -23,6 +25,7 @@ export class CalendarExporter {
     isEnabled: false,
     permission: undefined,
     hasFailed: false,
+    isReplaced: false,
   }));
   readonly updateEvents = createSerialTask(() =>
     this.runUpdate().then(
@@ -67,6 +70,10 @@ export class CalendarExporter {
     const workspace = this.getExportedWorkspace();
     this.store.setState({ permission, isEnabled: workspace !== null && permission === 'granted' });
     if (permission !== 'granted') return;
+
+    const isReplaced = workspace !== null && (await this.exportedCalendar.isReplaced());
+    this.store.setState({ isReplaced });
+    if (isReplaced) return;
 
     if (workspace) {
       const { userId, reader } = workspace;

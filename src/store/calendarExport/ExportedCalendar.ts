@@ -30,8 +30,17 @@ export class ExportedCalendar {
     return this.store.getString(CALENDAR_ID_KEY) !== undefined;
   }
 
+  /** True when another device of the same calendar account has replaced this device's calendar with its own. */
+  async isReplaced(): Promise<boolean> {
+    const storedId = this.store.getString(CALENDAR_ID_KEY);
+    if (storedId === undefined || (await this.calendar.hasCalendar(storedId))) return false;
+    return (await this.calendar.listAppCalendarIds()).length > 0;
+  }
+
+  /** Leaves another device's calendar alone. */
   async deleteCalendar(): Promise<void> {
-    await this.calendar.deleteCalendars(this.store.getString(CALENDAR_ID_KEY));
+    const storedId = this.store.getString(CALENDAR_ID_KEY);
+    if (storedId !== undefined) await this.calendar.deleteCalendar(storedId);
     this.store.clearKeys();
     this.exportedTasks = undefined;
   }
@@ -65,6 +74,8 @@ export class ExportedCalendar {
     if (storedId !== undefined && isConsistent && (await this.calendar.hasCalendar(storedId))) return storedId;
 
     await this.deleteCalendar();
+    // A calendar of an earlier installation or of another device would show every deadline twice.
+    for (const otherId of await this.calendar.listAppCalendarIds()) await this.calendar.deleteCalendar(otherId);
     const calendarId = await this.calendar.createCalendar();
     this.store.setString(CALENDAR_ID_KEY, calendarId);
     return calendarId;

@@ -1,6 +1,7 @@
 import { draftDeletion, draftEdit } from '@daymark/domain';
 import { buildRepeatRule } from '@daymark/domain/testing';
 
+import type { DeviceCalendar } from '../../services/calendar';
 import { restartProcess, setUpFixedDate, startHeadlessDevice } from '../../testing/headlessDevice';
 import { waitUntilIdle } from '../../testing/waitUntilIdle';
 
@@ -14,6 +15,10 @@ async function startExportingDevice() {
   const device = await startHeadlessDevice();
   await device.runtime.calendarExport.enableExport();
   return { ...device, calendar: device.services.calendar, exporter: device.runtime.calendarExport };
+}
+
+async function deleteAppCalendars(calendar: DeviceCalendar) {
+  for (const calendarId of await calendar.listAppCalendarIds()) await calendar.deleteCalendar(calendarId);
 }
 
 it('follows a deadline that is set, cleared and set again, and the task’s deletion', async () => {
@@ -102,7 +107,7 @@ it('writes no unchanged event after a restart', async () => {
 it('restores the calendar after the user deletes it', async () => {
   const { calendar, runtime, createTask } = await startExportingDevice();
   await createTask(ALL_DAY);
-  await calendar.deleteCalendars();
+  await deleteAppCalendars(calendar);
 
   await runtime.refreshDevice();
 
@@ -122,4 +127,40 @@ it('leaves no duplicate when an event is created but its id is lost', async () =
   await runtime.refreshDevice();
 
   expect(calendar.listEvents()).toHaveLength(1);
+});
+
+describe('after another device of the same calendar account starts exporting', () => {
+  async function startReplacedDevice() {
+    const device = await startExportingDevice();
+    await device.createTask(ALL_DAY);
+    await deleteAppCalendars(device.calendar);
+    return { ...device, otherCalendarId: await device.calendar.createCalendar() };
+  }
+
+  it('keeps the other device’s calendar on an update', async () => {
+    const { calendar, exporter, otherCalendarId } = await startReplacedDevice();
+
+    await exporter.updateEvents();
+
+    expect(await calendar.listAppCalendarIds()).toEqual([otherCalendarId]);
+  });
+
+  it('keeps the other device’s calendar on sign-out', async () => {
+    const { calendar, sessionStore, otherCalendarId } = await startReplacedDevice();
+
+    await sessionStore.signOut();
+
+    expect(await calendar.listAppCalendarIds()).toEqual([otherCalendarId]);
+  });
+
+  it('exports again when it is switched off and on', async () => {
+    const { calendar, exporter } = await startReplacedDevice();
+    exporter.disableExport();
+    await waitUntilIdle();
+
+    await exporter.enableExport();
+    await waitUntilIdle();
+
+    expect(calendar.listEvents()).toHaveLength(1);
+  });
 });

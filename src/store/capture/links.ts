@@ -1,19 +1,19 @@
-import { idSchema, LIMITS } from '@daymark/domain';
+import { idSchema } from '@daymark/domain';
+
+export interface QuickAddLink {
+  kind: 'quickAdd';
+  text: string;
+  source: 'app' | 'voice';
+  shouldDictate: boolean;
+}
 
 export type AppLink =
-  | { kind: 'task'; taskId: string }
-  | { kind: 'quickAdd'; text: string; source: 'app' | 'voice'; shouldDictate: boolean }
-  | { kind: 'invitation'; code: string | undefined };
+  { kind: 'task'; taskId: string } | QuickAddLink | { kind: 'invitation'; code: string | undefined };
 
 const SCHEME = 'daymark:';
 
 export function createTaskLink(taskId: string): string {
   return `${SCHEME}//task/${taskId}`;
-}
-
-/** Quick add is one line, and a note holds whatever exceeds a name. */
-function normalizeLinkText(text: string): string {
-  return [...text.replace(/[\s\p{Cc}]+/gu, ' ').trim()].slice(0, LIMITS.noteLength).join('');
 }
 
 function parseUrl(url: string): URL | undefined {
@@ -39,7 +39,7 @@ export function parseAppLink(url: string): AppLink | undefined {
     case 'add':
       return {
         kind: 'quickAdd',
-        text: normalizeLinkText(searchParams.get('text') ?? ''),
+        text: searchParams.get('text') ?? '',
         source: searchParams.get('source') === 'voice' ? 'voice' : 'app',
         shouldDictate: searchParams.get('dictate') === '1',
       };

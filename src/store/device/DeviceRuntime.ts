@@ -4,8 +4,8 @@ import { setFormatLocale } from '../../format';
 import type { NotificationResponse } from '../../services/notifications';
 import type { Services } from '../../services/services';
 import { CalendarExporter } from '../calendarExport/CalendarExporter';
+import { type Capture, captureTask } from '../capture/captureTask';
 import { type AppLink, parseAppLink } from '../capture/links';
-import { saveQueuedCaptures } from '../capture/saveQueuedCaptures';
 import { completeFromNotification } from '../reminders/completeFromNotification';
 import { createPushRegistration } from '../reminders/pushRegistration';
 import { ReminderScheduler } from '../reminders/ReminderScheduler';
@@ -34,14 +34,12 @@ export class DeviceRuntime {
 
   constructor(private readonly services: Services) {
     const getWorkspace = () => this.connection?.workspace ?? null;
-    this.reminders = new ReminderScheduler(services.notifications, getWorkspace);
+    this.reminders = new ReminderScheduler(services.notifications, () => services.getLocale(), getWorkspace);
     this.calendarExport = new CalendarExporter(services, getWorkspace);
 
     setFormatLocale(services.getLocale());
     services.notifications.setResponseHandler((response) => this.handleResponse(response).catch(logFailure));
-    services.backgroundTask.setHandler(() =>
-      this.runInBackground((workspace) => saveQueuedCaptures(workspace, services)),
-    );
+    services.backgroundTask.setHandler(() => this.runInBackground((workspace) => this.saveQueuedCaptures(workspace)));
 
     const sessionStore = getSessionStore(services);
     sessionStore.addSignOutListener(() => this.disconnectWorkspace());
@@ -49,20 +47,40 @@ export class DeviceRuntime {
     this.connectWorkspace(sessionStore.store.getState().workspace);
   }
 
+  /** Ignored while nobody is signed in: the link source keeps such a link until sign-in. */
   openLink(url: string): void {
     const link = parseAppLink(url);
-    if (link) this.pendingLinkStore.setState({ link });
+    if (!link || !this.connection) return;
+    if (link.kind === 'quickAdd') this.receiveCapture(link, this.connection.workspace);
+    else this.pendingLinkStore.setState({ link });
   }
 
-  /** Picks up what changed outside the app: permissions, the assistant's queue, delivered reminders. Never rejects. */
+  /** Picks up what changed outside the app: formats, permissions, the assistant's queue, reminders. Never rejects. */
   async refreshDevice(): Promise<void> {
+    setFormatLocale(this.services.getLocale());
     if (!this.connection) return;
     const { workspace, registerPushToken } = this.connection;
     await Promise.all([
       registerPushToken().catch(logFailure),
-      saveQueuedCaptures(workspace, this.services).catch(logFailure),
+      this.saveQueuedCaptures(workspace).catch(logFailure),
       this.updateOutputs(),
     ]);
+  }
+
+  private receiveCapture(capture: Capture, workspace: Workspace): void {
+    const { timeZone } = this.services.getLocale();
+    captureTask(capture, { workspace, timeZone, openQuickAdd: (link) => this.pendingLinkStore.setState({ link }) });
+  }
+
+  /** An entry leaves the queue only after its task is stored. */
+  private async saveQueuedCaptures(workspace: Workspace): Promise<void> {
+    if (!workspace.store.getState().hasLoaded) return;
+    const { captureSources } = this.services;
+    for (const capture of await captureSources.listQueuedCaptures()) {
+      await workspace.loadHistory();
+      this.receiveCapture({ ...capture, kind: 'queued' }, workspace);
+      await captureSources.removeQueuedCapture(capture.id);
+    }
   }
 
   private async updateOutputs(): Promise<void> {

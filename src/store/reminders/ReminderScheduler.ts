@@ -3,6 +3,7 @@ import { createStore } from 'zustand/vanilla';
 import type { Notifications } from '../../services/notifications';
 import type { PermissionStatus } from '../../services/permission';
 import type { PushMessage } from '../../services/push';
+import type { Services } from '../../services/services';
 import { createSerialTask } from '../device/serialTask';
 import type { Workspace } from '../workspace';
 import { reconcileReminders } from './reconcileReminders';
@@ -35,9 +36,11 @@ export class ReminderScheduler {
     hasUpcomingReminder: false,
   }));
   readonly updateSchedule = createSerialTask(() => this.runUpdate());
+  private scheduledTimeZone: string | undefined;
 
   constructor(
     private readonly notifications: Notifications,
+    private readonly getLocale: Services['getLocale'],
     private readonly getWorkspace: () => Workspace | null,
   ) {}
 
@@ -79,12 +82,16 @@ export class ReminderScheduler {
     const now = new Date().toISOString();
     const reminders = workspace ? listReminders(workspace) : [];
     // Android keeps listing the alarms that a forced stop or a change of the exact-alarm permission has invalidated.
-    const shouldRescheduleAll = canScheduleExactly !== this.store.getState().canScheduleExactly;
+    // On iOS, Notifee stores a trigger as a wall-clock time, which is another instant in another time zone.
+    const { timeZone } = this.getLocale();
+    const shouldRescheduleAll =
+      canScheduleExactly !== this.store.getState().canScheduleExactly || timeZone !== this.scheduledTimeZone;
     const hasUpcomingReminder = reminders.some(({ triggerAt }) => triggerAt > now);
     this.store.setState({ permission, canScheduleExactly, hasUpcomingReminder });
 
     const allowedReminders = permission === 'granted' ? reminders : [];
     const pending = await reconcileReminders(this.notifications, allowedReminders, { now, shouldRescheduleAll });
+    this.scheduledTimeZone = timeZone;
     if (workspace) {
       new ReminderLog(workspace.preferences).setPendingAlerts(pending, now);
       return;

@@ -36,6 +36,17 @@ describe('scheduling', () => {
     expect(getCenter(services).delivered).toMatchObject([{ title: 'Call supplier', body: '15 min · Inbox' }]);
   });
 
+  it('schedules a reminder again after the time zone changes', async () => {
+    const { services, createTask } = await startDevice();
+    await createTask({ reminderAt: REMINDER_AT });
+    const scheduleNotification = jest.spyOn(services.notifications, 'scheduleNotification');
+    jest.spyOn(services, 'getLocale').mockReturnValue({ ...services.getLocale(), timeZone: 'Antarctica/Troll' });
+
+    await services.backgroundTask.runTask();
+
+    expect(scheduleNotification.mock.calls).toMatchObject([[{ triggerAt: REMINDER_AT }]]);
+  });
+
   it('cancels the reminder of a deleted task', async () => {
     const { services, createTask, commitChanges } = await startDevice();
     const taskId = await createTask({ reminderAt: REMINDER_AT });

@@ -62,3 +62,11 @@ it('saves nothing for a link', async () => {
 
   expect(workspace.reader.listOpenTasks()).toEqual([]);
 });
+
+it('fills in quick add with a link’s text as one line', async () => {
+  const { runtime } = await startHeadlessDevice();
+
+  runtime.openLink('daymark://add?text=Call%0A%0A%00Sam');
+
+  expect(runtime.pendingLinkStore.getState().link).toMatchObject({ kind: 'quickAdd', text: 'Call Sam' });
+});
