@@ -10,6 +10,7 @@ import {
   type User,
 } from '@daymark/domain';
 import { buildAccount } from '@daymark/domain/testing';
+import { millisecondsInDay } from 'date-fns/constants';
 import { v4 as createUuid } from 'uuid';
 import { z } from 'zod';
 
@@ -40,7 +41,7 @@ export function createUser(state: ServerState, profile: Profile, accountFields: 
     ...createSyncMetadata(accountId, id, now),
     ownerId: id,
     memberIds: [id],
-    trialEndsAt: new Date(Date.parse(now) + PLAN_LIMITS.trialDays * 86_400_000).toISOString(),
+    trialEndsAt: new Date(Date.parse(now) + PLAN_LIMITS.trialDays * millisecondsInDay).toISOString(),
     ...accountFields,
   });
   state.writeRecords([

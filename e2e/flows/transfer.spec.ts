@@ -3,7 +3,7 @@ import { readFile } from 'node:fs/promises';
 import { expect, getVisibleText, test } from '../support';
 import { getButton } from '../support/editor';
 import { getProjectRow } from '../support/organise';
-import { chooseImportFiles, openImportExport, TICKTICK_CSV, TODOIST_CSV } from '../support/teams';
+import { chooseImportFiles, openImportExport, TICKTICK_CSV, TODOIST_CSV } from '../support/transfer';
 
 test('files import offline and only once, and their export imports into another account', async ({
   server,

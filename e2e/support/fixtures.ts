@@ -6,7 +6,7 @@ import { type ServerHost, startServerHost } from './serverHost';
 import { startTestServer, type TestServer } from './testServer';
 
 /** A Monday morning in the tests' time zone. */
-export const START_TIME = '2027-01-11T09:00:00.000Z';
+const START_TIME = '2027-01-11T09:00:00.000Z';
 
 interface DeviceOptions {
   /** Signs in through the form. Without it the device stays on Sign-in. */

@@ -23,3 +23,12 @@ export function writeJson(store: KeyValueStore, key: string, value: unknown): vo
     throw new StorageError(key, cause);
   }
 }
+
+/** For a value whose loss at the next launch is harmless: a full storage is not an error. */
+export function tryWriteJson(store: KeyValueStore, key: string, value: unknown): void {
+  try {
+    writeJson(store, key, value);
+  } catch (error) {
+    if (!(error instanceof StorageError)) throw error;
+  }
+}

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { readJson, StorageError, writeJson } from '../db/jsonStore';
+import { readJson, tryWriteJson } from '../db/jsonStore';
 import { useWorkspace } from '../store/hooks';
 
 /** Like `useState`, but kept on this phone for the signed-in user. `key` must not change while the caller is mounted. */
@@ -10,12 +10,7 @@ export function usePreference<Value>(key: string, defaultValue: Value): [Value, 
 
   function saveValue(nextValue: Value) {
     setValue(nextValue);
-    try {
-      writeJson(preferences, key, nextValue);
-    } catch (error) {
-      // With full storage the value still applies until the screen closes.
-      if (!(error instanceof StorageError)) throw error;
-    }
+    tryWriteJson(preferences, key, nextValue);
   }
 
   return [value, saveValue];

@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useCallback, useRef } from 'react';
 
 import { type QuickAddDefaults, SetQuickAddDefaultsContext } from '../hooks/useQuickAddDefaults';
-import { calendarTabRoutes } from '../screens/calendar/routes';
+import { CalendarScreen } from '../screens/calendar/CalendarScreen';
 import { InboxScreen } from '../screens/inbox/InboxScreen';
 import { MoreScreen } from '../screens/more/MoreScreen';
 import { projectTabRoutes } from '../screens/projects/routes';
@@ -36,7 +36,7 @@ export function TabNavigator() {
       >
         <Tab.Screen name="Inbox" component={InboxScreen} />
         <Tab.Screen name="Today" component={TodayScreen} />
-        <Tab.Screen name="Calendar" component={calendarTabRoutes.Calendar.component} />
+        <Tab.Screen name="Calendar" component={CalendarScreen} />
         <Tab.Screen name="Projects" component={ProjectsNavigator} />
         <Tab.Screen name="More" component={MoreScreen} />
       </Tab.Navigator>

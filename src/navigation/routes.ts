@@ -1,6 +1,5 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 
-import type { CalendarTabParamList } from '../screens/calendar/routes';
 import { type AssignedParamList, assignedRoutes } from '../screens/assigned/routes';
 import { type AuthParamList } from '../screens/auth/routes';
 import { type DeviceSettingsParamList, deviceSettingsRoutes } from '../screens/deviceSettings/routes';
@@ -21,9 +20,10 @@ import { type TransferParamList, transferRoutes } from '../screens/transfer/rout
 import { type UpgradeParamList, upgradeRoutes } from '../screens/upgrade/routes';
 import { type WatchPairingParamList, watchPairingRoutes } from '../screens/watchPairing/routes';
 
-export type TabParamList = CalendarTabParamList & {
+export type TabParamList = {
   Inbox: undefined;
   Today: undefined;
+  Calendar: undefined;
   Projects: NavigatorScreenParams<ProjectTabParamList> | undefined;
   More: undefined;
 };

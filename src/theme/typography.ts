@@ -34,3 +34,8 @@ export const typography = {
 } satisfies Record<string, TextStyle>;
 
 export type TextVariant = keyof typeof typography;
+
+/** Titles are large already, so they follow the system text size less far than the rest. */
+export function getMaxTextScale(variant: TextVariant): number {
+  return typography[variant].fontFamily === fonts.display ? 1.3 : 2;
+}

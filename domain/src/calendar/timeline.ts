@@ -1,6 +1,6 @@
 import type { CalendarEntry } from './calendarDays';
 
-export const MINUTES_PER_DAY = 1440;
+const MINUTES_PER_DAY = 1440;
 
 /** A shorter task, or one without an estimate, is drawn this long so that it stays readable and tappable. */
 export const MIN_BLOCK_DURATION_MIN = 30;

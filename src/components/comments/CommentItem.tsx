@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { formatDeadline, formatTime } from '../../format';
 import { useCommit } from '../../hooks/useCommit';
-import { compareByCreationTime } from '../../store/comments/projectActivity';
+import { compareByCreationTime } from '../../store/comments/creationOrder';
 import { useRecord, useTaskChildren, useToday, useUploads, useWorkspace } from '../../store/hooks';
 import { sizes, spacing } from '../../theme';
 import { Avatar } from '../Avatar';

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { formatCount } from '../../format';
-import { compareByCreationTime } from '../../store/comments/projectActivity';
+import { compareByCreationTime } from '../../store/comments/creationOrder';
 import { useTaskChildren } from '../../store/hooks';
 import { spacing } from '../../theme';
 import { Button } from '../Button';

@@ -4,8 +4,9 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { v4 as createUuid } from 'uuid';
 
 import type { TestServices } from '../../../dev/testServices';
-import { pressButton, renderTaskDetail, typeText } from '../../testing/editorSteps';
+import { pressButton, typeInto } from '../../testing/interactions';
 import { renderApp } from '../../testing/renderApp';
+import { renderTaskDetail } from '../../testing/renderTaskDetail';
 
 const NETWORK_WAIT = { timeout: 10_000 };
 
@@ -32,7 +33,7 @@ async function renderTaskWithAttachment() {
 it('keeps an unsent comment for the next visit', async () => {
   const { openTask } = await renderTaskDetail();
 
-  typeText('Comment', 'Nearly there');
+  await typeInto('Comment', 'Nearly there');
   await pressButton('Close');
   await openTask();
 

@@ -1,7 +1,7 @@
 import type { ReactNode, Ref } from 'react';
 import { type StyleProp, StyleSheet, TextInput, type TextInputProps, View, type ViewStyle } from 'react-native';
 
-import { type ColorRole, fonts, type TextVariant, typography, useTextScale, useTheme } from '../../theme';
+import { type ColorRole, getMaxTextScale, type TextVariant, typography, useTextScale, useTheme } from '../../theme';
 import { Text } from '../Text';
 
 interface TextRange {
@@ -39,7 +39,7 @@ export function GrowingTextInput(props: GrowingTextInputProps) {
   const { variant = 'body', color = 'text', paddingVertical = 0, ...inputProps } = otherProps;
   const { colors } = useTheme();
   const font = typography[variant];
-  const maxScale = font.fontFamily === fonts.display ? 1.3 : 2;
+  const maxScale = getMaxTextScale(variant);
   const scale = Math.min(useTextScale(), maxScale);
 
   const segments: ReactNode[] = highlights.flatMap(({ start, end }, index) => [

@@ -1,9 +1,12 @@
-import { COLOR_NAMES, draftCreation, LIMITS, normalizeName, tagNameSchema, type TagSummary } from '@daymark/domain';
+import { draftCreation, LIMITS, normalizeName, tagNameSchema } from '@daymark/domain';
 import { useState } from 'react';
 
 import { useCommit } from '../../hooks/useCommit';
 import { useServices } from '../../services/ServicesContext';
+import { useCategories, useRecords } from '../../store/hooks';
+import { getColorByIndex } from '../../store/projects/colorByIndex';
 import { sortByName } from '../../store/projects/sortByName';
+import { Button } from '../Button';
 import { TextField } from '../form/TextField';
 import { Text } from '../Text';
 import { OptionDot } from './OptionDot';
@@ -11,13 +14,15 @@ import { type Option, OptionList } from './OptionList';
 
 interface TagPickerProps {
   entity: 'category' | 'label';
-  tags: readonly TagSummary[];
-  selectedIds: readonly string[];
+  initialIds: readonly string[];
   onChange: (selectedIds: string[]) => void;
+  onDone: (selectedIds: string[]) => void;
 }
 
 /** Selects any number of tags. Its one field both filters the list and names a new tag. */
-export function TagPicker({ entity, tags, selectedIds, onChange }: TagPickerProps) {
+export function TagPicker({ entity, initialIds, onChange, onDone }: TagPickerProps) {
+  const tags = { category: useCategories(), label: useRecords('label') }[entity];
+  const [selectedIds, setSelectedIds] = useState([...initialIds]);
   const { createUuid } = useServices();
   const commit = useCommit();
   const [query, setQuery] = useState('');
@@ -27,12 +32,17 @@ export function TagPicker({ entity, tags, selectedIds, onChange }: TagPickerProp
   const sameNameTag = tags.find((tag) => normalizeName(tag.name) === normalizedQuery);
   const isFull = selectedIds.length >= LIMITS.tagsPerRecord;
 
+  function selectTags(tagIds: string[]) {
+    setSelectedIds(tagIds);
+    onChange(tagIds);
+  }
+
   function submitName() {
     if (!parsedName.success || isFull) return;
     const tagId = sameNameTag?.id ?? createUuid();
-    const color = COLOR_NAMES[tags.length % COLOR_NAMES.length];
+    const color = getColorByIndex(tags.length);
     if (!sameNameTag && !commit([draftCreation(entity, tagId, { name: parsedName.data, color })])) return;
-    onChange([...new Set([...selectedIds, tagId])]);
+    selectTags([...new Set([...selectedIds, tagId])]);
     setQuery('');
   }
 
@@ -46,7 +56,7 @@ export function TagPicker({ entity, tags, selectedIds, onChange }: TagPickerProp
         leading: <OptionDot color={tag.color} />,
         isSelected,
         isDisabled: isFull && !isSelected,
-        onPress: () => onChange(isSelected ? selectedIds.filter((id) => id !== tag.id) : [...selectedIds, tag.id]),
+        onPress: () => selectTags(isSelected ? selectedIds.filter((id) => id !== tag.id) : [...selectedIds, tag.id]),
       };
     });
   if (parsedName.success && !sameNameTag) {
@@ -71,6 +81,7 @@ export function TagPicker({ entity, tags, selectedIds, onChange }: TagPickerProp
       {tags.length === 0 && query === '' && (
         <Text color="textSecondary">Type a name to create your first {entity}.</Text>
       )}
+      <Button label="Done" onPress={() => onDone(selectedIds)} />
     </>
   );
 }

@@ -3,13 +3,13 @@ import { type ReactNode, useMemo } from 'react';
 
 import { type Overlay, useOverlay } from '../overlay/useOverlay';
 import { AssigneePicker } from './AssigneePicker';
-import { CategoryPicker } from './CategoryPicker';
 import { DatePicker, type DatePickerOptions } from './DatePicker';
 import { DeadlinePicker } from './DeadlinePicker';
 import { ProjectPicker } from './ProjectPicker';
 import { ReminderPicker } from './ReminderPicker';
 import type { RepeatSubject } from './repeatForm';
 import { RepeatPicker } from './RepeatPicker';
+import { TagPicker } from './TagPicker';
 import { TimeNeededPicker } from './TimeNeededPicker';
 
 /** `submitValue` closes the sheet with a value; `stageValue` sets the value that a dismissal resolves to. */
@@ -48,7 +48,7 @@ function createPickers(overlay: Overlay) {
       showPicker<string | null>('Project', (submit) => <ProjectPicker projectId={projectId} onSelect={submit} />),
     pickCategories: (categoryIds: readonly string[]) =>
       showPicker<string[]>('Categories', (submit, stage) => (
-        <CategoryPicker initialIds={categoryIds} onChange={stage} onDone={submit} />
+        <TagPicker entity="category" initialIds={categoryIds} onChange={stage} onDone={submit} />
       )),
     pickAssignee: (members: readonly ProjectMember[], assigneeId: string | null | undefined) =>
       showPicker<string | null>('Assignee', (submit) => (

@@ -4,6 +4,7 @@ import { useStore } from 'zustand';
 
 import { useServices } from '../../services/ServicesContext';
 import { useRecord } from '../../store/hooks';
+import { useCanEditTask } from '../../store/tasks/useCanEditTask';
 import { spacing } from '../../theme';
 import { CardSlice } from '../Card';
 import { useReschedule } from '../pickers/useReschedule';
@@ -13,7 +14,7 @@ import { CollapsingRow } from './CollapsingRow';
 import { EstimateButton } from './EstimateButton';
 import { type SwipeAction, SwipeableRow } from './SwipeableRow';
 import type { TaskListStore } from './taskListStore';
-import { type RowAction, TaskRow, type TaskRowOptions, useCanEditTask } from './TaskRow';
+import { type RowAction, TaskRow, type TaskRowOptions } from './TaskRow';
 import { useTaskActions } from './useTaskActions';
 
 export interface ListRowOptions extends TaskRowOptions {

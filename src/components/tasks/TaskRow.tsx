@@ -4,8 +4,8 @@ import type { ReactNode } from 'react';
 import { type AccessibilityActionInfo, View, type ViewStyle } from 'react-native';
 
 import { formatDuration, formatLongDuration } from '../../format';
-import { useReader, useRecord, useWorkspace } from '../../store/hooks';
-import { canEditTask } from '../../store/tasks/taskAccess';
+import { useRecord, useWorkspace } from '../../store/hooks';
+import { useCanEditTask } from '../../store/tasks/useCanEditTask';
 import { createThemedStyles, sizes, spacing, useIsLargeText } from '../../theme';
 import { Avatar } from '../Avatar';
 import { Checkbox } from '../Checkbox';
@@ -42,11 +42,6 @@ interface TaskRowProps extends TaskRowOptions {
   /** Offered to screen readers in place of gestures. */
   actions?: RowAction[];
   style?: ViewStyle;
-}
-
-export function useCanEditTask(task: Task): boolean {
-  const workspace = useWorkspace();
-  return useReader(() => canEditTask(task, workspace));
 }
 
 export function TaskRow(props: TaskRowProps) {

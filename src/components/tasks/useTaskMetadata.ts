@@ -1,4 +1,4 @@
-import { type ColorName, deviceZoneConverter, getDeadlineDate, type Project, type Task } from '@daymark/domain';
+import { type ColorName, deviceZoneConverter, isTaskOverdue, type Project, type Task } from '@daymark/domain';
 
 import { formatCount, formatDeadline, formatTime } from '../../format';
 import { useTaskHasUnreadComments } from '../../store/comments/unreadComments';
@@ -102,8 +102,7 @@ export function useTaskMetadata(
   { hidesProject, hidesDate }: MetadataOptions,
 ) {
   const today = useToday();
-  const isOverdue =
-    task.completedAt === null && task.deadline !== null && getDeadlineDate(task.deadline, deviceZoneConverter) < today;
+  const isOverdue = isTaskOverdue(task, today, deviceZoneConverter);
   const candidates: (MetadataItem | false | undefined)[] = [
     useHasRejectedChange(task.id) && { key: 'rejected', icon: 'cloud-offline', text: 'Not synced', color: 'danger' },
     describeDeadline(task, today, isOverdue, hidesDate),

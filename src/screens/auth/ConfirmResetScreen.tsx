@@ -7,7 +7,7 @@ import { z } from 'zod';
 import { Button } from '../../components/Button';
 import { FailureBanner } from '../../components/FailureBanner';
 import { createValidator } from '../../components/form/createValidator';
-import { FormField } from '../../components/form/FormField';
+import { MAILED_CODE_MESSAGES, MailedCodeField, NewPasswordField } from '../../components/form/credentialFields';
 import { useOverlay } from '../../components/overlay/useOverlay';
 import { PromptLink } from '../../components/PromptLink';
 import { Screen } from '../../components/screen/Screen';
@@ -15,11 +15,9 @@ import { Text } from '../../components/Text';
 import type { ScreenProps } from '../../navigation/routeTable';
 import { useAsyncAction, useSession } from '../../store/hooks';
 import { ButtonGroup } from './ButtonGroup';
-import { NewPasswordField } from './fields';
 import type { AuthParamList } from './routes';
 
 const formSchema = z.object({ code: mailedCodeSchema, password: newPasswordSchema });
-const FAILURE_MESSAGES = { invalid_code: 'That code is wrong or has expired. Check it, or send a new one.' };
 
 export function ConfirmResetScreen({ route }: ScreenProps<AuthParamList, 'ConfirmReset'>) {
   const { email } = route.params;
@@ -27,7 +25,7 @@ export function ConfirmResetScreen({ route }: ScreenProps<AuthParamList, 'Confir
   const session = useSession();
   const { runAction, isRunning, failure, clearFailure } = useAsyncAction(
     session.confirmPasswordReset,
-    FAILURE_MESSAGES,
+    MAILED_CODE_MESSAGES,
   );
   const resendAction = useAsyncAction(session.requestPasswordReset);
   const passwordRef = useRef<TextInput>(null);
@@ -50,14 +48,8 @@ export function ConfirmResetScreen({ route }: ScreenProps<AuthParamList, 'Confir
         password.
       </Text>
       <FormikProvider value={form}>
-        <FormField
-          name="code"
-          label="Code"
+        <MailedCodeField
           error={codeError}
-          autoFocus
-          autoComplete="one-time-code"
-          autoCapitalize="characters"
-          autoCorrect={false}
           returnKeyType="next"
           submitBehavior="submit"
           onChange={clearFailure}

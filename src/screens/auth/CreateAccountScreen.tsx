@@ -8,6 +8,7 @@ import { z } from 'zod';
 import { Button } from '../../components/Button';
 import { FailureBanner } from '../../components/FailureBanner';
 import { createValidator } from '../../components/form/createValidator';
+import { EmailField, NewPasswordField } from '../../components/form/credentialFields';
 import { FormField } from '../../components/form/FormField';
 import { PromptLink } from '../../components/PromptLink';
 import { Screen } from '../../components/screen/Screen';
@@ -15,7 +16,6 @@ import { Text } from '../../components/Text';
 import type { ScreenProps } from '../../navigation/routeTable';
 import { useAsyncAction, useSession } from '../../store/hooks';
 import { ButtonGroup } from './ButtonGroup';
-import { EmailField, NewPasswordField } from './fields';
 import { GoogleButton } from './GoogleButton';
 import type { AuthParamList } from './routes';
 

@@ -6,12 +6,12 @@ import { z } from 'zod';
 import { Button } from '../../components/Button';
 import { FailureBanner } from '../../components/FailureBanner';
 import { createValidator } from '../../components/form/createValidator';
+import { EmailField } from '../../components/form/credentialFields';
 import { Screen } from '../../components/screen/Screen';
 import { Text } from '../../components/Text';
 import type { ScreenProps } from '../../navigation/routeTable';
 import { useAsyncAction, useSession } from '../../store/hooks';
 import { ButtonGroup } from './ButtonGroup';
-import { EmailField } from './fields';
 import type { AuthParamList } from './routes';
 
 const formSchema = z.object({ email: emailSchema });

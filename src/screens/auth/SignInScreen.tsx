@@ -12,13 +12,13 @@ import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { FailureBanner } from '../../components/FailureBanner';
 import { createValidator } from '../../components/form/createValidator';
+import { EmailField, PasswordField } from '../../components/form/credentialFields';
 import { PromptLink } from '../../components/PromptLink';
 import { SurfaceContext } from '../../components/surface';
 import { Text } from '../../components/Text';
 import { useAsyncAction, useSession } from '../../store/hooks';
 import { createThemedStyles, sizes, spacing, useIsLargeText } from '../../theme';
 import { ButtonGroup } from './ButtonGroup';
-import { EmailField, PasswordField } from './fields';
 import { GoogleButton } from './GoogleButton';
 
 const formSchema = z.object({ email: emailSchema, password: z.string().min(1, 'Enter your password.') });

@@ -1,20 +1,13 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { createMemoryApiServer, MEMORY_PASSWORD } from '../../../dev/apiServer';
+import { pressButton, typeInto } from '../../testing/interactions';
 import { renderApp, renderSignedOutApp } from '../../testing/renderApp';
-
-function typeInto(label: string, text: string) {
-  fireEvent.changeText(screen.getByLabelText(label), text);
-}
-
-async function pressButton(name: string) {
-  await act(async () => fireEvent.press(screen.getByRole('button', { name })));
-}
 
 async function submitSignIn(password = MEMORY_PASSWORD) {
   await act(async () => {
-    typeInto('E-mail', 'Ada@Example.com');
-    typeInto('Password', password);
+    await typeInto('E-mail', 'Ada@Example.com');
+    await typeInto('Password', password);
   });
   await pressButton('Sign in');
 }
@@ -28,21 +21,21 @@ async function renderWithAccount() {
 async function submitRegistration(email: string, password: string) {
   await pressButton('Create an account');
   await act(async () => {
-    typeInto('Your name', 'Grace Hopper');
-    typeInto('E-mail', email);
-    typeInto('Password', password);
+    await typeInto('Your name', 'Grace Hopper');
+    await typeInto('E-mail', email);
+    await typeInto('Password', password);
   });
   await pressButton('Create account');
 }
 
 async function submitPasswordReset(getCode: () => string | undefined) {
-  await act(async () => typeInto('E-mail', 'ada@example.com'));
+  await act(async () => await typeInto('E-mail', 'ada@example.com'));
   await pressButton('Forgot password?');
   await pressButton('Send code');
   await screen.findByLabelText('Code');
   await act(async () => {
-    typeInto('Code', getCode() ?? '');
-    typeInto('New password', 'a new passphrase');
+    await typeInto('Code', getCode() ?? '');
+    await typeInto('New password', 'a new passphrase');
   });
   await pressButton('Save and sign in');
 }

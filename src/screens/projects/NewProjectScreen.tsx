@@ -9,6 +9,7 @@ import { FieldGroup } from '../../components/form/FieldGroup';
 import { FormField } from '../../components/form/FormField';
 import { useOverlay } from '../../components/overlay/useOverlay';
 import { ColorPicker } from '../../components/pickers/ColorPicker';
+import { TagPicker } from '../../components/pickers/TagPicker';
 import { usePickers } from '../../components/pickers/usePickers';
 import { Screen } from '../../components/screen/Screen';
 import { Separator } from '../../components/Separator';
@@ -23,7 +24,6 @@ import { useCategories, useRecords, useToday } from '../../store/hooks';
 import { sortByName } from '../../store/projects/sortByName';
 import { draftTemplateExpansion } from '../../store/templates/templateDrafts';
 import { describeTemplate } from '../templates/describeTemplate';
-import { LabelPicker } from './LabelPicker';
 import type { ProjectParamList } from './routes';
 import { TemplatePreview } from './TemplatePreview';
 
@@ -108,7 +108,9 @@ export function NewProjectScreen({ route }: ScreenProps<ProjectParamList, 'NewPr
     const setLabelIds = (labelIds: string[]) => void form.setFieldValue('labelIds', labelIds);
     showSheet({
       title: 'Labels',
-      render: (closeSheet) => <LabelPicker initialIds={values.labelIds} onChange={setLabelIds} onDone={closeSheet} />,
+      render: (closeSheet) => (
+        <TagPicker entity="label" initialIds={values.labelIds} onChange={setLabelIds} onDone={closeSheet} />
+      ),
     });
   }
 

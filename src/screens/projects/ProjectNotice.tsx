@@ -1,4 +1,4 @@
-import type { Project, ProjectAccess } from '@daymark/domain';
+import { PLAN_LIMITS, type Project, type ProjectAccess } from '@daymark/domain';
 import { useNavigation } from '@react-navigation/native';
 
 import { Banner } from '../../components/Banner';
@@ -30,7 +30,7 @@ export function ProjectNotice({ project, access, onUnarchive }: ProjectNoticePro
   return (
     <Banner
       tone="warning"
-      message="The free plan has room for 3 active projects. Choose yours to add tasks here again."
+      message={`The free plan has room for ${PLAN_LIMITS.freeActiveProjectCount} active projects. Choose yours to add tasks here again.`}
       action={{ label: 'Choose projects', onPress: () => navigation.navigate('ChooseProjects') }}
     />
   );

@@ -9,6 +9,7 @@ import { ChipRow } from '../../components/ChipRow';
 import { EmptyState } from '../../components/EmptyState';
 import { useOverlay } from '../../components/overlay/useOverlay';
 import { TaskList, type TaskListHandle } from '../../components/tasks/TaskList';
+import { type TaskOrder, useTaskSections } from '../../components/tasks/useTaskSections';
 import { usePreference } from '../../hooks/usePreference';
 import { useReader } from '../../store/hooks';
 import {
@@ -21,7 +22,6 @@ import type { WorkspaceReader } from '../../store/workspace';
 import { sizes, spacing } from '../../theme';
 import { TaskFilterForm } from './TaskFilterForm';
 import { useFilterGroups } from './useFilterGroups';
-import { type TaskOrder, useTaskSections } from './useTaskSections';
 
 interface ProjectTasksProps {
   project: Project;

@@ -1,15 +1,22 @@
-import { draftDeletion, draftEdit, type PatchesByEntity, type Project, projectNameSchema } from '@daymark/domain';
+import {
+  draftDeletion,
+  draftEdit,
+  LIMITS,
+  type PatchesByEntity,
+  type Project,
+  projectNameSchema,
+} from '@daymark/domain';
 import { useNavigation } from '@react-navigation/native';
 
 import { NameForm } from '../../components/form/NameForm';
 import { useOverlay } from '../../components/overlay/useOverlay';
+import { TagPicker } from '../../components/pickers/TagPicker';
 import { formatCount } from '../../format';
 import { useCommit } from '../../hooks/useCommit';
 import { useWorkspace } from '../../store/hooks';
 import { selectChangedFields } from '../../store/projects/changedFields';
 import { useShareProject } from '../sharing/useShareProject';
 import { useTemplateCreation } from '../templates/useTemplateCreation';
-import { LabelPicker } from './LabelPicker';
 
 export function useProjectActions(project: Project) {
   const navigation = useNavigation();
@@ -43,7 +50,8 @@ export function useProjectActions(project: Project) {
     showSheet({
       title: 'Labels',
       render: (closeSheet) => (
-        <LabelPicker
+        <TagPicker
+          entity="label"
           initialIds={project.labelIds}
           onChange={(labelIds) => editProject({ labelIds })}
           onDone={closeSheet}
@@ -65,7 +73,7 @@ export function useProjectActions(project: Project) {
     const taskCountText = formatCount(reader.listProjectTasks(project.id).length, 'task');
     const isConfirmed = await confirm({
       title: `Delete ${project.name}?`,
-      message: `This deletes the project and its ${taskCountText}, with comments and files${project.shared ? ', for every member' : ''}. You can restore it from Recently deleted for 30 days.`,
+      message: `This deletes the project and its ${taskCountText}, with comments and files${project.shared ? ', for every member' : ''}. You can restore it from Recently deleted for ${LIMITS.deletedRetentionDays} days.`,
       confirmLabel: 'Delete project',
       isDestructive: true,
     });

@@ -1,7 +1,7 @@
 import { buildProject } from '@daymark/domain/testing';
 import { screen } from '@testing-library/react-native';
 
-import { pressButton, typeText } from '../../testing/editorSteps';
+import { pressButton, typeInto } from '../../testing/interactions';
 import { renderApp } from '../../testing/renderApp';
 
 async function renderQuickAdd(options?: Parameters<typeof renderApp>[0]) {
@@ -15,7 +15,7 @@ it('saves the fields of a sentence and stays open for the next task', async () =
   const project = buildProject();
   const { listTasks } = await renderQuickAdd({ projects: [project] });
 
-  typeText('Task', 'Send proposal 4 Jan 2090 ~45m +Web');
+  await typeInto('Task', 'Send proposal 4 Jan 2090 ~45m +Web');
   await pressButton('Save task');
 
   expect(listTasks()).toMatchObject([
@@ -27,7 +27,7 @@ it('saves the fields of a sentence and stays open for the next task', async () =
 it('keeps the words of a removed chip in the name', async () => {
   const { listTasks } = await renderQuickAdd();
 
-  typeText('Task', 'Boil eggs for 7 minutes');
+  await typeInto('Task', 'Boil eggs for 7 minutes');
   await pressButton('Remove 7 min');
   await pressButton('Save task');
 
@@ -37,7 +37,7 @@ it('keeps the words of a removed chip in the name', async () => {
 it('replaces a phrase with the value picked for its field', async () => {
   const { listTasks } = await renderQuickAdd();
 
-  typeText('Task', 'Stretch ~7m');
+  await typeInto('Task', 'Stretch ~7m');
   await pressButton('7 min');
   await pressButton('2 hours');
   await pressButton('Save task');
@@ -48,7 +48,7 @@ it('replaces a phrase with the value picked for its field', async () => {
 it('refuses a name over the limit and keeps it', async () => {
   const { listTasks } = await renderQuickAdd();
 
-  typeText('Task', 'x'.repeat(501));
+  await typeInto('Task', 'x'.repeat(501));
   await pressButton('Save task');
 
   expect(screen.getByText('Use 500 characters or fewer.')).toBeOnTheScreen();
@@ -62,7 +62,7 @@ it.each([
 ])('saves pasted lines with "%s"', async (buttonName, expectedTasks) => {
   const { listTasks } = await renderQuickAdd();
 
-  typeText('Task', '1. Buy stamps ~5m\r\n\r\n2. Post the letter\r\n');
+  await typeInto('Task', '1. Buy stamps ~5m\r\n\r\n2. Post the letter\r\n');
   await pressButton(buttonName);
 
   expect(listTasks()).toMatchObject(expectedTasks);
@@ -71,7 +71,7 @@ it.each([
 it('asks before it closes with typed text', async () => {
   await renderQuickAdd();
 
-  typeText('Task', 'Half a thought');
+  await typeInto('Task', 'Half a thought');
   await pressButton('Close quick add');
   await pressButton('Keep editing');
 

@@ -2,12 +2,12 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Card } from '../../components/Card';
+import { CardList } from '../../components/screen/CardList';
 import { Text } from '../../components/Text';
 import { formatCount, formatDeadline, formatLongDuration } from '../../format';
 import { useToday } from '../../store/hooks';
 import { listMemberFigures, type Report, type ReportWeek } from '../../store/reports/report';
 import { sizes } from '../../theme';
-import { CardList } from '../sharing/CardList';
 import { MemberFiguresRow } from './MemberFiguresRow';
 import { formatHours } from './reportFormat';
 import { ReportTiles } from './ReportTiles';

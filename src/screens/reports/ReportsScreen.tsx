@@ -12,6 +12,7 @@ import { ScreenScrollView } from '../../components/screen/ScreenScrollView';
 import { formatDate } from '../../format';
 import { useServices } from '../../services/ServicesContext';
 import { useRecords } from '../../store/hooks';
+import { sortByName } from '../../store/projects/sortByName';
 import { formatReportCsv, type Report } from '../../store/reports/report';
 import { useReport } from '../../store/reports/useReport';
 import { sizes, spacing } from '../../theme';
@@ -57,9 +58,8 @@ function TeamReport({ team }: { team: Team }) {
           isSelected: !project,
           onPress: () => setProjectId(undefined),
         },
-        ...projects
+        ...sortByName(projects)
           .filter(({ id }) => report?.projectIds.includes(id))
-          .sort((left, right) => left.name.localeCompare(right.name))
           .map(({ id, name, color }) => ({
             label: name,
             leading: <ColorDot color={color} />,

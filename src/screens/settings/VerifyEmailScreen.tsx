@@ -6,7 +6,7 @@ import { z } from 'zod';
 import { Button } from '../../components/Button';
 import { FailureBanner } from '../../components/FailureBanner';
 import { createValidator } from '../../components/form/createValidator';
-import { FormField } from '../../components/form/FormField';
+import { MAILED_CODE_MESSAGES, MailedCodeField } from '../../components/form/credentialFields';
 import { useOverlay } from '../../components/overlay/useOverlay';
 import { PromptLink } from '../../components/PromptLink';
 import { Screen } from '../../components/screen/Screen';
@@ -19,9 +19,10 @@ export function VerifyEmailScreen() {
   const navigation = useNavigation();
   const user = useUser();
   const { showToast } = useOverlay();
-  const verification = useServerAction((api, body: { code: string }) => api.POST('/auth/verify', { body }), {
-    invalid_code: 'That code is wrong or has expired. Check it, or send a new one.',
-  });
+  const verification = useServerAction(
+    (api, body: { code: string }) => api.POST('/auth/verify', { body }),
+    MAILED_CODE_MESSAGES,
+  );
   const resending = useServerAction((api) => api.POST('/auth/verify/resend'));
   const codeError = verification.failure?.code === 'invalid_code' ? verification.failure.message : undefined;
 
@@ -46,14 +47,8 @@ export function VerifyEmailScreen() {
         show up right in Daymark.
       </Text>
       <FormikProvider value={form}>
-        <FormField
-          name="code"
-          label="Code"
+        <MailedCodeField
           error={codeError}
-          autoFocus
-          autoComplete="one-time-code"
-          autoCapitalize="characters"
-          autoCorrect={false}
           returnKeyType="go"
           onChange={verification.clearFailure}
           onSubmitEditing={form.submitForm}

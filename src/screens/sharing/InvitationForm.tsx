@@ -7,11 +7,11 @@ import type { ApiResult } from '../../api/request';
 import { Button } from '../../components/Button';
 import { FailureBanner } from '../../components/FailureBanner';
 import { createValidator } from '../../components/form/createValidator';
+import { EmailField } from '../../components/form/credentialFields';
 import { useOverlay } from '../../components/overlay/useOverlay';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { useServerAction, useUser } from '../../store/hooks';
 import { useInvalidateInvitations } from '../../store/sharing/invitationHooks';
-import { EmailField } from '../auth/fields';
 import { ROLE_LABELS, SEND_INVITATION_MESSAGES } from './messages';
 
 const ROLE_OPTIONS = memberRoleSchema.options.map((role) => ({ value: role, label: ROLE_LABELS[role] }));

@@ -3,10 +3,10 @@ import { View } from 'react-native';
 
 import { Icon } from '../../components/Icon';
 import { useOverlay } from '../../components/overlay/useOverlay';
+import type { CardSection } from '../../components/screen/CardList';
 import { formatDate } from '../../format';
 import { type SentInvitation, useInvalidateInvitations } from '../../store/sharing/invitationHooks';
 import { createThemedStyles, radii } from '../../theme';
-import type { CardSection } from './CardList';
 import { ROLE_LABELS, SEND_INVITATION_MESSAGES } from './messages';
 import { PERSON_AVATAR_SIZE, PersonRow } from './PersonRow';
 import { useServerConfirmation } from './useServerConfirmation';

@@ -75,7 +75,7 @@ it('asks before discarding a message to support', async () => {
   await typeInto('Message', 'Our invoice is wrong');
 
   await pressButton('Back');
-  await pressButton('Keep writing');
+  await pressButton('Keep editing');
 
   expect(await screen.findByDisplayValue('Our invoice is wrong')).toBeOnTheScreen();
 });

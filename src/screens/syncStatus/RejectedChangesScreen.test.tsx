@@ -1,13 +1,9 @@
 import { draftCreation } from '@daymark/domain';
 import { buildProject } from '@daymark/domain/testing';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
+import { pressButton } from '../../testing/interactions';
 import { renderApp } from '../../testing/renderApp';
-
-async function pressButton(name: string | RegExp) {
-  const button = (await screen.findAllByRole('button', { name })).at(-1);
-  await act(async () => void fireEvent.press(button));
-}
 
 /** Opens the screen with a task that was added offline to a project which another device deleted. */
 async function openRejectedTask() {

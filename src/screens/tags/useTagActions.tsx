@@ -1,5 +1,4 @@
 import {
-  COLOR_NAMES,
   draftCreation,
   draftDeletion,
   draftEdit,
@@ -14,6 +13,7 @@ import { useCommit } from '../../hooks/useCommit';
 import { useServices } from '../../services/ServicesContext';
 import { useRecords } from '../../store/hooks';
 import { selectChangedFields } from '../../store/projects/changedFields';
+import { getColorByIndex } from '../../store/projects/colorByIndex';
 
 export type TagEntity = 'category' | 'label';
 
@@ -34,7 +34,7 @@ export function useTagActions(entity: TagEntity) {
     );
     const initialValues = {
       name: tag?.name ?? '',
-      color: tag?.color ?? COLOR_NAMES[tags.length % COLOR_NAMES.length] ?? 'slate',
+      color: tag?.color ?? getColorByIndex(tags.length),
     };
     const draftTag = (values: typeof initialValues) =>
       tag ? draftEdit(entity, tag.id, selectChangedFields(tag, values)) : draftCreation(entity, createUuid(), values);

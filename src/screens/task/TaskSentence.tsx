@@ -1,4 +1,10 @@
-import { countDaysBetween, deviceZoneConverter, getDeadlineDate, isTimedDeadline } from '@daymark/domain';
+import {
+  countDaysBetween,
+  deviceZoneConverter,
+  getDeadlineDate,
+  isTaskOverdue,
+  isTimedDeadline,
+} from '@daymark/domain';
 import { View } from 'react-native';
 
 import { Text } from '../../components/Text';
@@ -61,7 +67,7 @@ function Clause({ leadingText, value, punctuation, actionLabel, isUnset, isOverd
 /** "Due today at 10:00, takes about 1 hour, in Website launch." Each value opens its picker. */
 export function TaskSentence({ editor }: { editor: TaskEditor }) {
   const { task, project, canEdit, canMove } = editor;
-  const { deadline, timeNeededMin, completedAt } = task;
+  const { deadline, timeNeededMin } = task;
   const styles = useStyles();
   const today = useToday();
 
@@ -71,7 +77,7 @@ export function TaskSentence({ editor }: { editor: TaskEditor }) {
         {...(deadline === null
           ? { value: 'No deadline', isUnset: true }
           : { leadingText: 'Due', value: describeDeadline(deadline, today) })}
-        isOverdue={completedAt === null && deadline !== null && getDeadlineDate(deadline, deviceZoneConverter) < today}
+        isOverdue={isTaskOverdue(task, today, deviceZoneConverter)}
         punctuation=","
         actionLabel="Change deadline"
         onPress={canEdit && editor.editDeadline}

@@ -4,13 +4,14 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 import { v4 as createUuid } from 'uuid';
 
-import { pressButton, renderTaskDetail, typeText } from '../../testing/editorSteps';
+import { pressButton, typeInto } from '../../testing/interactions';
+import { renderTaskDetail } from '../../testing/renderTaskDetail';
 
 describe('typed text', () => {
   it('is saved after a pause', async () => {
     const { readTask } = await renderTaskDetail();
 
-    typeText('Task name', ' Call the printer ');
+    await typeInto('Task name', ' Call the printer ');
 
     await waitFor(() => expect(readTask()?.name).toBe('Call the printer'), { timeout: 10_000 });
   });
@@ -18,7 +19,7 @@ describe('typed text', () => {
   it('is saved when the screen closes', async () => {
     const { readTask } = await renderTaskDetail();
 
-    typeText('Note', 'Ask about delivery');
+    await typeInto('Note', 'Ask about delivery');
     await pressButton('Close');
 
     expect(readTask()?.note).toBe('Ask about delivery');
@@ -29,7 +30,7 @@ describe('typed text', () => {
     addEventListener.mockClear();
     const { readTask } = await renderTaskDetail();
 
-    typeText('Note', 'Ask about delivery');
+    await typeInto('Note', 'Ask about delivery');
     act(() => addEventListener.mock.calls.forEach(([, listener]) => listener('background')));
 
     expect(readTask()?.note).toBe('Ask about delivery');
@@ -38,7 +39,7 @@ describe('typed text', () => {
   it('stays in the input when an edit arrives from another device', async () => {
     const { server, task, syncNow } = await renderTaskDetail();
 
-    typeText('Note', 'Typed here');
+    await typeInto('Note', 'Typed here');
     server.applyDrafts(TEST_USER_ID, [draftEdit('task', task.id, { name: 'Renamed there', note: 'Typed there' })]);
     await syncNow();
 
@@ -49,7 +50,7 @@ describe('typed text', () => {
   it('is there again, with its error, when it was too long to save', async () => {
     const { openTask } = await renderTaskDetail();
 
-    typeText('Task name', 'x'.repeat(501));
+    await typeInto('Task name', 'x'.repeat(501));
     await pressButton('Close');
     await openTask();
 
@@ -60,7 +61,7 @@ describe('typed text', () => {
   it('can be copied after the task leaves the phone', async () => {
     const { server, task, syncNow } = await renderTaskDetail();
 
-    typeText('Comment', 'Nearly finished');
+    await typeInto('Comment', 'Nearly finished');
     server.purgeRecord('task', task.id);
     await syncNow();
 
@@ -70,7 +71,7 @@ describe('typed text', () => {
   it('reaches the next occurrence when the task is completed straight away', async () => {
     const { workspace, syncNow } = await renderTaskDetail({ deadline: '2090-01-02', repeat: buildRepeatRule() });
 
-    typeText('Task name', 'Weekly review');
+    await typeInto('Task name', 'Weekly review');
     fireEvent.press(screen.getByRole('checkbox', { name: 'Completed' }));
     await syncNow();
 
@@ -83,7 +84,7 @@ describe('fields', () => {
     const { readTask } = await renderTaskDetail();
 
     await pressButton('Custom');
-    typeText('Hours', '25');
+    await typeInto('Hours', '25');
     await pressButton('Set time needed');
 
     expect(await screen.findByText('Choose between 1 minute and 24 hours.')).toBeOnTheScreen();
@@ -104,7 +105,7 @@ describe('fields', () => {
     await renderTaskDetail();
 
     await pressButton('Categories, None');
-    typeText('Find or create a category', 'Errands');
+    await typeInto('Find or create a category', 'Errands');
     await pressButton('Create “Errands”');
     await pressButton('Done');
 
@@ -161,7 +162,7 @@ describe('repeats', () => {
     const { readTask } = await renderTaskDetail();
 
     await pressButton('Repeat, Never');
-    await act(async () => typeText('Interval', '100'));
+    await act(async () => await typeInto('Interval', '100'));
     await pressButton('Done');
 
     expect(screen.getByText('Choose a number from 1 to 99.')).toBeOnTheScreen();

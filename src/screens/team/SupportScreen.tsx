@@ -1,7 +1,6 @@
 import { supportRequestSchema } from '@daymark/domain';
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { FormikProvider, useFormik } from 'formik';
-import { useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Button } from '../../components/Button';
@@ -11,13 +10,13 @@ import { FormField } from '../../components/form/FormField';
 import { useOverlay } from '../../components/overlay/useOverlay';
 import { Screen } from '../../components/screen/Screen';
 import { Text } from '../../components/Text';
+import { useDiscardConfirmation } from '../../hooks/useDiscardConfirmation';
 import { useServerAction, useUser } from '../../store/hooks';
 
 export function SupportScreen() {
   const navigation = useNavigation();
   const email = useUser()?.email;
-  const { confirm, showToast } = useOverlay();
-  const [isSent, setIsSent] = useState(false);
+  const { showToast } = useOverlay();
   const { runAction, isRunning, failure } = useServerAction(
     (api, body: { subject: string; message: string }) => api.POST('/team/support', { body }),
     { support_unavailable: 'This server has no support address. Contact whoever runs it.' },
@@ -25,18 +24,16 @@ export function SupportScreen() {
   const form = useFormik({
     initialValues: { subject: '', message: '' },
     validate: createValidator(supportRequestSchema),
-    onSubmit: async (values) => setIsSent((await runAction(supportRequestSchema.parse(values))).isSuccess),
+    onSubmit: sendMessage,
   });
+  const markSaved = useDiscardConfirmation(form.dirty);
 
-  usePreventRemove(form.dirty && !isSent, async ({ data }) => {
-    const options = { title: 'Discard your message?', confirmLabel: 'Discard', cancelLabel: 'Keep writing' };
-    if (await confirm({ ...options, isDestructive: true })) navigation.dispatch(data.action);
-  });
-  useEffect(() => {
-    if (!isSent) return;
-    navigation.goBack();
+  async function sendMessage(values: { subject: string; message: string }): Promise<void> {
+    if (!(await runAction(supportRequestSchema.parse(values))).isSuccess) return;
+    markSaved();
+    if (navigation.isFocused()) navigation.goBack();
     showToast('Message sent. We’ll answer by e-mail.');
-  }, [isSent, navigation, showToast]);
+  }
 
   return (
     <Screen

@@ -2,11 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 
 import { Card } from '../../components/Card';
 import { useOverlay } from '../../components/overlay/useOverlay';
+import { CardList } from '../../components/screen/CardList';
 import { Screen } from '../../components/screen/Screen';
 import { SettingsRow } from '../../components/SettingsRow';
 import { useWorkspace } from '../../store/hooks';
 import { useTeam } from '../../store/sharing/invitationHooks';
-import { CardList } from '../sharing/CardList';
 import { MemberRow } from '../sharing/PersonRow';
 import { createInvitationSection } from '../sharing/SentInvitationRow';
 import { useServerConfirmation } from '../sharing/useServerConfirmation';

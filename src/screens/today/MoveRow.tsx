@@ -4,10 +4,10 @@ import { StyleSheet, View } from 'react-native';
 import { Checkbox } from '../../components/Checkbox';
 import { Chip } from '../../components/Chip';
 import { Icon } from '../../components/Icon';
-import { useCanEditTask } from '../../components/tasks/TaskRow';
 import { Text } from '../../components/Text';
 import { formatDeadline, formatDuration } from '../../format';
 import { useToday } from '../../store/hooks';
+import { useCanEditTask } from '../../store/tasks/useCanEditTask';
 import { spacing } from '../../theme';
 
 interface MoveRowProps {

@@ -11,8 +11,9 @@ import { SyncStatusLabel } from '../../components/SyncStatusLabel';
 import { TaskList, type TaskListHandle } from '../../components/tasks/TaskList';
 import { Text } from '../../components/Text';
 import { formatCount, formatDate, formatDuration } from '../../format';
+import { usePreference } from '../../hooks/usePreference';
 import { useQuickAddDefaults } from '../../hooks/useQuickAddDefaults';
-import { useHasLoaded, useWorkspace } from '../../store/hooks';
+import { useHasLoaded } from '../../store/hooks';
 import { useTodayPlan } from '../../store/today/useTodayPlan';
 import { spacing } from '../../theme';
 import { NotificationsBanner } from '../deviceSettings/NotificationsBanner';
@@ -23,18 +24,13 @@ import { describeFreeTime } from './describeFreeTime';
 import { TodayEmptyState } from './TodayEmptyState';
 import { useTodaySections } from './useTodaySections';
 
-const INCLUDES_EVERYONE_KEY = 'todayIncludesEveryone';
-
 export function TodayScreen() {
   const navigation = useNavigation();
   const { showMenu } = useOverlay();
-  const { preferences } = useWorkspace();
   const hasLoaded = useHasLoaded();
   const listRef = useRef<TaskListHandle>(null);
   const [availableMin, setAvailableMin] = useState<number | null>(null);
-  const [includesEveryone, setIncludesEveryone] = useState(
-    () => preferences.getString(INCLUDES_EVERYONE_KEY) === 'true',
-  );
+  const [includesEveryone, setIncludesEveryone] = usePreference('todayIncludesEveryone', false);
 
   // Other members' tasks can be listed, but never count against the user's day.
   const { input, plan } = useTodayPlan();
@@ -48,11 +44,6 @@ export function TodayScreen() {
   useQuickAddDefaults({ deadline: input.today });
 
   const openFitMyDay = () => navigation.navigate('FitMyDay');
-
-  function toggleIncludesEveryone(): void {
-    setIncludesEveryone(!includesEveryone);
-    preferences.setString(INCLUDES_EVERYONE_KEY, String(!includesEveryone));
-  }
 
   function showOptions(): void {
     showMenu({
@@ -70,7 +61,7 @@ export function TodayScreen() {
           description: 'From your shared projects',
           icon: 'people-outline',
           isSelected: includesEveryone,
-          onPress: toggleIncludesEveryone,
+          onPress: () => setIncludesEveryone(!includesEveryone),
         },
       ],
     });

@@ -3,9 +3,9 @@ import { Formik, type FormikHelpers } from 'formik';
 import { Keyboard } from 'react-native';
 import { z } from 'zod';
 
-import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
+import { FailureBanner } from '../../components/FailureBanner';
 import { createValidator } from '../../components/form/createValidator';
 import { FormField } from '../../components/form/FormField';
 import { useOverlay } from '../../components/overlay/useOverlay';
@@ -50,14 +50,7 @@ export function PairingForm({ onPaired }: { onPaired: () => void }) {
             onChange={pairing.clearFailure}
             onSubmitEditing={() => void submitForm()}
           />
-          {pairing.failure && !codeError && (
-            <Banner
-              isInline
-              tone="error"
-              message={pairing.failure.message}
-              action={pairing.failure.canRetry ? { label: 'Retry', onPress: () => void submitForm() } : undefined}
-            />
-          )}
+          {!codeError && <FailureBanner failure={pairing.failure} onRetry={() => void submitForm()} />}
           <Button label="Pair watch" isLoading={pairing.isRunning} onPress={() => void submitForm()} />
         </Card>
       )}

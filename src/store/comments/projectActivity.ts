@@ -1,13 +1,9 @@
-import type { RecordsByEntity, SyncMetadata } from '@daymark/domain';
+import type { RecordsByEntity } from '@daymark/domain';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
 import { useWorkspace } from '../hooks';
-
-export function compareByCreationTime(first: SyncMetadata, second: SyncMetadata): number {
-  if (first.createdAt === second.createdAt) return first.id < second.id ? -1 : 1;
-  return first.createdAt < second.createdAt ? -1 : 1;
-}
+import { compareByCreationTime } from './creationOrder';
 
 /** The undeleted comments or attachments of a project's undeleted tasks, newest first. */
 export function useProjectActivity<Entity extends 'comment' | 'attachment'>(

@@ -1,12 +1,14 @@
 import type { Comment } from '@daymark/domain';
+import { millisecondsInDay } from 'date-fns/constants';
 import { createStore, useStore } from 'zustand';
 
-import { readJson, writeJson } from '../../db/jsonStore';
+import { readJson, tryWriteJson } from '../../db/jsonStore';
 import { useWorkspace } from '../hooks';
+import { memoizeByInstance } from '../memoizeByInstance';
 import type { RecordUpdate, Workspace } from '../workspace';
 
 /** Read marks stay on the phone, so without a limit a new phone would mark every old comment. */
-const MAX_UNREAD_AGE_MS = 14 * 86_400_000;
+const MAX_UNREAD_AGE_MS = 14 * millisecondsInDay;
 
 const READ_COMMENTS_KEY = 'readComments';
 
@@ -62,23 +64,13 @@ function createUnreadTracker(workspace: Workspace) {
       ...newlyRead.map(({ id, createdAt }) => [id, createdAt] as const),
     ]);
     store.setState(computeState());
-    try {
-      writeJson(preferences, READ_COMMENTS_KEY, readComments);
-    } catch {
-      // The phone's storage is full, so these comments are unread again after a restart.
-    }
+    tryWriteJson(preferences, READ_COMMENTS_KEY, readComments);
   }
 
   return { store, markCommentsRead };
 }
 
-const trackers = new WeakMap<Workspace, ReturnType<typeof createUnreadTracker>>();
-
-export function getUnreadTracker(workspace: Workspace) {
-  const tracker = trackers.get(workspace) ?? createUnreadTracker(workspace);
-  trackers.set(workspace, tracker);
-  return tracker;
-}
+export const getUnreadTracker = memoizeByInstance(createUnreadTracker);
 
 export function useTaskHasUnreadComments(taskId: string): boolean {
   return useStore(getUnreadTracker(useWorkspace()).store, (state) => state.taskIds.has(taskId));

@@ -2,8 +2,7 @@ import { useCallback, useEffect, useEffectEvent, useMemo, useState } from 'react
 
 import type { ApiClient } from '../../api/client';
 import { type ApiResult, sendRequest } from '../../api/request';
-import { readJson, StorageError, writeJson } from '../../db/jsonStore';
-import type { KeyValueStore } from '../../services/storage';
+import { readJson, tryWriteJson } from '../../db/jsonStore';
 import { describeFailure, type Failure, type FailureMessages } from '../failure';
 import { useIsOnline } from './syncHooks';
 import { useWorkspace } from './useWorkspace';
@@ -20,15 +19,6 @@ export interface ServerQuery<Data> {
   isLoading: boolean;
   failure: Failure | undefined;
   reload: () => void;
-}
-
-/** A full storage costs only the offline copy. */
-function cacheResponse(cache: KeyValueStore, key: string, response: CachedResponse<unknown>): void {
-  try {
-    writeJson(cache, key, response);
-  } catch (error) {
-    if (!(error instanceof StorageError)) throw error;
-  }
 }
 
 /** Loads on mount and when `key` or the connection changes. A `null` key loads nothing. */
@@ -51,7 +41,7 @@ export function useServerQuery<Data>(
     sendRequest(() => sendQuery(), { signal: controller.signal }).then(
       (data) => {
         const response = { data, loadedAt: new Date().toISOString() };
-        cacheResponse(responseCache, key, response);
+        tryWriteJson(responseCache, key, response);
         setFresh({ key, response });
         setOutcome({ requestId });
       },

@@ -1,10 +1,9 @@
 import { LIMITS, type Project, type SyncMetadata, type Task } from '@daymark/domain';
+import { millisecondsInDay } from 'date-fns/constants';
 
 export type DeletedItem = { deletedAt: string; daysLeft: number } & (
   { entity: 'project'; record: Project } | { entity: 'task'; record: Task }
 );
-
-const MILLISECONDS_PER_DAY = 86_400_000;
 
 /**
  * `null` unless a user deleted `record` within the retention period. A successor that reopening removed has no
@@ -13,7 +12,7 @@ const MILLISECONDS_PER_DAY = 86_400_000;
 function getRetention(record: SyncMetadata, now: string): { deletedAt: string; daysLeft: number } | null {
   const deletedAt = record.fieldUpdatedAt.deleted;
   if (!record.deleted || deletedAt === undefined) return null;
-  const elapsedDays = Math.max(0, Math.floor((Date.parse(now) - Date.parse(deletedAt)) / MILLISECONDS_PER_DAY));
+  const elapsedDays = Math.max(0, Math.floor((Date.parse(now) - Date.parse(deletedAt)) / millisecondsInDay));
   const daysLeft = LIMITS.deletedRetentionDays - elapsedDays;
   return daysLeft > 0 ? { deletedAt, daysLeft } : null;
 }

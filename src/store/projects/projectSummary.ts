@@ -1,4 +1,4 @@
-import { getDeadlineDate, sortByDeadline, sumTimeNeeded, type Task, type ZoneConverter } from '@daymark/domain';
+import { isTaskOverdue, sortByDeadline, sumTimeNeeded, type Task, type ZoneConverter } from '@daymark/domain';
 
 export interface ProjectSummary {
   openCount: number;
@@ -17,8 +17,7 @@ export function summarizeProject(tasks: readonly Task[], today: string, zone: Zo
   return {
     openCount: openTasks.length,
     completedCount,
-    overdueCount: openTasks.filter(({ deadline }) => deadline !== null && getDeadlineDate(deadline, zone) < today)
-      .length,
+    overdueCount: openTasks.filter((task) => isTaskOverdue(task, today, zone)).length,
     progress: tasks.length === 0 ? 0 : completedCount / tasks.length,
     remainingMin: sumTimeNeeded(openTasks),
     nextTask: sortByDeadline(openTasks, zone)[0],

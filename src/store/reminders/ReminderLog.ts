@@ -1,3 +1,5 @@
+import { millisecondsInDay } from 'date-fns/constants';
+
 import { readJson, writeJson } from '../../db/jsonStore';
 import type { KeyValueStore } from '../../services/storage';
 
@@ -5,7 +7,7 @@ const ALERTS_KEY = 'reminderAlerts';
 const SNOOZES_KEY = 'reminderSnoozes';
 
 /** A push that arrives later than this may repeat its reminder. */
-const RETENTION_MS = 7 * 86_400_000;
+const RETENTION_MS = 7 * millisecondsInDay;
 
 /** Instants by notification id. */
 type Times = Record<string, string>;

@@ -1,5 +1,5 @@
 import type { components } from '../../api/generated/schema';
-import { type CsvCell, formatCsv } from '../transfer/csv';
+import { type CsvCell, formatCsv } from '../../format/csv';
 
 export type Report = components['schemas']['Report'];
 export type ReportFigures = components['schemas']['ReportFigures'];

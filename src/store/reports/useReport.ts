@@ -3,7 +3,7 @@ import { addDaysToDate, getWeekStartDate } from '@daymark/domain';
 import { useServices } from '../../services/ServicesContext';
 import { useServerQuery, useToday } from '../hooks';
 
-export const WEEKS_PER_PAGE = 8;
+const WEEKS_PER_PAGE = 8;
 
 /** Loads the page of weeks that contains the week `weeksAgo`, and selects that week. */
 export function useReport(teamId: string, weeksAgo: number, projectId: string | undefined) {

@@ -133,7 +133,7 @@ function findRecords(prefixesByTerm: string[][], sources: SearchSources, taskLim
   };
 }
 
-export function countResults({ projects, categories, openTaskCount, completedTaskCount }: SearchResults): number {
+function countResults({ projects, categories, openTaskCount, completedTaskCount }: SearchResults): number {
   return projects.length + categories.length + openTaskCount + completedTaskCount;
 }
 

@@ -1,6 +1,7 @@
 import { createStore, type StoreApi } from 'zustand';
 
 import type { RecordUpdate } from '../../sync/recordView';
+import { memoizeByInstance } from '../memoizeByInstance';
 import type { Workspace } from '../workspace';
 import type { SearchSources } from './searchRecords';
 import { TaskSearchIndex } from './TaskSearchIndex';
@@ -14,8 +15,6 @@ interface SearchState {
 
 /** How often a long build publishes its partial result. */
 const PUBLISH_INTERVAL_MS = 200;
-
-const storesByWorkspace = new WeakMap<Workspace, StoreApi<SearchState>>();
 
 function listAffectedTaskIds(update: RecordUpdate): string[] {
   if (update.entity === 'task') return [update.id];
@@ -46,8 +45,4 @@ function createSearchStore(workspace: Workspace): StoreApi<SearchState> {
 }
 
 /** The first call starts the build, open tasks first. The index then follows the workspace for as long as that lives. */
-export function getSearchStore(workspace: Workspace): StoreApi<SearchState> {
-  const store = storesByWorkspace.get(workspace) ?? createSearchStore(workspace);
-  storesByWorkspace.set(workspace, store);
-  return store;
-}
+export const getSearchStore = memoizeByInstance(createSearchStore);

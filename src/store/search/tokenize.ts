@@ -27,7 +27,7 @@ export function isUnspacedText(text: string): boolean {
 }
 
 /** Splits `foldedText` into words. A run of unspaced characters is one word. */
-export function splitWords(foldedText: string): string[] {
+function splitWords(foldedText: string): string[] {
   return foldedText.match(ASCII_TEXT.test(foldedText) ? ASCII_WORD : WORD) ?? [];
 }
 

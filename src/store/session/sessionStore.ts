@@ -5,6 +5,7 @@ import { sendRequest } from '../../api/request';
 import type { SignInResponse } from '../../api/types';
 import { UserDatabase } from '../../db/userDatabase';
 import { getClientIdKey } from '../../sync/clientIdentity';
+import { memoizeByInstance } from '../memoizeByInstance';
 import { type Credentials, Workspace, type WorkspaceServices } from '../workspace';
 import { deleteAttachmentFiles, deleteRemovedAttachmentFiles } from './attachmentFiles';
 
@@ -134,11 +135,5 @@ export class SessionStore {
   }
 }
 
-const sessionStores = new WeakMap<WorkspaceServices, SessionStore>();
-
 /** The screens and the background handlers of one process must share a workspace, because it numbers the changes. */
-export function getSessionStore(services: WorkspaceServices): SessionStore {
-  const sessionStore = sessionStores.get(services) ?? new SessionStore(services);
-  sessionStores.set(services, sessionStore);
-  return sessionStore;
-}
+export const getSessionStore = memoizeByInstance((services: WorkspaceServices) => new SessionStore(services));

@@ -3,30 +3,24 @@ import { createStore, type StoreApi } from 'zustand';
 
 import type { components } from '../../api/generated/schema';
 import { useServerQuery, useWorkspace } from '../hooks';
+import { memoizeByInstance } from '../memoizeByInstance';
 import type { Workspace } from '../workspace';
 
 export type SentInvitation = components['schemas']['SentInvitation'];
 export type ReceivedInvitation = components['schemas']['ReceivedInvitation'];
 
 // Invitations are not synced records, so a screen that changes one tells the others to load them again.
-const revisionStores = new WeakMap<Workspace, StoreApi<number>>();
-
-function useRevisionStore(): StoreApi<number> {
-  const workspace = useWorkspace();
-  const store = revisionStores.get(workspace) ?? createStore(() => 0);
-  revisionStores.set(workspace, store);
-  return store;
-}
+const getRevisionStore = memoizeByInstance<Workspace, StoreApi<number>>(() => createStore(() => 0));
 
 export function useInvalidateInvitations(): () => void {
-  const store = useRevisionStore();
+  const store = getRevisionStore(useWorkspace());
   return () => store.setState((revision) => revision + 1);
 }
 
 /** Calls `reload` when an invitation changes on this phone, or a pull changes the record with `recordId`. */
 function useReloadOnChange(reload: () => void, recordId: string): void {
   const workspace = useWorkspace();
-  const store = useRevisionStore();
+  const store = getRevisionStore(workspace);
   useEffect(() => store.subscribe(reload), [store, reload]);
   useEffect(
     () =>

@@ -4,8 +4,8 @@ import fc from 'fast-check';
 import Papa from 'papaparse';
 import { v4 as createUuid } from 'uuid';
 
+import { formatCsv } from '../../format/csv';
 import { createTransferFixture, importFile, UTC_ZONE } from '../../testing/transferFixture';
-import { formatCsv } from './csv';
 import type { ExportDocument } from './exportFormat';
 import { formatTasksCsv } from './exportTasksCsv';
 

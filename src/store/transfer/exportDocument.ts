@@ -1,5 +1,6 @@
 import { compareBySortKey, type Project, type TagSummary, type Task } from '@daymark/domain';
 
+import { compareByCreationTime } from '../comments/creationOrder';
 import { EXPORT_FORMAT, EXPORT_VERSION, type ExportDocument, type ExportedTask } from './exportFormat';
 import { visitInSlices } from './slices';
 import type { TransferSnapshot } from './transferSnapshot';
@@ -39,7 +40,7 @@ function exportTask(task: Task, { reader, user }: TransferSnapshot): ExportedTas
     comments: reader
       .listTaskChildren('comment', task.id)
       .filter((comment) => !comment.deleted)
-      .sort((left, right) => (left.createdAt + left.id < right.createdAt + right.id ? -1 : 1))
+      .sort(compareByCreationTime)
       .map(({ id, body, authorId, createdAt }) => ({
         body,
         authorName: authorId === user.id ? null : getMemberName(project, authorId),

@@ -1,6 +1,6 @@
 import { isTimedDeadline, type RepeatRule, type ZoneConverter } from '@daymark/domain';
 
-import { type CsvCell, formatCsv } from './csv';
+import { type CsvCell, formatCsv } from '../../format/csv';
 import type { ExportDocument } from './exportFormat';
 import { visitInSlices } from './slices';
 

@@ -10,9 +10,9 @@ import {
   selectOwnedActiveProjects,
 } from '@daymark/domain';
 
+import { getColorByIndex } from '../projects/colorByIndex';
 import { deriveUndeletedId } from './importIds';
 import type { ImportedProject } from './importModel';
-import { getColorByIndex } from './tagResolver';
 import { truncateName } from './textLimits';
 import type { TransferSnapshot } from './transferSnapshot';
 

@@ -1,13 +1,10 @@
-import { type ChangeDraft, COLOR_NAMES, type ColorName, draftCreation, LIMITS } from '@daymark/domain';
+import { type ChangeDraft, draftCreation, LIMITS } from '@daymark/domain';
 
+import { getColorByIndex } from '../projects/colorByIndex';
 import { deriveUndeletedId } from './importIds';
 import type { ImportedTag } from './importModel';
 import { truncateName } from './textLimits';
 import type { TransferSnapshot } from './transferSnapshot';
-
-export function getColorByIndex(index: number): ColorName {
-  return COLOR_NAMES[index % COLOR_NAMES.length] ?? 'slate';
-}
 
 /** Maps tag names to ids. It reuses a tag of the account with that name in any case, and drafts the others. */
 export function createTagResolver(entity: 'category' | 'label', snapshot: TransferSnapshot) {

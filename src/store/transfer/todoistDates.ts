@@ -1,4 +1,5 @@
 import { isTimedDeadline, parseSchedulePhrase } from '@daymark/domain';
+import { millisecondsInDay } from 'date-fns/constants';
 
 import type { CsvRow } from './csvTable';
 import { type ImportedTask, type ImportEnvironment, keepInNote } from './importModel';
@@ -7,7 +8,7 @@ import { visitInSlices } from './slices';
 
 const MONTH_NAME = /\b(jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)/i;
 const REPEAT_WORD = /\b(every|ev|after|daily|weekly|monthly|yearly)\b/i;
-const OVERDUE_WINDOW_MS = 90 * 86_400_000;
+const OVERDUE_WINDOW_MS = 90 * millisecondsInDay;
 
 type Schedule = ReturnType<typeof parseSchedulePhrase>;
 export type ScheduleParser = (phrase: string) => Schedule;

@@ -1,6 +1,6 @@
 import type { ComponentProps } from 'react';
 
-import { FormField } from '../../components/form/FormField';
+import { FormField } from './FormField';
 
 type FieldProps = Partial<ComponentProps<typeof FormField>>;
 
@@ -39,4 +39,20 @@ export function PasswordField(props: FieldProps) {
 
 export function NewPasswordField(props: FieldProps) {
   return <PasswordField autoComplete="new-password" hint="At least 8 characters." {...props} />;
+}
+
+export const MAILED_CODE_MESSAGES = { invalid_code: 'That code is wrong or has expired. Check it, or send a new one.' };
+
+export function MailedCodeField(props: FieldProps) {
+  return (
+    <FormField
+      name="code"
+      label="Code"
+      autoFocus
+      autoComplete="one-time-code"
+      autoCapitalize="characters"
+      autoCorrect={false}
+      {...props}
+    />
+  );
 }

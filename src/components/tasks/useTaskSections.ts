@@ -1,7 +1,7 @@
 import { type ColorName, compareBySortKey, deviceZoneConverter, type Task } from '@daymark/domain';
 import { useMemo } from 'react';
 
-import type { TaskSection } from '../../components/tasks/TaskList';
+import type { TaskSection } from './TaskList';
 import { useServices } from '../../services/ServicesContext';
 import { useToday } from '../../store/hooks';
 import { sortByLatestCompletion } from '../../store/logbook/completedDays';

@@ -1,18 +1,8 @@
 import type { Task } from '@daymark/domain';
 import { buildTask } from '@daymark/domain/testing';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { renderApp } from './renderApp';
-
-/** Waits for the button, presses it, and settles the promise that the press resolves. */
-export async function pressButton(name: string | RegExp) {
-  const button = await screen.findByRole('button', { name });
-  await act(async () => fireEvent.press(button));
-}
-
-export function typeText(label: string, text: string) {
-  fireEvent.changeText(screen.getByLabelText(label), text);
-}
 
 /** Renders the app and opens the detail of a new task, as a link does. */
 export async function renderTaskDetail(overrides: Partial<Task> = {}, options: Parameters<typeof renderApp>[0] = {}) {

@@ -1,8 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 
-import { CardSlice } from '../../components/Card';
-import { ScreenList } from '../../components/screen/ScreenList';
-import { SectionHeader, type SectionHeaderProps } from '../../components/SectionHeader';
+import { CardSlice } from '../Card';
+import { ScreenList } from './ScreenList';
+import { SectionHeader, type SectionHeaderProps } from '../SectionHeader';
 
 export interface CardSection {
   header: SectionHeaderProps;
