@@ -69,8 +69,8 @@ export function createBrowserFiles(settings: DevSettingsStore, switchedFetch: Se
       return blob && URL.createObjectURL(blob);
     },
     deleteStoredFile: blobStore.deleteBlob,
-    async downloadFile(fileId, { url, headers }) {
-      const response = await switchedFetch(new Request(url, { headers }));
+    async downloadFile(fileId, { url, headers, signal }) {
+      const response = await switchedFetch(new Request(url, { headers, signal }));
       if (!response.ok) throw new Error(`GET ${url} returned status ${response.status}`);
       return storeBlob(fileId, await response.blob());
     },

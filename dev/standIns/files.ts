@@ -53,8 +53,8 @@ export function createMemoryFiles(settings: DevSettingsStore, fetch: Services['f
     },
     findStoredFileUri: async (fileId) => (textsByUri.has(getStoredUri(fileId)) ? getStoredUri(fileId) : undefined),
     deleteStoredFile: async (fileId) => void textsByUri.delete(getStoredUri(fileId)),
-    async downloadFile(fileId, { url, headers }) {
-      const response = await fetch(new Request(url, { headers }));
+    async downloadFile(fileId, { url, headers, signal }) {
+      const response = await fetch(new Request(url, { headers, signal }));
       if (!response.ok) throw new Error(`GET ${url} returned status ${response.status}`);
       textsByUri.set(getStoredUri(fileId), await response.text());
       return getStoredUri(fileId);

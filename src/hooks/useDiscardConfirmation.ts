@@ -7,21 +7,22 @@ import { useOverlay } from '../components/overlay/useOverlay';
  * Asks before the screen closes while `hasUnsavedChanges` is true. Call the returned function after a save, so that
  * the navigation which follows it is not questioned.
  */
-export function useDiscardConfirmation(hasUnsavedChanges: boolean): () => void {
+export function useDiscardConfirmation(hasUnsavedChanges: boolean, onDiscard?: () => void): () => void {
   const navigation = useNavigation();
   const { confirm } = useOverlay();
   const isSavedRef = useRef(false);
 
   usePreventRemove(hasUnsavedChanges, async ({ data }) => {
-    const canLeave =
-      isSavedRef.current ||
-      (await confirm({
-        title: 'Discard your changes?',
-        confirmLabel: 'Discard',
-        cancelLabel: 'Keep editing',
-        isDestructive: true,
-      }));
-    if (canLeave) navigation.dispatch(data.action);
+    if (isSavedRef.current) return navigation.dispatch(data.action);
+    const isConfirmed = await confirm({
+      title: 'Discard your changes?',
+      confirmLabel: 'Discard',
+      cancelLabel: 'Keep editing',
+      isDestructive: true,
+    });
+    if (!isConfirmed) return;
+    onDiscard?.();
+    navigation.dispatch(data.action);
   });
 
   return () => {

@@ -15,6 +15,14 @@ export interface UploadRequest {
   onProgress: (sentBytes: number) => void;
 }
 
+export interface DownloadRequest {
+  url: string;
+  headers: Record<string, string>;
+  fileName: string;
+  signal: AbortSignal;
+  onProgress: () => void;
+}
+
 export type FileSource = 'documents' | 'photos' | 'camera';
 
 export interface Files {
@@ -25,10 +33,7 @@ export interface Files {
   findStoredFileUri(fileId: string): Promise<string | undefined>;
   deleteStoredFile(fileId: string): Promise<void>;
   /** Downloads into the app's own storage under `fileId`, and resolves to the local URI. */
-  downloadFile(
-    fileId: string,
-    request: { url: string; headers: Record<string, string>; fileName: string },
-  ): Promise<string>;
+  downloadFile(fileId: string, request: DownloadRequest): Promise<string>;
   /** Resolves for any HTTP status; rejects on a network error or an abort. */
   uploadFile(request: UploadRequest): Promise<{ status: number; body: string }>;
   readText(file: LocalFile): Promise<string>;

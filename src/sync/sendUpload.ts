@@ -1,5 +1,6 @@
 import { getAuthorizationHeaders } from '../api/client';
-import { REQUEST_TIMEOUT_MS, ResponseError } from '../api/request';
+import { ResponseError } from '../api/request';
+import { runWithIdleTimeout } from '../api/transferTimeout';
 import type { LocalFile } from '../services/files';
 import type { Services } from '../services/services';
 
@@ -25,23 +26,18 @@ export async function sendUpload(
   { apiUrl, files }: Pick<Services, 'apiUrl' | 'files'>,
   { token, attachmentId, commentId, file, controller, onProgress }: UploadOptions,
 ): Promise<void> {
-  const startTimer = () => setTimeout(() => controller.abort(), REQUEST_TIMEOUT_MS);
-  let timer = startTimer();
-  try {
-    const { status, body } = await files.uploadFile({
+  const { status, body } = await runWithIdleTimeout(controller, (reportProgress) =>
+    files.uploadFile({
       file,
       url: `${apiUrl}/files`,
       headers: getAuthorizationHeaders(token),
       fields: { attachmentId, commentId },
       signal: controller.signal,
       onProgress(sentBytes) {
-        clearTimeout(timer);
-        timer = startTimer();
+        reportProgress();
         onProgress(sentBytes);
       },
-    });
-    if (status !== 201) throw new ResponseError(status, parseJsonBody(body));
-  } finally {
-    clearTimeout(timer);
-  }
+    }),
+  );
+  if (status !== 201) throw new ResponseError(status, parseJsonBody(body));
 }

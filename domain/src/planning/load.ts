@@ -1,4 +1,4 @@
-import { getDeadlineDate } from '../dates/deadline';
+import { type CalendarRange, selectCalendarDays } from '../calendar/calendarDays';
 import type { ZoneConverter } from '../dates/zoneConverter';
 import type { Task } from '../records/task';
 
@@ -9,13 +9,8 @@ export function sumTimeNeeded(tasks: readonly Pick<Task, 'timeNeededMin'>[]): nu
   return totalMinutes;
 }
 
-/** The minutes that `tasks` need on each date in `zone`. A date without estimated tasks is absent. */
-export function getDayLoads(tasks: readonly Task[], zone: ZoneConverter): Map<string, number> {
-  const dayLoads = new Map<string, number>();
-  for (const { deadline, timeNeededMin } of tasks) {
-    if (deadline === null || timeNeededMin === null) continue;
-    const date = getDeadlineDate(deadline, zone);
-    dayLoads.set(date, (dayLoads.get(date) ?? 0) + timeNeededMin);
-  }
-  return dayLoads;
+/** The calendar's load for each date of `range`: the minutes that `openTasks` and their future occurrences need. */
+export function getDayLoads(openTasks: readonly Task[], range: CalendarRange, zone: ZoneConverter): Map<string, number> {
+  const estimatedTasks = openTasks.filter((task) => task.timeNeededMin !== null);
+  return new Map(selectCalendarDays(estimatedTasks, range, zone).map(({ date, plannedMin }) => [date, plannedMin]));
 }

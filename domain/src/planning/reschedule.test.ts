@@ -2,7 +2,7 @@ import type { Task } from '../records/task';
 import { buildProject, buildRepeatRule, buildTask, TEST_USER_ID } from '../testing';
 import { createTestZone } from '../testing/zones';
 import { getDayLoads } from './load';
-import { chooseMoveDate, proposeReschedule, type RescheduleInput } from './reschedule';
+import { chooseMoveDate, getRescheduleRange, proposeReschedule, type RescheduleInput } from './reschedule';
 import { selectToday } from './today';
 
 const THURSDAY = '2027-01-14';
@@ -18,7 +18,7 @@ function buildInput(openTasks: Task[]): RescheduleInput {
   return {
     ...day,
     plan: selectToday({ ...day, openTasks, completedTasks: [], projects: [sharedProject], userId: TEST_USER_ID }, zone),
-    dayLoads: getDayLoads(openTasks, zone),
+    dayLoads: getDayLoads(openTasks, getRescheduleRange(THURSDAY), zone),
     workingWeekdays: [1, 2, 3, 4, 5],
     sharedProjectIds: new Set([sharedProject.id]),
   };

@@ -1,3 +1,4 @@
+import type { CalendarRange } from '../calendar/calendarDays';
 import { addDaysToDate, getIsoWeekday } from '../dates/calendarDate';
 import type { Task } from '../records/task';
 import type { TodayPlan } from './today';
@@ -5,7 +6,7 @@ import type { TodayPlan } from './today';
 export interface RescheduleInput {
   plan: TodayPlan;
   today: string;
-  /** The minutes already planned on each date. */
+  /** The minutes already planned on each date of `getRescheduleRange`. */
   dayLoads: ReadonlyMap<string, number>;
   dailyCapacityMin: number;
   workingWeekdays: readonly number[];
@@ -20,6 +21,11 @@ export interface TaskMove {
 export type PinReason = 'starred' | 'timed' | 'repeating' | 'shared';
 
 const SEARCH_DAY_COUNT = 90;
+
+/** The dates to which a proposal can move a task. */
+export function getRescheduleRange(today: string): CalendarRange {
+  return { today, startDate: addDaysToDate(today, 1), endDate: addDaysToDate(today, SEARCH_DAY_COUNT) };
+}
 
 /** Why `task` moves only when the user selects it, or `null` when a proposal may move it. */
 export function getPinReason(task: Task, sharedProjectIds: ReadonlySet<string>): PinReason | null {

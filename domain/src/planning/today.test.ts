@@ -1,5 +1,5 @@
 import type { Task } from '../records/task';
-import { buildProject, buildTask, TEST_USER_ID } from '../testing';
+import { buildProject, buildRepeatRule, buildTask, TEST_USER_ID } from '../testing';
 import { createTestZone } from '../testing/zones';
 import { getDayLoads } from './load';
 import { selectTasksWithin, selectToday, type TodayInput } from './today';
@@ -117,6 +117,8 @@ describe('selectTasksWithin', () => {
 });
 
 describe('getDayLoads', () => {
+  const range = { today: '2027-01-11', startDate: '2027-01-12', endDate: '2027-01-12' };
+
   it('adds a timed task to its local date', () => {
     const tasks = [
       buildTask({ deadline: '2027-01-12', timeNeededMin: 30 }),
@@ -124,6 +126,12 @@ describe('getDayLoads', () => {
       buildTask({ timeNeededMin: 15 }),
     ];
 
-    expect([...getDayLoads(tasks, createTestZone('Asia/Tokyo'))]).toEqual([['2027-01-12', 90]]);
+    expect([...getDayLoads(tasks, range, createTestZone('Asia/Tokyo'))]).toEqual([['2027-01-12', 90]]);
+  });
+
+  it('counts a future occurrence of a repeating task', () => {
+    const task = buildTask({ deadline: '2027-01-11', timeNeededMin: 45, repeat: buildRepeatRule({ freq: 'daily' }) });
+
+    expect([...getDayLoads([task], range, createTestZone('UTC'))]).toEqual([['2027-01-12', 45]]);
   });
 });

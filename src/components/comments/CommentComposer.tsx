@@ -19,7 +19,7 @@ const PROBLEM_MESSAGES: Record<ComposerProblem, string> = {
   storage_full: UPLOAD_FAILURE_MESSAGES.storage_full,
   file_too_large: UPLOAD_FAILURE_MESSAGES.file_too_large,
   permission_denied: 'Allow Daymark to use the camera and your photos to attach a picture.',
-  unreadable: 'That file couldn’t be copied. Check that your phone has free space, then try again.',
+  unreadable: 'That file couldn’t be copied. Check that your phone has free space, then attach it again.',
 };
 
 export function CommentComposer({ task, onSent }: { task: Task; onSent: () => void }) {

@@ -2,6 +2,7 @@ import type { Attachment } from '@daymark/domain';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 
 import { getAuthorizationHeaders } from '../../api/client';
+import { runWithIdleTimeout } from '../../api/transferTimeout';
 import { useServices } from '../../services/ServicesContext';
 import { useIsOnline, useWorkspace } from '../../store/hooks';
 import { useOverlay } from '../overlay/useOverlay';
@@ -20,10 +21,13 @@ export function useAttachmentFile({ id, fileName, mime, sizeBytes }: Attachment)
   const [isDownloading, setIsDownloading] = useState(false);
   const download = useRef<Promise<string | undefined>>(undefined);
 
-  /** Resolves to `undefined` when the download fails. */
+  /** Resolves to `undefined` when the download fails or stalls. */
   function downloadFile(): Promise<string | undefined> {
-    download.current ??= files
-      .downloadFile(id, { url: `${apiUrl}/files/${id}`, headers: getAuthorizationHeaders(token), fileName })
+    const controller = new AbortController();
+    const request = { url: `${apiUrl}/files/${id}`, headers: getAuthorizationHeaders(token), fileName };
+    download.current ??= runWithIdleTimeout(controller, (onProgress) =>
+      files.downloadFile(id, { ...request, signal: controller.signal, onProgress }),
+    )
       .catch(() => undefined)
       .then((downloadedUri) => {
         download.current = undefined;

@@ -7,6 +7,7 @@ import type { FileSource, LocalFile } from '../../services/files';
 import { useServices } from '../../services/ServicesContext';
 import { type FileRefusal, findFileRefusal } from '../../store/comments/fileLimits';
 import { useWorkspace } from '../../store/hooks';
+import { useStagedFiles } from './useStagedFiles';
 
 export type ComposerProblem = FileRefusal | 'permission_denied' | 'unreadable';
 
@@ -15,7 +16,7 @@ export function useCommentComposer(task: Task, onSent: () => void) {
   const { files, createUuid } = useServices();
   const commit = useCommit();
   const [body, setBody] = useUnsavedText(task.id, 'comment');
-  const [stagedFiles, setStagedFiles] = useState<LocalFile[]>([]);
+  const [stagedFiles, setStagedFiles] = useStagedFiles(task.id);
   const [problem, setProblem] = useState<ComposerProblem>();
   const bodyError = commentBodySchema.safeParse(body.trim()).error?.issues[0]?.message;
   const hasContent = body.trim() !== '' || stagedFiles.length > 0;

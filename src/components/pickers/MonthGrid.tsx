@@ -77,11 +77,12 @@ export function MonthGrid({ selectedDate, minDate = '', onSelect }: MonthGridPro
   const styles = useStyles();
   const today = useToday();
   const { firstWeekday } = useServices().getLocale();
-  const { dayLoads, dailyCapacityMin } = useDayLoads();
   // A past date is usually being moved to the future, so its month is not the one to open on.
   const initialDate = [selectedDate ?? minDate, today].reduce((latest, date) => (date > latest ? date : latest));
   const [monthStartDate, setMonthStartDate] = useState(addMonthsToDate(initialDate, 0, 1));
   const gridStartDate = getWeekStartDate(monthStartDate, firstWeekday);
+  const gridEndDate = addDaysToDate(gridStartDate, WEEK_INDEXES.length * DAY_INDEXES.length - 1);
+  const { dayLoads, dailyCapacityMin } = useDayLoads({ startDate: gridStartDate, endDate: gridEndDate });
   const changeMonth = (monthCount: number) => setMonthStartDate(addMonthsToDate(monthStartDate, monthCount));
 
   return (

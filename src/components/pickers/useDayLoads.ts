@@ -3,12 +3,16 @@ import { useMemo } from 'react';
 
 import { useTodayPlan } from '../../store/today/useTodayPlan';
 
-/** The minutes planned on each date, and the minutes that the user's day holds. Today's load is that of the Today tab. */
-export function useDayLoads() {
+/**
+ * The minutes planned on each date from `startDate` to `endDate`, and the minutes that the user's day holds. Today's
+ * load is that of the Today tab.
+ */
+export function useDayLoads({ startDate, endDate }: { startDate: string; endDate: string }) {
   const { input, plan } = useTodayPlan();
   const dayLoads = useMemo(() => {
-    const loads = getDayLoads(selectAgendaTasks(input.openTasks, input), deviceZoneConverter);
-    return loads.set(input.today, plan.remainingMin + plan.completedMin);
-  }, [input, plan]);
+    const { today, openTasks } = input;
+    const loads = getDayLoads(selectAgendaTasks(openTasks, input), { today, startDate, endDate }, deviceZoneConverter);
+    return loads.set(today, plan.remainingMin + plan.completedMin);
+  }, [input, plan, startDate, endDate]);
   return { dayLoads, dailyCapacityMin: input.dailyCapacityMin };
 }

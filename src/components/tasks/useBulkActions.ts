@@ -42,7 +42,7 @@ export function useBulkActions(tasks: readonly Task[]) {
   }
 
   async function assignTasks(): Promise<boolean> {
-    const currentId = findCommonValue(tasks, (task) => task.assigneeId) ?? null;
+    const currentId = findCommonValue(tasks, (task) => task.assigneeId);
     const assigneeId = await pickers.pickAssignee(commonProject?.members ?? [], currentId);
     if (assigneeId === undefined) return false;
     const undoMessage = `${assigneeId ? 'Assigned' : 'Unassigned'} ${describeTasks(tasks)}`;

@@ -8,8 +8,8 @@ import { useToday } from '../../store/hooks';
 /** How much room the deadline's day has for a new task. */
 export function CapacityHint({ deadline, timeNeededMin }: { deadline: string; timeNeededMin: number | null }) {
   const today = useToday();
-  const { dayLoads, dailyCapacityMin } = useDayLoads();
   const date = getDeadlineDate(deadline, deviceZoneConverter);
+  const { dayLoads, dailyCapacityMin } = useDayLoads({ startDate: date, endDate: date });
   if (date < today) return null;
 
   const dayName = formatRelativeDate(date, today);

@@ -21,7 +21,7 @@ export function QuickAddScreen({ route: { params } }: ScreenProps<QuickAddParamL
   const quickAdd = useQuickAdd(params);
   const dictation = useDictation(params?.shouldDictate ?? false, quickAdd.appendTranscript);
 
-  useDiscardConfirmation(quickAdd.text.trim() !== '');
+  useDiscardConfirmation(quickAdd.text.trim() !== '', quickAdd.forgetText);
 
   function startDictation() {
     quickAdd.clearOutcome();

@@ -6,7 +6,7 @@ import {
   type QuickAddMatch,
   taskNameSchema,
 } from '@daymark/domain';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 
 import { useTargetProjects } from '../../components/pickers/useTargetProjects';
 import { formatCount } from '../../format';
@@ -14,6 +14,7 @@ import { useCommit } from '../../hooks/useCommit';
 import { useServices } from '../../services/ServicesContext';
 import { useCategories, useNow, useWorkspace } from '../../store/hooks';
 import { getReminderDefaults } from '../../store/tasks/reminderDefaults';
+import { NEW_TASK_ID, readUnsavedText, writeUnsavedText } from '../../store/tasks/unsavedText';
 import {
   appendText,
   type ChipFields,
@@ -45,14 +46,21 @@ function findError(tasks: readonly NewTaskFields[]): string | undefined {
 
 export function useQuickAdd(params: QuickAddParams | undefined) {
   const workspace = useWorkspace();
+  const { preferences } = workspace;
   const { createUuid, getLocale, haptics } = useServices();
   const commit = useCommit();
   const projects = useTargetProjects();
   const categories = useCategories();
   const now = useNow();
   const [timeZone] = useState(() => getLocale().timeZone);
-  const [draft, setDraft] = useState(() => createDraft(params));
+  const [draft, setDraft] = useState(() => {
+    const restoredText = readUnsavedText(preferences, NEW_TASK_ID, 'name') ?? '';
+    return createDraft({ ...params, text: appendText(restoredText, params?.text ?? '', '\n') });
+  });
   const [outcome, setOutcome] = useState<{ error?: string; confirmation?: string }>({});
+
+  // The text is there again if the system ends the app while the card is open.
+  useEffect(() => writeUnsavedText(preferences, NEW_TASK_ID, 'name', draft.text), [preferences, draft.text]);
 
   // A link can arrive while the card is open. Its text joins what was typed.
   const [appliedParams, setAppliedParams] = useState(params);
@@ -124,6 +132,7 @@ export function useQuickAdd(params: QuickAddParams | undefined) {
     setText,
     appendTranscript: (transcript: string) =>
       updateDraft({ text: appendText(draft.text, transcript, ' '), source: 'voice' }),
+    forgetText: () => writeUnsavedText(preferences, NEW_TASK_ID, 'name', ''),
     clearOutcome: () => setOutcome({}),
     findMatches,
     pickFields,

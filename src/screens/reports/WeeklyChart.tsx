@@ -4,7 +4,7 @@ import Svg, { Rect } from 'react-native-svg';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { formatDate } from '../../format';
-import { spacing, useTheme } from '../../theme';
+import { spacing, useIsLargeText, useTheme } from '../../theme';
 
 export interface WeeklyBar {
   weekStart: string;
@@ -28,9 +28,10 @@ const MAX_BAR_HEIGHT = 92;
 const MIN_BAR_HEIGHT = 3;
 const OUTLINE_WIDTH = 1.5;
 
-/** The labels keep their size, because eight columns cannot grow; the tiles show the selected week at any size. */
+/** Large text does not fit eight columns, so the weeks then wrap into rows of four on the same scale. */
 export function WeeklyChart({ bars, selectedIndex, onSelect }: WeeklyChartProps) {
   const { colors } = useTheme();
+  const isLargeText = useIsLargeText();
   const maxValue = Math.max(1, ...bars.flatMap(({ value, target = 0 }) => [value, target]));
   const getHeight = (value: number) => Math.max(MIN_BAR_HEIGHT, (value / maxValue) * MAX_BAR_HEIGHT);
 
@@ -48,9 +49,9 @@ export function WeeklyChart({ bars, selectedIndex, onSelect }: WeeklyChartProps)
             aria-label={`Week of ${formatDate(weekStart, 'long')}: ${description}`}
             aria-selected={isSelected}
             onPress={() => onSelect(index)}
-            style={styles.column}
+            style={[styles.column, isLargeText ? styles.quarterWidth : styles.equalWidth]}
           >
-            <Text variant="captionStrong" color={labelColor} allowFontScaling={false}>
+            <Text variant="captionStrong" color={labelColor}>
               {valueLabel}
             </Text>
             <Svg width={BAR_WIDTH} height={height}>
@@ -74,7 +75,7 @@ export function WeeklyChart({ bars, selectedIndex, onSelect }: WeeklyChartProps)
                 />
               )}
             </Svg>
-            <Text variant="caption" color={labelColor} allowFontScaling={false} numberOfLines={1}>
+            <Text variant="caption" color={labelColor} numberOfLines={1}>
               {formatDate(weekStart, 'numeric')}
             </Text>
           </Touchable>
@@ -85,12 +86,13 @@ export function WeeklyChart({ bars, selectedIndex, onSelect }: WeeklyChartProps)
 }
 
 const styles = StyleSheet.create({
-  chart: { flexDirection: 'row', paddingHorizontal: spacing.sm, paddingVertical: spacing.md },
+  chart: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.lg, paddingHorizontal: spacing.sm, paddingVertical: spacing.md },
   column: {
-    flex: 1,
     minHeight: MAX_BAR_HEIGHT + 40,
     alignItems: 'center',
     justifyContent: 'flex-end',
     gap: spacing.xs,
   },
+  equalWidth: { flex: 1 },
+  quarterWidth: { width: '25%' },
 });

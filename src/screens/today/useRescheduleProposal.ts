@@ -3,6 +3,7 @@ import {
   DEFAULT_USER_PREFERENCES,
   deviceZoneConverter,
   getDeadlineDate,
+  getRescheduleRange,
   proposeReschedule,
   type RescheduleInput,
   type Task,
@@ -17,7 +18,7 @@ import { useTodayPlan } from '../../store/today/useTodayPlan';
 /** The proposal is computed once. After that it follows the user's edits, and drops a task that leaves Today. */
 export function useRescheduleProposal() {
   const { input: todayInput, plan } = useTodayPlan();
-  const { dayLoads, dailyCapacityMin } = useDayLoads();
+  const { dayLoads, dailyCapacityMin } = useDayLoads(getRescheduleRange(todayInput.today));
   const { workingWeekdays } = useUser() ?? DEFAULT_USER_PREFERENCES;
   const sharedProjectIds = new Set(todayInput.projects.filter(({ shared }) => shared).map(({ id }) => id));
   const { today } = todayInput;

@@ -45,8 +45,8 @@ export const files: Files = {
     const directory = getStoredDirectory(fileId);
     if (directory.exists) directory.delete();
   },
-  downloadFile: (fileId, { url, headers, fileName }) =>
-    storeAtomically(fileId, fileName, (file) => File.downloadFileAsync(url, file, { headers, idempotent: true })),
+  downloadFile: (fileId, { url, fileName, ...options }) =>
+    storeAtomically(fileId, fileName, (file) => File.downloadFileAsync(url, file, { ...options, idempotent: true })),
   uploadFile: ({ file, url, headers, fields, signal, onProgress }) =>
     new File(file.uri).upload(url, {
       httpMethod: 'POST',

@@ -1,11 +1,15 @@
+import type { LocalFile } from '../../services/files';
 import type { KeyValueStore } from '../../services/storage';
 
-// Text that has been typed but is not in a record yet. It stays on this phone, and survives leaving and a restart.
+// Input that is not in a record yet. It stays on this phone, and survives leaving and a restart.
 
 export const UNSAVED_TEXT_FIELDS = ['name', 'note', 'newChecklistItem', 'comment'] as const;
 export type UnsavedTextField = (typeof UNSAVED_TEXT_FIELDS)[number];
 
-function getKey(recordId: string, field: UnsavedTextField): string {
+/** Takes the place of a record's id for the task that quick add has not saved yet. */
+export const NEW_TASK_ID = 'newTask';
+
+function getKey(recordId: string, field: UnsavedTextField | 'commentFiles'): string {
   return `unsavedText:${recordId}:${field}`;
 }
 
@@ -13,12 +17,24 @@ export function readUnsavedText(preferences: KeyValueStore, recordId: string, fi
   return preferences.getString(getKey(recordId, field));
 }
 
+function writeEntry(preferences: KeyValueStore, key: string, value: string | undefined) {
+  try {
+    if (value === undefined) preferences.removeKey(key);
+    else preferences.setString(key, value);
+  } catch {
+    // The phone's storage is full. The value stays in its input, and saving it reports the failure.
+  }
+}
+
 /** Blank `text` removes the entry. */
 export function writeUnsavedText(preferences: KeyValueStore, recordId: string, field: UnsavedTextField, text: string) {
-  try {
-    if (text.trim() === '') preferences.removeKey(getKey(recordId, field));
-    else preferences.setString(getKey(recordId, field), text);
-  } catch {
-    // The phone's storage is full. The text stays in its input, and saving it reports the failure.
-  }
+  writeEntry(preferences, getKey(recordId, field), text.trim() === '' ? undefined : text);
+}
+
+export function readUnsavedFiles(preferences: KeyValueStore, taskId: string): LocalFile[] {
+  return JSON.parse(preferences.getString(getKey(taskId, 'commentFiles')) ?? '[]');
+}
+
+export function writeUnsavedFiles(preferences: KeyValueStore, taskId: string, files: readonly LocalFile[]) {
+  writeEntry(preferences, getKey(taskId, 'commentFiles'), files.length === 0 ? undefined : JSON.stringify(files));
 }
