@@ -11,6 +11,6 @@ test('2. New project opens Upgrade on the free plan with 3 active projects', asy
 
   await getButton(page, 'New project').click();
 
-  await expect(getVisibleText(page, 'You’re using all 3 projects on the free plan.')).toBeVisible();
+  await expect(getVisibleText(page, /^You’re using all 3 projects on the free plan/)).toBeVisible();
   expect(await listActiveProjectNames(user)).toEqual(['Finance', 'Hiring', 'Home']);
 });

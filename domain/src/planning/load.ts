@@ -10,7 +10,11 @@ export function sumTimeNeeded(tasks: readonly Pick<Task, 'timeNeededMin'>[]): nu
 }
 
 /** The calendar's load for each date of `range`: the minutes that `openTasks` and their future occurrences need. */
-export function getDayLoads(openTasks: readonly Task[], range: CalendarRange, zone: ZoneConverter): Map<string, number> {
+export function getDayLoads(
+  openTasks: readonly Task[],
+  range: CalendarRange,
+  zone: ZoneConverter,
+): Map<string, number> {
   const estimatedTasks = openTasks.filter((task) => task.timeNeededMin !== null);
   return new Map(selectCalendarDays(estimatedTasks, range, zone).map(({ date, plannedMin }) => [date, plannedMin]));
 }

@@ -3,7 +3,7 @@ import { ActivityIndicator, StyleSheet } from 'react-native';
 
 import { formatBytes } from '../../format';
 import { useCommit } from '../../hooks/useCommit';
-import { useRecord, useWorkspace } from '../../store/hooks';
+import { useRecord, useUploads, useWorkspace } from '../../store/hooks';
 import { sizes, useTheme } from '../../theme';
 import { IconButton } from '../IconButton';
 import { useOverlay } from '../overlay/useOverlay';
@@ -18,18 +18,26 @@ interface AttachmentTileProps {
 
 export function AttachmentTile({ attachment, task }: AttachmentTileProps) {
   const { id, fileName, mime, sizeBytes, commentId, scopeId } = attachment;
-  const { userId } = useWorkspace();
+  const { userId, reader } = useWorkspace();
+  const uploads = useUploads(commentId);
   const { colors } = useTheme();
   const { showMenu, confirm } = useOverlay();
   const commit = useCommit();
   const { uri, isDownloading, openFile, shareFile } = useAttachmentFile(attachment);
-  const authorId = useRecord('comment', commentId)?.authorId;
+  const comment = useRecord('comment', commentId);
   const ownerId = useRecord('project', scopeId)?.ownerId ?? scopeId;
+
+  function isOnlyContentOfOwnComment(): boolean {
+    if (comment?.authorId !== userId || comment.body !== '' || uploads.length > 0) return false;
+    const taskAttachments = reader.listTaskChildren('attachment', comment.taskId);
+    return !taskAttachments.some((other) => other.commentId === commentId && other.id !== id && !other.deleted);
+  }
 
   async function confirmDeletion() {
     const message = `“${fileName}” will be removed from every device. This can’t be undone.`;
     if (await confirm({ title: 'Delete this file?', message, confirmLabel: 'Delete file', isDestructive: true })) {
-      commit([draftDeletion('attachment', id)]);
+      const commentDrafts = isOnlyContentOfOwnComment() ? [draftDeletion('comment', commentId)] : [];
+      commit([draftDeletion('attachment', id), ...commentDrafts]);
     }
   }
 
@@ -41,7 +49,7 @@ export function AttachmentTile({ attachment, task }: AttachmentTileProps) {
         { label: 'Open', icon: 'open-outline', onPress: openFile },
         { label: 'Share', icon: 'share-outline', onPress: shareFile },
         task !== undefined && { label: 'Go to task', icon: 'checkbox-outline', onPress: task.onOpen },
-        (authorId === userId || ownerId === userId) && {
+        (comment?.authorId === userId || ownerId === userId) && {
           label: 'Delete',
           icon: 'trash-outline',
           isDestructive: true,

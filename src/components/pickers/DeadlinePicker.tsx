@@ -8,13 +8,12 @@ import { IconButton } from '../IconButton';
 import { SettingsRow } from '../SettingsRow';
 import { DateShortcuts } from './DateShortcuts';
 import { MonthGrid } from './MonthGrid';
+import { MORNING_TIME } from './reminderPresets';
 
 interface DeadlinePickerProps {
   deadline: string | null;
   onSelect: (deadline: string | null) => void;
 }
-
-export const MORNING_TIME = '09:00';
 
 /** The next full hour today, or the morning of another day. */
 export function suggestTime(date: string, now: string): string {

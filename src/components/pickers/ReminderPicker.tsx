@@ -60,7 +60,7 @@ export function ReminderPicker({ task, onSelect }: ReminderPickerProps) {
   const [isCustomFormOpen, setIsCustomFormOpen] = useState(false);
   if (isCustomFormOpen) return <CustomReminderForm task={task} onSelect={onSelect} />;
 
-  const presets = listReminderPresets(task.deadline, now);
+  const presets = listReminderPresets(task, now);
   const customReminderAt = presets.some((preset) => preset.reminderAt === task.reminderAt) ? null : task.reminderAt;
   const options: Option[] = [
     { id: 'none', label: 'No reminder', isSelected: task.reminderAt === null, onPress: () => onSelect(null) },
@@ -69,8 +69,6 @@ export function ReminderPicker({ task, onSelect }: ReminderPickerProps) {
       label,
       placeholder: formatDeadline(reminderAt, today),
       isSelected: reminderAt === task.reminderAt,
-      // On a repeating task, a past reminder still applies to the next occurrence.
-      isDisabled: reminderAt <= now && task.repeat === null,
       onPress: () => onSelect(reminderAt),
     })),
     {

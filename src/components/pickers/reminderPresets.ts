@@ -1,7 +1,6 @@
-import { addDaysToDate, deviceZoneConverter, isTimedDeadline } from '@daymark/domain';
+import { addDaysToDate, deviceZoneConverter, isTimedDeadline, type Task } from '@daymark/domain';
 
 import { formatLongDuration } from '../../format';
-import { MORNING_TIME } from './DeadlinePicker';
 
 interface ReminderPreset {
   label: string;
@@ -9,6 +8,7 @@ interface ReminderPreset {
 }
 
 const LEAD_MINUTES = [10, 30, 60];
+export const MORNING_TIME = '09:00';
 const EVENING_TIME = '18:00';
 
 function addMinutes(instant: string, minutes: number): string {
@@ -17,15 +17,19 @@ function addMinutes(instant: string, minutes: number): string {
   return date.toISOString();
 }
 
-export function listReminderPresets(deadline: string | null, now: string): ReminderPreset[] {
-  const createInstant = (date: string, time: string) => deviceZoneConverter.toInstant({ date, time });
-  if (deadline === null) {
-    const tomorrow = addDaysToDate(deviceZoneConverter.toWallClock(now).date, 1);
-    return [
-      { label: 'In 1 hour', reminderAt: addMinutes(now, 60) },
-      { label: 'Tomorrow morning', reminderAt: createInstant(tomorrow, MORNING_TIME) },
-    ];
-  }
+function createInstant(date: string, time: string): string {
+  return deviceZoneConverter.toInstant({ date, time });
+}
+
+function listPresetsAfterNow(now: string): ReminderPreset[] {
+  const tomorrow = addDaysToDate(deviceZoneConverter.toWallClock(now).date, 1);
+  return [
+    { label: 'In 1 hour', reminderAt: addMinutes(now, 60) },
+    { label: 'Tomorrow morning', reminderAt: createInstant(tomorrow, MORNING_TIME) },
+  ];
+}
+
+function listPresetsBeforeDeadline(deadline: string): ReminderPreset[] {
   if (!isTimedDeadline(deadline)) {
     return [
       { label: 'That morning', reminderAt: createInstant(deadline, MORNING_TIME) },
@@ -41,4 +45,17 @@ export function listReminderPresets(deadline: string | null, now: string): Remin
     })),
     { label: '1 day before', reminderAt: createInstant(addDaysToDate(date, -1), time) },
   ];
+}
+
+/**
+ * The presets that can still fire, or those counted from `now` when none can. A repeating task keeps its past
+ * presets, because they apply to the next occurrence.
+ */
+export function listReminderPresets(
+  { deadline, repeat }: Pick<Task, 'deadline' | 'repeat'>,
+  now: string,
+): ReminderPreset[] {
+  const deadlinePresets = deadline === null ? [] : listPresetsBeforeDeadline(deadline);
+  const usablePresets = deadlinePresets.filter(({ reminderAt }) => repeat !== null || reminderAt > now);
+  return usablePresets.length > 0 ? usablePresets : listPresetsAfterNow(now);
 }

@@ -9,10 +9,10 @@ import {
 import { useEffect, useState } from 'react';
 
 import { useTargetProjects } from '../../components/pickers/useTargetProjects';
-import { formatCount } from '../../format';
+import { formatCount, formatDeadline } from '../../format';
 import { useCommit } from '../../hooks/useCommit';
 import { useServices } from '../../services/ServicesContext';
-import { useCategories, useNow, useWorkspace } from '../../store/hooks';
+import { useCategories, useNow, useToday, useWorkspace } from '../../store/hooks';
 import { getReminderDefaults } from '../../store/tasks/reminderDefaults';
 import { NEW_TASK_ID, readUnsavedText, writeUnsavedText } from '../../store/tasks/unsavedText';
 import {
@@ -52,6 +52,7 @@ export function useQuickAdd(params: QuickAddParams | undefined) {
   const projects = useTargetProjects();
   const categories = useCategories();
   const now = useNow();
+  const today = useToday();
   const [timeZone] = useState(() => getLocale().timeZone);
   const [draft, setDraft] = useState(() => {
     const restoredText = readUnsavedText(preferences, NEW_TASK_ID, 'name') ?? '';
@@ -98,6 +99,17 @@ export function useQuickAdd(params: QuickAddParams | undefined) {
     updateDraft({ rejectedPhrases, pickedFields: { ...draft.pickedFields, ...fields } });
   }
 
+  /** "Added to Home · Friday": where to find the tasks, as far as they agree. */
+  function describeAddition(tasks: readonly NewTaskFields[]): string {
+    const [projectId, ...otherProjectIds] = new Set(tasks.map((task) => task.projectId));
+    const [deadline, ...otherDeadlines] = new Set(tasks.map((task) => task.deadline));
+    const projectName = projectId ? workspace.reader.getRecord('project', projectId)?.name : 'Inbox';
+    const subject = tasks.length === 1 ? 'Added' : `${formatCount(tasks.length, 'task')} added`;
+    const projectText = otherProjectIds.length > 0 ? '' : ` to ${projectName}`;
+    const deadlineText = deadline && otherDeadlines.length === 0 ? ` · ${formatDeadline(deadline, today)}` : '';
+    return subject + projectText + deadlineText;
+  }
+
   function saveTasks(tasks: readonly NewTaskFields[]) {
     const error = findError(tasks);
     if (error !== undefined) return setOutcome({ error });
@@ -106,11 +118,8 @@ export function useQuickAdd(params: QuickAddParams | undefined) {
       return;
 
     haptics.playFeedback('success');
-    const [projectId, ...otherProjectIds] = new Set(tasks.map((task) => task.projectId));
-    const projectName = projectId ? workspace.reader.getRecord('project', projectId)?.name : 'Inbox';
-    const subject = tasks.length === 1 ? 'Added' : `${formatCount(tasks.length, 'task')} added`;
     setDraft(createDraft({ projectId: params?.projectId, deadline: params?.deadline }));
-    setOutcome({ confirmation: otherProjectIds.length > 0 ? subject : `${subject} to ${projectName}` });
+    setOutcome({ confirmation: describeAddition(tasks) });
   }
 
   /** The first line is the name, and the rest is the note. */

@@ -86,7 +86,13 @@ export function WeeklyChart({ bars, selectedIndex, onSelect }: WeeklyChartProps)
 }
 
 const styles = StyleSheet.create({
-  chart: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.lg, paddingHorizontal: spacing.sm, paddingVertical: spacing.md },
+  chart: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    rowGap: spacing.lg,
+    paddingHorizontal: spacing.sm,
+    paddingVertical: spacing.md,
+  },
   column: {
     minHeight: MAX_BAR_HEIGHT + 40,
     alignItems: 'center',

@@ -20,7 +20,7 @@ export const PLAN_FEATURES: Record<PaidPlan | 'free', string[]> = {
 };
 
 const REASON_MESSAGES: Record<UpgradeReason, string> = {
-  project_limit: `You’re using all ${freeActiveProjectCount} projects on the free plan.`,
+  project_limit: `You’re using all ${freeActiveProjectCount} projects on the free plan. Upgrade, or archive one to make room.`,
   storage: `The free plan’s ${formatBytes(freeStorageBytes)} has no room for that file.`,
   sharing: 'Working on projects together needs Premium or Team.',
   team: 'Reports, roles and team templates come with Team.',
