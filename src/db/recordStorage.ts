@@ -10,11 +10,13 @@ export type RecordTier = (typeof RECORD_TIERS)[number];
 /** Longer than a day in any time zone, so that Today has its completed tasks in the first frame. */
 const RECENT_COMPLETION_MS = 36 * 3_600_000;
 
+export function isOldCompletion(completedAt: unknown): boolean {
+  return typeof completedAt === 'string' && Date.now() - Date.parse(completedAt) > RECENT_COMPLETION_MS;
+}
+
 export function getRecordTier({ entity, record }: EntityRecord): RecordTier {
   if (entity !== 'task') return 'taskId' in record ? 'details' : 'current';
-  const isOldCompletion =
-    record.completedAt !== null && Date.now() - Date.parse(record.completedAt) > RECENT_COMPLETION_MS;
-  return record.deleted || isOldCompletion ? 'history' : 'current';
+  return record.deleted || isOldCompletion(record.completedAt) ? 'history' : 'current';
 }
 
 function getRecordKey(entity: EntityName, id: string): string {

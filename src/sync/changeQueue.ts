@@ -36,7 +36,7 @@ export class ChangeQueue {
     this.lastIssuedId = database.getState('lastSentChangeId') ?? 0;
   }
 
-  *loadChanges(keys: string[]): SlicedJob {
+  loadChanges(keys: string[]): void {
     const rejectedChanges: RejectedChange[] = [];
     for (const id of Float64Array.from(keys, Number).sort()) {
       const change = readJson<PendingChange | RejectedChange>(this.database.changes, String(id));
@@ -44,7 +44,6 @@ export class ChangeQueue {
       if ('rejectionCode' in change) rejectedChanges.push(change);
       else this.pendingChanges.set(id, change);
       this.lastIssuedId = Math.max(this.lastIssuedId, id);
-      yield;
     }
     this.rejectedChanges = rejectedChanges;
   }

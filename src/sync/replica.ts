@@ -11,9 +11,10 @@ import {
 import { getRecordTier, type RecordTier } from '../db/recordStorage';
 import type { UserDatabase } from '../db/userDatabase';
 import { ChangeQueue, type PendingChange } from './changeQueue';
+import { selectFirstFrameChanges } from './firstFrameChanges';
 import { createLayeredReader, RecordTable } from './recordTable';
 import { type RecordUpdate, RecordView } from './recordView';
-import { runInSlices, type SlicedJob } from './slices';
+import { runInSlices, runToCompletion, type SlicedJob } from './slices';
 
 interface ReplicaOptions {
   database: UserDatabase;
@@ -38,15 +39,19 @@ export class Replica {
     this.queue = new ChangeQueue(options.database);
   }
 
-  /** Loads what the first frame needs. */
+  /** Loads what the first frame needs. No screen can take input yet, so the work is not sliced. */
   async loadCurrentRecords(): Promise<void> {
-    await this.loadTier('current');
-    await this.runJob(this.queue.loadChanges(await this.options.database.changes.listKeys()));
-    for (const { entity, entityId } of this.queue.iteratePending()) {
-      const entry = entity === 'task' && this.options.database.records.findHistoryRecord(entity, entityId);
+    const { records, changes } = this.options.database;
+    const [recordKeys, changeKeys] = await Promise.all([records.listKeys('current'), changes.listKeys()]);
+    runToCompletion(this.readStoredRecords('current', recordKeys));
+    this.queue.loadChanges(changeKeys);
+    const firstFrameChanges = selectFirstFrameChanges(Array.from(this.queue.iteratePending()));
+    for (const { entity, entityId } of firstFrameChanges) {
+      const entry = entity === 'task' && records.findHistoryRecord(entity, entityId);
       if (entry) this.addStoredRecord(entry);
     }
-    await this.runJob(this.replayPendingChanges());
+    runToCompletion(this.replayPendingChanges(firstFrameChanges));
+    this.publishUpdates();
   }
 
   /** Must finish before the first pull is applied. */
@@ -76,6 +81,7 @@ export class Replica {
     return {
       userId: this.options.userId,
       accountId: this.options.accountId,
+      hasParsedPayloads: true,
       getRecord: (entity, id) => reader.getRecord(entity, id),
       listTaskChildren: (entity, taskId) => reader.listTaskChildren(entity, taskId),
       getZoneConverter: () => deviceZoneConverter,
@@ -107,10 +113,10 @@ export class Replica {
   }
 
   /** Rebuilds the overlay after the server's records changed or changes left the queue. An edit never needs this. */
-  *replayPendingChanges(): SlicedJob {
+  *replayPendingChanges(changes?: readonly PendingChange[]): SlicedJob {
     const nextOverlay = new RecordTable();
     const context = this.createChangeContext(createLayeredReader(nextOverlay, this.serverRecords));
-    for (const change of this.queue.iteratePending()) {
+    for (const change of changes ?? this.queue.iteratePending()) {
       try {
         nextOverlay.setEntries(applyChange(change, context));
       } catch (error) {

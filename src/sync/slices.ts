@@ -1,4 +1,5 @@
-const SLICE_DURATION_MS = 10;
+/** Short, because a garbage collection or the parsing of a page can fall into the same turn of the event loop. */
+const SLICE_DURATION_MS = 5;
 
 /** Long synchronous work. It may be interrupted at each `yield`. */
 export type SlicedJob = Generator<void, void, void>;
@@ -17,4 +18,8 @@ export async function runInSlices(job: SlicedJob, signal: AbortSignal, onSliceEn
     await new Promise((resolve) => setTimeout(resolve, 0));
   }
   throw new Error('the job was aborted before its last slice');
+}
+
+export function runToCompletion(job: SlicedJob): void {
+  while (!job.next().done);
 }

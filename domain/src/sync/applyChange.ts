@@ -18,13 +18,13 @@ import {
 } from './preconditions';
 
 function reduceUser(change: Change, context: ChangeContext): User {
-  const patch = parsePatch(ENTITIES.user.patchSchema, change);
+  const patch = parsePatch(ENTITIES.user.patchSchema, change, context);
   if (patch.timeZone !== undefined) requireZoneConverter(context, patch.timeZone);
   return mergePatch<User>(requireRecord(context, 'user', change.entityId), patch, change.createdAt);
 }
 
 function reduceProject(change: Change, context: ChangeContext): Project {
-  const patch = parsePatch(ENTITIES.project.patchSchema, change);
+  const patch = parsePatch(ENTITIES.project.patchSchema, change, context);
   const existing = findTargetRecord(context, 'project', change);
   if (existing) return mergePatch<Project>(existing, patch, change.createdAt);
   return {
@@ -48,7 +48,7 @@ function reduceProject(change: Change, context: ChangeContext): Project {
 }
 
 function reduceTag(entity: 'category' | 'label', change: Change, context: ChangeContext): Tag {
-  const patch = parsePatch(ENTITIES[entity].patchSchema, change);
+  const patch = parsePatch(ENTITIES[entity].patchSchema, change, context);
   const existing = findTargetRecord(context, entity, change);
   if (existing) return mergePatch<Tag>(existing, patch, change.createdAt);
   return {
@@ -65,7 +65,7 @@ function reduceTemplate(change: Change, context: ChangeContext): Template {
   if (change.op === 'upsert' && !z.validate(ENTITIES.template.patchSchema, change.payload)) {
     throw new ChangeRejection('invalid', 'payload does not match the template schema');
   }
-  const patch = parsePatch(ENTITIES.template.patchSchema, change);
+  const patch = parsePatch(ENTITIES.template.patchSchema, change, context);
   const existing = findTargetRecord(context, 'template', change);
   const template = existing
     ? mergePatch<Template>(existing, patch, change.createdAt)
@@ -88,7 +88,7 @@ function getParentTaskScopeId(taskId: string, context: ChangeContext): string {
 }
 
 function reduceChecklistItem(change: Change, context: ChangeContext): ChecklistItem {
-  const { taskId: patchTaskId, ...patch } = parsePatch(ENTITIES.checklistItem.patchSchema, change);
+  const { taskId: patchTaskId, ...patch } = parsePatch(ENTITIES.checklistItem.patchSchema, change, context);
   const existing = findTargetRecord(context, 'checklistItem', change);
   if (existing) return mergePatch<ChecklistItem>(existing, patch, change.createdAt);
   const taskId = requireField(patchTaskId, 'taskId');
@@ -104,7 +104,7 @@ function reduceChecklistItem(change: Change, context: ChangeContext): ChecklistI
 
 /** A comment is inserted once; after that only `deleted` changes. */
 function reduceComment(change: Change, context: ChangeContext): Comment {
-  const patch = parsePatch(ENTITIES.comment.patchSchema, change);
+  const patch = parsePatch(ENTITIES.comment.patchSchema, change, context);
   const existing = findTargetRecord(context, 'comment', change);
   if (existing) return mergePatch<Comment>(existing, { deleted: patch.deleted }, change.createdAt);
   const taskId = requireField(patch.taskId, 'taskId');
@@ -118,7 +118,7 @@ function reduceComment(change: Change, context: ChangeContext): Comment {
 
 /** A deletion always wins: the upload's time is the server's, which a phone's clock may trail. */
 function reduceAttachment(change: Change, context: ChangeContext): Attachment {
-  const patch = parsePatch(ENTITIES.attachment.patchSchema, change);
+  const patch = parsePatch(ENTITIES.attachment.patchSchema, change, context);
   return {
     ...mergePatch<Attachment>(requireRecord(context, 'attachment', change.entityId), patch, change.createdAt),
     ...patch,

@@ -76,7 +76,7 @@ function moveChildrenToTaskScope(task: Task, context: ChangeContext): EntityReco
 }
 
 export function applyTaskChange(change: Change, context: ChangeContext): EntityRecord[] {
-  const { hasTime: _hasTime, ...patch } = parsePatch(ENTITIES.task.patchSchema, change);
+  const { hasTime: _hasTime, ...patch } = parsePatch(ENTITIES.task.patchSchema, change, context);
   const existing = findTargetRecord(context, 'task', change);
   const previous =
     existing ?? createDefaultTask(change.entityId, requireField(patch.name, 'name'), context.userId, change.createdAt);

@@ -65,6 +65,8 @@ export interface RecordReader {
 export interface ChangeContext extends RecordReader {
   userId: string;
   accountId: string;
+  /** True when every payload came from `parseChangeDraft`. Validation is half of a change's cost, so it is not repeated. */
+  hasParsedPayloads?: boolean;
   /** `undefined` for an unknown IANA name. */
   getZoneConverter(timeZone: string): ZoneConverter | undefined;
 }

@@ -1,8 +1,8 @@
 import type { z } from 'zod';
 
 import type { ZoneConverter } from '../dates/zoneConverter';
-import type { EntityName, RecordsByEntity } from '../records/entities';
-import { type Change, type ChangeContext, ChangeRejection, type RecordReader } from './change';
+import { ENTITIES, type EntityName, type RecordsByEntity } from '../records/entities';
+import { type Change, type ChangeContext, type ChangeDraft, ChangeRejection, type RecordReader } from './change';
 
 // Each function returns a value that a reducer needs, or throws the ChangeRejection for its absence.
 
@@ -15,15 +15,24 @@ function omitUndefinedFields(payload: Change['payload']): Change['payload'] {
   return Object.fromEntries(Object.entries(payload).filter(([, value]) => value !== undefined));
 }
 
-export function parsePatch<Patch>(patchSchema: z.ZodType<Patch>, change: Change): Patch {
-  const result = patchSchema.safeParse(
-    change.op === 'delete' ? { deleted: true } : omitUndefinedFields(change.payload),
-  );
+function parsePayload<Patch>(patchSchema: z.ZodType<Patch>, payload: Change['payload']): Patch {
+  const result = patchSchema.safeParse(omitUndefinedFields(payload));
   if (result.success) return result.data;
   const problems = result.error.issues
     .slice(0, 3)
     .map((issue) => `${['payload', ...issue.path].join('.')}: ${issue.message}`);
   throw new ChangeRejection('invalid', problems.join('; ').slice(0, MAX_MESSAGE_LENGTH));
+}
+
+export function parsePatch<Patch>(patchSchema: z.ZodType<Patch>, change: Change, context: ChangeContext): Patch {
+  if (change.op === 'delete') return parsePayload(patchSchema, { deleted: true });
+  return context.hasParsedPayloads ? (change.payload as Patch) : parsePayload(patchSchema, change.payload);
+}
+
+/** `draft` with its payload validated and normalised. */
+export function parseChangeDraft(draft: ChangeDraft): ChangeDraft {
+  if (draft.op === 'delete') return draft;
+  return { ...draft, payload: parsePayload<Change['payload']>(ENTITIES[draft.entity].patchSchema, draft.payload) };
 }
 
 export function requireField<Value>(value: Value | undefined, field: string): Value {

@@ -174,6 +174,29 @@ describe('launch', () => {
     expect(device.listOpenTaskNames()).toEqual(['Old', 'Open']);
   });
 
+  it('defers unsent imported history, except a task that was edited since', async () => {
+    const { device } = await openMemoryDevice();
+    const listLoadedNames = () => Array.from(device.workspace.reader.iterateRecords('task'), ({ name }) => name);
+    device.editTask(device.createTask('Reopened', { completedAt: LONG_AGO }), { completedAt: null });
+    device.createTask('Old', { completedAt: LONG_AGO });
+
+    await device.restart();
+    const firstNames = listLoadedNames();
+    await device.workspace.loadHistory();
+
+    expect(firstNames).toEqual(['Reopened']);
+    expect(listLoadedNames()).toEqual(['Reopened', 'Old']);
+  });
+
+  it('shows an unsent change in its normalised form', async () => {
+    const { device } = await openMemoryDevice();
+    device.createTask('  Call supplier ');
+
+    await device.restart();
+
+    expect(device.listOpenTaskNames()).toEqual(['Call supplier']);
+  });
+
   it('discards the records of another schema version and keeps the queue', async () => {
     const { device, server } = await openMemoryDevice();
     server.writeRecords([{ entity: 'project', record: buildProject() }]);

@@ -4,6 +4,7 @@ import {
   type ChangeDraft,
   draftDeletion,
   type EntityRecord,
+  parseChangeDraft,
   type RecordReader,
 } from '@daymark/domain';
 
@@ -19,12 +20,6 @@ export interface PreparedChanges {
 
 /** `applyChange` clears these task fields as a consequence of others, so an undo restores them too. */
 const DEPENDENT_FIELDS = ['assigneeId', 'repeat'];
-
-/** JSON has no `undefined`, so this keeps the displayed change equal to the stored and pushed one. */
-function omitUndefinedFields(draft: ChangeDraft): ChangeDraft {
-  const fields = Object.entries(draft.payload).filter(([, value]) => value !== undefined);
-  return { ...draft, payload: Object.fromEntries(fields) };
-}
 
 function describeSubject({ entity, record }: EntityRecord, reader: RecordReader): ChangeSubject {
   const task = entity === 'task' ? record : 'taskId' in record ? reader.getRecord('task', record.taskId) : undefined;
@@ -65,7 +60,7 @@ export function prepareChanges(replica: Replica, drafts: readonly ChangeDraft[],
   const applyDraft = reader.getRecord('account', context.accountId) ? applyAuthorizedChange : applyChange;
 
   const prepared: PreparedChanges = { changes: [], writes: [], undoDrafts: [] };
-  for (const draft of drafts.map(omitUndefinedFields)) {
+  for (const draft of drafts.map(parseChangeDraft)) {
     const previous = reader.getRecord(draft.entity, draft.entityId);
     // An edit must beat the value that the user saw, even if this phone's clock is behind.
     const change = { ...draft, createdAt: previous && previous.updatedAt > now ? previous.updatedAt : now };
