@@ -53,6 +53,11 @@ CREATE TABLE "rate_limits" (
 	"expire" bigint
 );
 --> statement-breakpoint
+CREATE TABLE "job_runners" (
+	"id" text PRIMARY KEY NOT NULL,
+	"heartbeat_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "push_tokens" (
 	"session_id" uuid PRIMARY KEY NOT NULL,
 	"token" text NOT NULL
@@ -169,5 +174,6 @@ CREATE INDEX "records_task_id_index" ON "records" USING btree ("task_id") WHERE 
 CREATE INDEX "records_deleted_at_index" ON "records" USING btree ("deleted_at") WHERE deleted_at is not null;--> statement-breakpoint
 CREATE INDEX "records_scope_id_entity_index" ON "records" USING btree ("scope_id","entity") WHERE entity <> 'task';--> statement-breakpoint
 CREATE INDEX "records_project_id_completed_at_index" ON "records" USING btree ("project_id","completed_at") WHERE project_id is not null and deleted_at is null;--> statement-breakpoint
+CREATE INDEX "records_comment_author_index" ON "records" USING btree ((data ->> 'authorId')) WHERE entity = 'comment';--> statement-breakpoint
 CREATE INDEX "removals_scope_id_version_index" ON "removals" USING btree ("scope_id","version");--> statement-breakpoint
 CREATE INDEX "scope_members_scope_id_index" ON "scope_members" USING btree ("scope_id");

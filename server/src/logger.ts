@@ -2,14 +2,20 @@ import { pino, type DestinationStream, type Logger } from 'pino';
 
 import type { Config } from './config';
 
-/** Database errors quote query parameters and rows, which hold users' text, so only their code and frames are logged. */
+/** The query builder's errors quote their parameters, which hold users' text. */
+export function getLoggableMessage(error: unknown): string {
+  if (!(error instanceof Error)) return String(error);
+  return 'params' in error ? 'Query failed' : error.message;
+}
+
+/** Omits every other property, because database errors also quote rows. */
 function serializeError(error: unknown): Record<string, unknown> {
   if (!(error instanceof Error)) return { message: String(error) };
   return {
     type: error.constructor.name,
-    message: 'params' in error ? 'Query failed' : error.message,
+    message: getLoggableMessage(error),
     code: 'code' in error ? error.code : undefined,
-    stack: error.stack?.split(error.message).at(-1),
+    stack: error.stack?.replace(error.message, ''),
     cause: error.cause === undefined ? undefined : serializeError(error.cause),
   };
 }

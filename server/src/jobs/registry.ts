@@ -8,6 +8,7 @@ import { syncJobs } from '../sync/jobs';
 import { teamJobs } from '../team/jobs';
 import { watchJobs } from '../watch/jobs';
 import type { Job } from './defineJob';
+import { deleteFailedJobsJob } from './deleteFailedJobs';
 
 export const jobs: Job[] = [
   ...accountJobs,
@@ -19,4 +20,5 @@ export const jobs: Job[] = [
   ...syncJobs,
   ...teamJobs,
   ...watchJobs,
+  deleteFailedJobsJob,
 ];

@@ -1,8 +1,11 @@
+import { EventEmitter } from 'node:events';
 import { setTimeout as sleep } from 'node:timers/promises';
 
-import { Logger, parseCronItems, run, type Runner, type RunnerOptions } from 'graphile-worker';
+import { Logger, parseCronItems, run, type Runner, type RunnerOptions, type WorkerEvents } from 'graphile-worker';
 
 import type { Dependencies } from '../dependencies';
+import { getLoggableMessage } from '../logger';
+import { startHeartbeat } from './heartbeat';
 import { jobs } from './registry';
 
 const JOB_CONCURRENCY = 2;
@@ -13,7 +16,6 @@ export function createRunnerOptions(dependencies: Dependencies): RunnerOptions {
   return {
     pgPool: pool,
     noHandleSignals: true,
-    // The library's messages can quote a payload, so a job's failure is logged below through the error serialiser.
     logger: new Logger(() => (_level, message) => logger.debug(message)),
     taskList: Object.fromEntries(
       jobs.map((job) => [
@@ -23,7 +25,8 @@ export function createRunnerOptions(dependencies: Dependencies): RunnerOptions {
             await job.run(job.payloadSchema?.parse(payload), dependencies);
           } catch (error) {
             logger.error({ err: error, job: job.name }, 'Job failed');
-            throw error;
+            // The library logs this message and stores it with the job.
+            throw new Error(getLoggableMessage(error), { cause: error });
           }
         },
       ]),
@@ -33,8 +36,14 @@ export function createRunnerOptions(dependencies: Dependencies): RunnerOptions {
 
 function startRunner(dependencies: Dependencies): Promise<Runner> {
   const cronItems = jobs.flatMap(({ name, schedule }) => (schedule ? [{ task: name, match: schedule }] : []));
+  const events: WorkerEvents = new EventEmitter();
+  events.once('pool:create', ({ workerPool }) => {
+    const stopHeartbeat = startHeartbeat(dependencies, workerPool.id);
+    workerPool.promise.then(stopHeartbeat, stopHeartbeat);
+  });
   return run({
     ...createRunnerOptions(dependencies),
+    events,
     concurrency: JOB_CONCURRENCY,
     parsedCronItems: parseCronItems(cronItems),
     // Unbatched, a failure to record a job's result is an unhandled rejection. Batched, it stops only the runner.

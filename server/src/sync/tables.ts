@@ -73,6 +73,10 @@ export const records = pgTable(
     index()
       .on(table.projectId, table.completedAt)
       .where(sql`project_id is not null and deleted_at is null`),
+    // Account deletion finds the user's comments in projects that they have left.
+    index('records_comment_author_index')
+      .on(sql`(data ->> 'authorId')`)
+      .where(sql`entity = 'comment'`),
   ],
 );
 
