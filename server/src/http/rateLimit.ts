@@ -37,11 +37,10 @@ export async function consumeRateLimit(dependencies: Dependencies, limit: RateLi
   }
 }
 
-export async function resetRateLimit(dependencies: Dependencies, limit: RateLimit, key: string): Promise<void> {
-  await createLimiter(dependencies, limit).delete(hashSecret(key));
-}
-
-/** Counts before `attempt` runs, so that parallel guesses cannot pass the limit, and clears the count on success. */
+/**
+ * Counts before `attempt` runs, so that parallel guesses cannot pass the limit. A success takes back only its own
+ * count: clearing all would give unlimited guesses to a user who pairs a watch of their own in between.
+ */
 export async function limitFailedAttempts<Result>(
   dependencies: Dependencies,
   name: string,
@@ -51,7 +50,7 @@ export async function limitFailedAttempts<Result>(
   const limit = { name, maxCount: 10, windowSeconds: 15 * 60 };
   await consumeRateLimit(dependencies, limit, key);
   const result = await attempt();
-  await resetRateLimit(dependencies, limit, key);
+  await createLimiter(dependencies, limit).reward(hashSecret(key));
   return result;
 }
 

@@ -51,6 +51,16 @@ describe('pairing', () => {
     expect((await enterWrongCode()).status).toBe(429);
   });
 
+  it('still counts the wrong codes after a right one', async () => {
+    const user = await registerUser(server);
+    const enterCode = (code: string) => user.api.post('/watch/devices').send({ code });
+    await Promise.all(Array.from({ length: 9 }, () => enterCode('000000')));
+    await enterCode((await startPairing()).code).expect(201);
+    await enterCode('000000').expect(404);
+
+    expect((await enterCode('000000')).status).toBe(429);
+  });
+
   it('limits the token to the watch routes', async () => {
     const { watchApi } = await pairWatch();
 
