@@ -1,8 +1,9 @@
+import { draftDeletion } from '@daymark/domain';
 import { describe, expect, it } from 'vitest';
 
 import { countStoredFiles, createComment, uploadFile } from '../../test/support/files';
 import { setUserPlan } from '../../test/support/plans';
-import { addProjectMember, createProject, createTask, pullRecords } from '../../test/support/sync';
+import { addProjectMember, createProject, createTask, pullRecords, pushDrafts } from '../../test/support/sync';
 import { setUpTestServer } from '../../test/support/testServer';
 import { getAccount, logIn, registerUser } from '../../test/support/users';
 import { readRecord } from '../sync/readRecords';
@@ -33,6 +34,16 @@ describe('GET /account', () => {
     await createTask(user, { note: 'a'.repeat(10_000) });
 
     expect((await getAccount(user)).storageBytes).toBeGreaterThan(10_000);
+  });
+
+  it('counts only the files of a deleted project', async () => {
+    const user = await registerUser(server);
+    const projectId = await createProject(user);
+    await uploadFile(user, await createComment(user, projectId), { content: Buffer.alloc(700) }).expect(201);
+
+    await pushDrafts(user, draftDeletion('project', projectId));
+
+    expect((await getAccount(user)).storageBytes).toBe(700);
   });
 });
 
@@ -91,12 +102,13 @@ describe('DELETE /account', () => {
 
   it('deletes the user’s files', async () => {
     const user = await registerUser(server);
+    const fileCount = await countStoredFiles(server);
     await uploadFile(user, await createComment(user, await createProject(user))).expect(201);
 
     await user.api.delete('/account').expect(204);
     await server.runDueJobs();
 
-    expect(await countStoredFiles(server)).toBe(0);
+    expect(await countStoredFiles(server)).toBe(fileCount);
   });
 
   it('takes the owned projects from their members', async () => {

@@ -1,5 +1,6 @@
 import type { Account } from '@daymark/domain';
 import { and, eq, isNull, notInArray, sql } from 'drizzle-orm';
+import { alias } from 'drizzle-orm/pg-core';
 import { z } from 'zod';
 
 import type { Database } from '../database/connection';
@@ -13,15 +14,18 @@ import { getPlanFields } from './publishAccount';
 /**
  * The files and text in the scopes that `ownerId` owns. It is summed on demand, so a push maintains no counter.
  * A file counts until it is deleted itself or purged with its task, because restoring the task brings it back.
+ * A deleted project's text does not count, because the user has no other way to free it.
  */
 export async function measureStorageBytes({ db }: { db: Database }, ownerId: string): Promise<number> {
+  const projects = alias(records, 'projects');
   const [usage] = await db
     .select({
       storageBytes: sql`coalesce(sum(
         CASE WHEN ${records.entity} = 'attachment' THEN (${records.data} ->> 'sizeBytes')::integer
-        ELSE ${records.byteCount} END), 0)`.mapWith(Number),
+        WHEN ${projects.deletedAt} IS NULL THEN ${records.byteCount} END), 0)`.mapWith(Number),
     })
     .from(scopeMembers)
+    .leftJoin(projects, eq(projects.id, scopeMembers.scopeId))
     .innerJoin(records, eq(records.scopeId, scopeMembers.scopeId))
     .where(
       and(

@@ -155,6 +155,15 @@ describe('the storage limit', () => {
     expect((await uploadBytes(5_000_000)).status).toBe(201);
   });
 
+  it('has room as soon as a deleted task’s file is deleted', async () => {
+    const { user, attachment } = await registerNearlyFullUser();
+    await pushDrafts(user, draftDeletion('task', attachment.taskId));
+
+    await pushDrafts(user, draftDeletion('attachment', attachment.id));
+
+    expect((await uploadFile(user, await createComment(user), { content: Buffer.alloc(5_000_000) })).status).toBe(201);
+  });
+
   it('counts a member’s upload against the project’s owner', async () => {
     const [owner, member] = await Promise.all([registerUser(server), registerUser(server)]);
     const projectId = await createProject(owner);
