@@ -2,6 +2,7 @@ import { draftEdit } from '@daymark/domain';
 import { describe, expect, it } from 'vitest';
 
 import { setUserPlan } from '../../test/support/plans';
+import { createTeam } from '../../test/support/sharing';
 import { pullRecords, pushDrafts } from '../../test/support/sync';
 import { setUpTestServer } from '../../test/support/testServer';
 import { getAccount, registerUser, type TestUser } from '../../test/support/users';
@@ -57,6 +58,15 @@ describe('receipts', () => {
     expect((await getAccount(user)).plan).toBe('team');
     await server.setTime('2027-03-01T00:00:00Z');
     expect((await getAccount(user)).plan).toBe('free');
+  });
+
+  it.each(['owner', 'member'] as const)('keeps an invoiced team’s %s in it after an ended receipt', async (role) => {
+    const team = await createTeam(server);
+    const ended = { plan: 'team', seats: 10, status: 'canceled', paidUntil: '2026-12-01T00:00:00.000Z' } as const;
+
+    await sendReceipt(team[role], issueReceipt(team[role], ended)).expect(204);
+
+    expect(await getAccount(team[role])).toMatchObject({ plan: 'team', team: { ownerId: team.owner.id } });
   });
 
   it('reports the subscription’s status', async () => {

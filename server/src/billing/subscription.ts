@@ -27,6 +27,10 @@ const NO_SUBSCRIPTION: Subscription = {
 /** A phone derives the plan from its estimate of this clock, and must see an ended trial as ended at once. */
 const PHONE_CLOCK_LAG_MS = 5 * MINUTE_MS;
 
+function hasEnded({ subscriptionStatus, paidUntil }: Subscription, now: string): boolean {
+  return subscriptionStatus === 'canceled' && (paidUntil === null || paidUntil <= now);
+}
+
 /** The only function that changes an account's plan. */
 async function setSubscription(transaction: Transaction, accountId: string, subscription: Subscription): Promise<void> {
   const account = requireExisting(await lockRecord(transaction, 'account', accountId));
@@ -36,7 +40,8 @@ async function setSubscription(transaction: Transaction, accountId: string, subs
     .update(accounts)
     .set({ ...subscription, seats: isTeamPlan ? subscription.seats : 1 })
     .where(eq(accounts.id, accountId));
-  if (isTeamPlan && account.team?.id !== accountId) await openTeam(transaction, account);
+  const isOpeningTeam = isTeamPlan && account.team?.id !== accountId && !hasEnded(subscription, transaction.now);
+  if (isOpeningTeam) await openTeam(transaction, account);
   await publishAccount(transaction, accountId);
 }
 
@@ -70,13 +75,18 @@ export async function applyReceipt(dependencies: Dependencies, accountId: string
   if (verified?.accountId !== accountId) {
     throw new ApiError(402, 'invalid_receipt', 'receipt is not a subscription of this account');
   }
-  await runInTransaction(dependencies, (transaction) =>
-    setSubscription(transaction, accountId, {
-      subscriptionPlan: verified.plan,
-      subscriptionStatus: verified.status,
-      billingPeriod: verified.period,
-      paidUntil: verified.paidUntil,
-      seats: verified.seats,
-    }),
-  );
+  const subscription: Subscription = {
+    subscriptionPlan: verified.plan,
+    subscriptionStatus: verified.status,
+    billingPeriod: verified.period,
+    paidUntil: verified.paidUntil,
+    seats: verified.seats,
+  };
+  await runInTransaction(dependencies, async (transaction) => {
+    const account = requireExisting(await lockRecord(transaction, 'account', accountId));
+    const isInvoiced = account.subscriptionStatus === 'active' && account.billingPeriod === 'none';
+    // Restoring purchases also sends the receipt of a subscription that ended before the invoiced plan began.
+    if (isInvoiced && hasEnded(subscription, transaction.now)) return;
+    await setSubscription(transaction, accountId, subscription);
+  });
 }
