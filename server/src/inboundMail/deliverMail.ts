@@ -10,7 +10,7 @@ import { runInTransaction, type Transaction } from '../database/transaction';
 import type { Dependencies } from '../dependencies';
 import { attachFile, measureAvailableBytes } from '../files/attachFile';
 import { sanitizeFileName } from '../files/fileName';
-import { type StagedFile, stageFile } from '../files/stagedFile';
+import { discardStagedFile, type StagedFile, stageFile } from '../files/stagedFile';
 import { applyChangesAsUser } from '../sync/applyChanges';
 import { readRecord } from '../sync/readRecords';
 import { lockScopes } from '../sync/scopes';
@@ -57,10 +57,12 @@ async function selectFilesWithinQuota(transaction: Transaction, { accountId }: R
   return selectedFiles;
 }
 
-/** Creates the Inbox task and its attachments in one transaction. A staged file that is not attached expires. */
+/** Creates the Inbox task and its attachments in one transaction. After a failure, the staged files expire. */
 export async function deliverMail(dependencies: Dependencies, recipient: Recipient, mail: InboundMail): Promise<void> {
   const { userId } = recipient;
   const taskId = createTaskId(recipient, mail);
+  if (await readRecord(dependencies, 'task', taskId)) return;
+
   const files: StagedMailFile[] = [];
   for (const { fileName, mime, content } of listTaskFiles(mail)) {
     files.push({
@@ -70,12 +72,14 @@ export async function deliverMail(dependencies: Dependencies, recipient: Recipie
     });
   }
 
-  await runInTransaction(dependencies, async (transaction) => {
+  const unusedFiles = await runInTransaction(dependencies, async (transaction) => {
     await lockScopes(transaction, [userId]);
-    if (await readRecord(transaction, 'task', taskId)) return;
+    // A concurrent delivery of the same message may have committed since the first check.
+    if (await readRecord(transaction, 'task', taskId)) return files;
 
     const attachedFiles = await selectFilesWithinQuota(transaction, recipient, files);
-    const omittedFileNames = files.filter((file) => !attachedFiles.includes(file)).map((file) => file.fileName);
+    const omittedFiles = files.filter((file) => !attachedFiles.includes(file));
+    const omittedFileNames = omittedFiles.map((file) => file.fileName);
     const commentId = randomUUID();
     await applyChangesAsUser(transaction, recipient, [
       draftCreation('task', taskId, {
@@ -88,5 +92,8 @@ export async function deliverMail(dependencies: Dependencies, recipient: Recipie
     for (const file of attachedFiles) {
       await attachFile(transaction, { ...file, userId, commentId, attachmentId: randomUUID() });
     }
+    return omittedFiles;
   });
+  // The task is committed, so a failed deletion must not fail the delivery. That file expires instead.
+  await Promise.allSettled(unusedFiles.map(({ stagedFile }) => discardStagedFile(dependencies, stagedFile)));
 }

@@ -1,5 +1,6 @@
-import { convert as convertHtmlToText } from 'html-to-text';
 import { type Attachment, simpleParser } from 'mailparser';
+
+import { convertHtmlToText } from './htmlToText';
 
 export interface MailFile {
   fileName: string;
@@ -12,24 +13,13 @@ export interface InboundMail {
   sender: string;
   subject: string;
   body: string;
+  /** The original of an HTML body of which `body` holds only a part. */
+  unconvertedHtml: string | undefined;
   files: MailFile[];
 }
 
 /** Other renderings of the body, which mailparser reports as attachments. */
 const BODY_ALTERNATIVE_TYPES = ['text/watch-html', 'text/x-amp-html'];
-
-const HTML_TO_TEXT_OPTIONS = {
-  wordwrap: false as const,
-  // Deeper nesting would overflow the stack.
-  limits: { maxDepth: 200 },
-  selectors: [
-    { selector: 'img', format: 'skip' },
-    { selector: 'a', options: { hideLinkHrefIfSameAsText: true } },
-    ...['h1', 'h2', 'h3', 'h4', 'h5', 'h6'].map((selector) => ({ selector, options: { uppercase: false } })),
-    // Without these, the text of neighbouring cells runs together.
-    ...['td', 'th'].map((selector) => ({ selector, format: 'block' })),
-  ],
-};
 
 /** Removes NUL and lone surrogates, which PostgreSQL cannot store. */
 function toStorableText(text: string): string {
@@ -48,12 +38,14 @@ export async function parseMail(source: Buffer, envelopeSender: string): Promise
     skipImageLinks: true,
     keepCidLinks: true,
   });
-  const body = mail.text?.trim() || convertHtmlToText(mail.html || '', HTML_TO_TEXT_OPTIONS);
+  const html = mail.html || '';
+  const body = mail.text?.trim() ? { text: mail.text, isComplete: true } : convertHtmlToText(html);
   return {
     messageId: mail.messageId,
     sender: toStorableText(mail.from?.value[0]?.address || envelopeSender),
     subject: toStorableText(mail.subject ?? ''),
-    body: toStorableText(body),
+    body: toStorableText(body.text),
+    unconvertedHtml: body.isComplete ? undefined : html,
     files: mail.attachments.filter(({ contentType }) => !BODY_ALTERNATIVE_TYPES.includes(contentType)).map(toMailFile),
   };
 }

@@ -1,7 +1,11 @@
 import { randomUUID } from 'node:crypto';
+import { once } from 'node:events';
+import { connect } from 'node:net';
+import { createInterface } from 'node:readline';
 
 import { describe, expect, it, onTestFinished } from 'vitest';
 
+import { countStoredFiles } from '../../test/support/files';
 import { setUserPlan } from '../../test/support/plans';
 import { sendInboundMail } from '../../test/support/smtp';
 import { createRecord, createTask, pullRecords } from '../../test/support/sync';
@@ -44,6 +48,11 @@ describe('the task', () => {
       { note: '12\n\n34' },
     ],
     [
+      'writes each link’s address once',
+      { subject: 'Links', html: '<a href="https://a.example">Order</a> <a href="https://b.example">https://b.example</a>' },
+      { note: 'Order [https://a.example] https://b.example' },
+    ],
+    [
       'keeps a long subject whole in the note',
       { subject: 'é'.repeat(501) },
       { name: 'é'.repeat(500), note: 'é'.repeat(501) },
@@ -59,6 +68,23 @@ describe('the task', () => {
     await sendMail({ ...message, to: user.emailInAddress });
 
     expect((await pullRecords(user)).tasks).toHaveLength(1);
+  });
+
+  it('is not created when the sender disconnects before the end of the message', async () => {
+    const user = await registerUser(server);
+    const receiver = await startMailReceiver(server.dependencies);
+    const socket = connect(receiver.port, '127.0.0.1');
+    const replies = createInterface(socket)[Symbol.asyncIterator]();
+    await replies.next();
+    for (const command of ['HELO test', 'MAIL FROM:<sam@example.com>', `RCPT TO:<${user.emailInAddress}>`, 'DATA']) {
+      socket.write(`${command}\r\n`);
+      await replies.next();
+    }
+
+    await once(socket.end('Subject: Call supplier\r\n\r\nHalf a mes'), 'close');
+    await receiver.close();
+
+    expect((await pullRecords(user)).tasks).toEqual([]);
   });
 });
 
@@ -86,6 +112,26 @@ describe('files', () => {
     const { attachments } = await deliverToNewUser({ subject: 'Log', text: 'a'.repeat(20_001) });
 
     expect(attachments).toMatchObject([{ fileName: 'Full message.txt', sizeBytes: 20_001 }]);
+  });
+
+  it.each([
+    ['too many tags', `<p>Start</p>${'<p>a</p>\n'.repeat(20_000)}`],
+    ['too deep nesting', `<p>Start</p>${'<div>'.repeat(300)}End`],
+  ])('include the original of an HTML body with %s', async (_problem, html) => {
+    expect(await deliverToNewUser({ subject: 'Report', html })).toMatchObject({
+      tasks: [{ note: expect.stringMatching(/^Start/) }],
+      attachments: [{ fileName: 'Full message.html' }],
+    });
+  });
+
+  it('are not stored again when the sender retries', async () => {
+    const message = { ...htmlMail, messageId: '<quote@example.com>' };
+    const { user } = await deliverToNewUser(message);
+    const fileCount = await countStoredFiles(server);
+
+    await sendMail({ ...message, to: user.emailInAddress });
+
+    expect(await countStoredFiles(server)).toBe(fileCount);
   });
 
   it('are named in the note when they would pass the storage limit', async () => {

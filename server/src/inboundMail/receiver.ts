@@ -1,11 +1,9 @@
-import { once } from 'node:events';
-import type { AddressInfo } from 'node:net';
-
 import { SMTPServer, type SMTPServerDataStream, type SMTPServerSession } from 'smtp-server';
 
 import type { Dependencies } from '../dependencies';
 import { ApiError } from '../http/errors';
 import { consumeRateLimit } from '../http/rateLimit';
+import { waitUntilListening } from '../waitUntilListening';
 import { deliverMail, findRecipient } from './deliverMail';
 import { parseMail } from './parseMail';
 
@@ -38,8 +36,13 @@ async function acceptRecipient(dependencies: Dependencies, address: string): Pro
 /** SMTP allows a reply only after the whole message, so an oversized one is read to its end and discarded. */
 async function readMessage(stream: SMTPServerDataStream): Promise<Buffer> {
   const chunks: Buffer[] = [];
-  for await (const chunk of stream) {
-    if (stream.byteLength <= MAX_MAIL_BYTES) chunks.push(chunk as Buffer);
+  try {
+    for await (const chunk of stream) {
+      if (stream.byteLength <= MAX_MAIL_BYTES) chunks.push(chunk as Buffer);
+    }
+  } catch {
+    // The sender disconnected, which is no failure of this server.
+    throw new SmtpError(451, 'The message is incomplete');
   }
   if (stream.byteLength > MAX_MAIL_BYTES) throw new SmtpError(552, `The message exceeds ${MAX_MAIL_BYTES} bytes`);
   return Buffer.concat(chunks);
@@ -93,10 +96,9 @@ export async function startMailReceiver(dependencies: Dependencies): Promise<Mai
   });
   smtpServer.on('error', (error) => logger.warn({ err: error }, 'SMTP connection failed'));
   const tcpServer = smtpServer.listen(config.inboundSmtpPort, config.host);
-  await once(tcpServer, 'listening');
 
   return {
-    port: (tcpServer.address() as AddressInfo).port,
+    port: await waitUntilListening(tcpServer, 'INBOUND_SMTP_PORT'),
     close: () => new Promise((resolve) => smtpServer.close(resolve)),
   };
 }

@@ -16,8 +16,12 @@ function getFullNote(mail: InboundMail): string {
   return isSubjectCut ? `${mail.subject}\n\n${mail.body}`.trimEnd() : mail.body;
 }
 
-/** The mail's files, preceded by its whole text when the note cannot hold it. */
+/** The mail's files, preceded by its whole body when the note does not hold all of it. */
 export function listTaskFiles(mail: InboundMail): MailFile[] {
+  if (mail.unconvertedHtml !== undefined) {
+    const content = Buffer.from(mail.unconvertedHtml);
+    return [{ fileName: 'Full message.html', mime: 'text/html', content }, ...mail.files];
+  }
   const fullNote = getFullNote(mail);
   if (truncateText(fullNote, LIMITS.noteLength) === fullNote) return mail.files;
   return [{ fileName: 'Full message.txt', mime: 'text/plain', content: Buffer.from(fullNote) }, ...mail.files];
