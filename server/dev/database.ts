@@ -3,9 +3,10 @@ import { existsSync } from 'node:fs';
 import { userInfo } from 'node:os';
 import { fileURLToPath } from 'node:url';
 
-import { Client, escapeIdentifier } from 'pg';
+import { escapeIdentifier } from 'pg';
 
 import { loadDatabaseUrl, StartupError } from '../src/config';
+import { assertDatabaseIsReachable, runStartupStatement, UNKNOWN_DATABASE } from '../src/database/startupErrors';
 import { getErrorCode } from '../src/database/transaction';
 import { migrateDatabase } from '../src/migrations';
 
@@ -13,7 +14,6 @@ const DEFAULT_DATABASE_URL = 'postgresql://localhost:5432/daymark_dev';
 const ENV_FILE_PATH = fileURLToPath(new URL('../.env', import.meta.url));
 
 const INSUFFICIENT_PRIVILEGE = '42501';
-const UNKNOWN_DATABASE = '3D000';
 
 /** `DATABASE_URL` from the environment, else from `server/.env`, else the default. */
 export function getDevelopmentDatabaseUrl(): string {
@@ -27,52 +27,29 @@ function replaceDatabaseName(databaseUrl: string, databaseName: string): string 
   return Object.assign(new URL(databaseUrl), { pathname: databaseName }).href;
 }
 
-function explainDatabaseError(error: unknown, databaseUrl: string): unknown {
-  const { host, username } = new URL(databaseUrl);
-  const code = String(getErrorCode(error));
-  const message = error instanceof Error ? error.message : '';
-  if (code === INSUFFICIENT_PRIVILEGE) {
-    return new StartupError(
+async function createDatabase(databaseUrl: string): Promise<void> {
+  const { pathname, username } = new URL(databaseUrl);
+  const databaseName = escapeIdentifier(decodeURIComponent(pathname.slice(1)));
+  try {
+    await runStartupStatement(
+      replaceDatabaseName(databaseUrl, 'postgres'),
+      `CREATE DATABASE ${databaseName} TEMPLATE template0 ENCODING 'UTF8'`,
+    );
+  } catch (error) {
+    if (getErrorCode(error) !== INSUFFICIENT_PRIVILEGE) throw error;
+    throw new StartupError(
       `PostgreSQL role "${username}" may not create databases. As a superuser, run: ALTER ROLE "${username}" CREATEDB;`,
     );
-  }
-  // SQLSTATE class 28 is a refused login. The driver fails before that when a required password is absent.
-  if (code.startsWith('28') || message.startsWith('SASL')) {
-    return new StartupError(
-      `PostgreSQL at ${host} refused the login of role "${username}". Create a role as the README shows, and set DATABASE_URL to match in the environment or in server/.env.`,
-    );
-  }
-  if (code.startsWith('E') || message.includes('timeout')) {
-    return new StartupError(
-      `PostgreSQL is unreachable at ${host}. Start it, or set DATABASE_URL to its address in the environment or in server/.env.`,
-    );
-  }
-  return error;
-}
-
-async function runStatement(databaseUrl: string, statement: string): Promise<void> {
-  const client = new Client({ connectionString: databaseUrl, connectionTimeoutMillis: 15_000 });
-  try {
-    await client.connect();
-    await client.query(statement);
-  } catch (error) {
-    throw explainDatabaseError(error, databaseUrl);
-  } finally {
-    await client.end();
   }
 }
 
 /** Creates the database at `databaseUrl` if it is missing, and migrates it. */
 export async function prepareDatabase(databaseUrl: string): Promise<void> {
   try {
-    await runStatement(databaseUrl, 'SELECT');
+    await assertDatabaseIsReachable(databaseUrl);
   } catch (error) {
     if (getErrorCode(error) !== UNKNOWN_DATABASE) throw error;
-    const databaseName = decodeURIComponent(new URL(databaseUrl).pathname.slice(1));
-    await runStatement(
-      replaceDatabaseName(databaseUrl, 'postgres'),
-      `CREATE DATABASE ${escapeIdentifier(databaseName)} TEMPLATE template0 ENCODING 'UTF8'`,
-    );
+    await createDatabase(databaseUrl);
   }
   await migrateDatabase(databaseUrl);
 }
@@ -89,6 +66,7 @@ export async function createTemporaryDatabase(serverUrl = getDevelopmentDatabase
   await prepareDatabase(databaseUrl);
   return {
     databaseUrl,
-    drop: () => runStatement(replaceDatabaseName(serverUrl, 'postgres'), `DROP DATABASE ${databaseName} WITH (FORCE)`),
+    drop: () =>
+      runStartupStatement(replaceDatabaseName(serverUrl, 'postgres'), `DROP DATABASE ${databaseName} WITH (FORCE)`),
   };
 }

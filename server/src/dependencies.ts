@@ -31,13 +31,16 @@ export interface Dependencies extends Adapters {
   syncNotifier: SyncNotifier;
 }
 
+/** What writing records needs. An operator's command has only these, so that it needs only `DATABASE_URL`. */
+export type DatabaseDependencies = Pick<Dependencies, 'pool' | 'clock' | 'syncNotifier' | 'pushSender'>;
+
 export async function openDependencies(config: Config, adapters: Adapters): Promise<Dependencies> {
   const pool = createPool(config, adapters.logger);
-  const syncNotifier = await createSyncNotifier({ config, pool, logger: adapters.logger });
+  const syncNotifier = await createSyncNotifier({ config, logger: adapters.logger });
   return { ...adapters, config, pool, db: createDatabase(pool), syncNotifier };
 }
 
-export async function closeDependencies({ syncNotifier, pool }: Dependencies): Promise<void> {
+export async function closeDependencies({ syncNotifier, pool }: DatabaseDependencies): Promise<void> {
   await syncNotifier.close();
   await pool.end();
 }

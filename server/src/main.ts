@@ -1,5 +1,6 @@
 import { createApp } from './app';
 import { loadConfig } from './config';
+import { assertDatabaseIsMigrated } from './database/startupErrors';
 import { openDependencies } from './dependencies';
 import { createProductionAdapters } from './productionAdapters';
 import { runCommand } from './runCommand';
@@ -7,7 +8,9 @@ import { closeOnSignal, startServer } from './server';
 
 await runCommand(async () => {
   const config = loadConfig(process.env);
-  const dependencies = await openDependencies(config, createProductionAdapters(config, process.env));
+  const adapters = createProductionAdapters(config, process.env);
+  await assertDatabaseIsMigrated(config.databaseUrl);
+  const dependencies = await openDependencies(config, adapters);
   const server = await startServer(createApp(dependencies), dependencies);
   dependencies.logger.info({ port: server.port, inboundSmtpPort: server.inboundSmtpPort }, 'Server listening');
   closeOnSignal(server);

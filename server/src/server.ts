@@ -1,10 +1,10 @@
 import { once } from 'node:events';
 import { createServer, type RequestListener, type Server } from 'node:http';
-import type { AddressInfo } from 'node:net';
 
 import { closeDependencies, type Dependencies } from './dependencies';
 import { startMailReceiver } from './inboundMail/receiver';
 import { startJobRunner } from './jobs/runner';
+import { waitUntilListening } from './waitUntilListening';
 
 export interface RunningServer {
   port: number;
@@ -36,14 +36,16 @@ export async function startServer(
   { shouldRunJobs = true } = {},
 ): Promise<RunningServer> {
   const { config, syncNotifier } = dependencies;
-  const jobRunner = shouldRunJobs ? await startJobRunner(dependencies) : undefined;
   const mailReceiver = await startMailReceiver(dependencies);
   const httpServer = createServer({ keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS, requestTimeout: REQUEST_TIMEOUT_MS }, app);
   httpServer.setTimeout(SOCKET_INACTIVITY_TIMEOUT_MS);
-  await once(httpServer.listen({ port: config.port, host: config.host, backlog: 4096 }), 'listening');
+  httpServer.listen({ port: config.port, host: config.host, backlog: 4096 });
+  const port = await waitUntilListening(httpServer, 'PORT');
+  // Last, so that a process that cannot listen exits without having taken a job.
+  const jobRunner = shouldRunJobs ? await startJobRunner(dependencies) : undefined;
 
   return {
-    port: (httpServer.address() as AddressInfo).port,
+    port,
     inboundSmtpPort: mailReceiver.port,
     async close() {
       await Promise.all([

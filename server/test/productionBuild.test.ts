@@ -38,8 +38,10 @@ beforeAll(async () => {
   };
 });
 
+/** Runs an operator's command with `DATABASE_URL` as its only variable. */
 function runEntryPoint(name: string, ...commandArguments: string[]) {
-  return promisify(execFile)(process.execPath, [`dist/${name}.js`, ...commandArguments], { env: environment });
+  const env = { DATABASE_URL: environment.DATABASE_URL };
+  return promisify(execFile)(process.execPath, [`dist/${name}.js`, ...commandArguments], { env });
 }
 
 it.each(['main', 'migrate', 'setPlan'])('bundles no stand-in, test login or test code into %s', async (name) => {
@@ -83,4 +85,13 @@ it('wakes a waiting pull with the plan that set-plan sets', async () => {
 
 it('finds the migrations from the bundle', async () => {
   expect((await runEntryPoint('migrate')).stdout).toBe('The database is up to date.\n');
+});
+
+it('names the variable to change when a port is in use', async () => {
+  const env = { ...environment, HOST: '127.0.0.1', PORT: '0', INBOUND_SMTP_PORT: new URL(url).port };
+
+  await expect(promisify(execFile)(process.execPath, ['dist/main.js'], { env })).rejects.toMatchObject({
+    code: 1,
+    stderr: expect.stringMatching(/^listen EADDRINUSE.* INBOUND_SMTP_PORT\.\n$/),
+  });
 });

@@ -3,6 +3,7 @@ import type { User } from '@daymark/domain';
 import { createUser } from '../../src/account/createUser';
 import { setPlan } from '../../src/billing/subscription';
 import type { Transaction } from '../../src/database/transaction';
+import type { Dependencies } from '../../src/dependencies';
 import { joinTeam } from '../../src/team/membership';
 import { SEED_USER_KEYS, SEED_USER_NAMES, type SeedUserKey } from './definitions';
 
@@ -17,7 +18,10 @@ export function getSeedEmail(userKey: SeedUserKey): string {
   return `${userKey}@daymark.test`;
 }
 
-export async function createSeedUsers(transaction: Transaction, passwordHash: string): Promise<SeedUsers> {
+export async function createSeedUsers(
+  transaction: Transaction<Dependencies>,
+  passwordHash: string,
+): Promise<SeedUsers> {
   const { timeZone } = Intl.DateTimeFormat().resolvedOptions();
   const seedUsers = {} as SeedUsers;
   for (const userKey of SEED_USER_KEYS) {

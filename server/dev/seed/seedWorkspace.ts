@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { Readable } from 'node:stream';
 
 import type { Transaction } from '../../src/database/transaction';
+import type { Dependencies } from '../../src/dependencies';
 import { attachFile } from '../../src/files/attachFile';
 import { stageFile } from '../../src/files/stagedFile';
 import { applyChangesAsUser } from '../../src/sync/applyChanges';
@@ -12,7 +13,7 @@ import { createWorkspaceChanges, type SeedChange } from './workspaceChanges';
 
 /** Writes `workspace` through the same rules as a push, so the data is what its users could have entered. */
 export async function seedWorkspace(
-  transaction: Transaction,
+  transaction: Transaction<Dependencies>,
   workspace: SeedWorkspace,
   seedUsers: SeedUsers,
 ): Promise<void> {

@@ -5,6 +5,7 @@ import { createSyncMetadata, DEFAULT_USER_PREFERENCES, PLAN_LIMITS, type User } 
 import { accounts, users } from '../auth/tables';
 import { addMilliseconds, DAY_MS } from '../clock';
 import type { Transaction } from '../database/transaction';
+import type { Dependencies } from '../dependencies';
 import { ApiError } from '../http/errors';
 import { createScope } from '../sync/scopes';
 import { writeRecords } from '../sync/writeRecords';
@@ -22,7 +23,7 @@ export interface NewUser {
 }
 
 /** Creates a user with an empty workspace and a trial. */
-export async function createUser(transaction: Transaction, newUser: NewUser): Promise<User> {
+export async function createUser(transaction: Transaction<Dependencies>, newUser: NewUser): Promise<User> {
   const { db, now, dependencies } = transaction;
   const { displayName, timeZone, ...identity } = newUser;
   const userId = randomUUID();

@@ -5,6 +5,7 @@ import { createCode } from '../auth/secrets';
 import { users, type UserRow } from '../auth/tables';
 import type { Config } from '../config';
 import type { Transaction } from '../database/transaction';
+import type { Dependencies } from '../dependencies';
 import { lockScopes } from '../sync/scopes';
 import { patchRecord } from '../sync/writeRecords';
 import { requireExisting } from './readAccount';
@@ -33,7 +34,11 @@ export async function lockUserRow(transaction: Transaction, userId: string): Pro
 }
 
 /** Updates the row in `users` and the synced record together. */
-export async function updateUser(transaction: Transaction, userId: string, patch: Partial<UserRow>): Promise<User> {
+export async function updateUser(
+  transaction: Transaction<Dependencies>,
+  userId: string,
+  patch: Partial<UserRow>,
+): Promise<User> {
   const row = { ...(await lockUserRow(transaction, userId)), ...patch };
   await transaction.db.update(users).set(patch).where(eq(users.id, userId));
   const identityFields = getIdentityFields(row, transaction.dependencies.config);

@@ -41,7 +41,11 @@ async function verifyIdToken({ googleKeySet, config, clock }: Dependencies, idTo
   }
 }
 
-async function linkGoogleAccount(transaction: Transaction, userId: string, googleSubject: string): Promise<User> {
+async function linkGoogleAccount(
+  transaction: Transaction<Dependencies>,
+  userId: string,
+  googleSubject: string,
+): Promise<User> {
   const { emailVerifiedAt } = await lockUserRow(transaction, userId);
   if (emailVerifiedAt !== null) return updateUser(transaction, userId, { googleSubject });
   // Anyone could have registered an address that was never verified, so their access ends.
@@ -49,7 +53,11 @@ async function linkGoogleAccount(transaction: Transaction, userId: string, googl
   return updateUser(transaction, userId, { googleSubject, passwordHash: null, emailVerifiedAt: transaction.now });
 }
 
-async function findOrCreateUser(transaction: Transaction, claims: GoogleClaims, timeZone: string): Promise<User> {
+async function findOrCreateUser(
+  transaction: Transaction<Dependencies>,
+  claims: GoogleClaims,
+  timeZone: string,
+): Promise<User> {
   const { sub: googleSubject, email, name } = claims;
   const [linkedRow] = await transaction.db.select().from(users).where(eq(users.googleSubject, googleSubject));
   if (linkedRow) return readUser(transaction, linkedRow.id);

@@ -5,7 +5,7 @@ import { readAccount, readUser } from '../account/readAccount';
 import { findUserRowByEmail } from '../auth/signIn';
 import { StartupError } from '../config';
 import { runInTransaction } from '../database/transaction';
-import type { Dependencies } from '../dependencies';
+import type { DatabaseDependencies } from '../dependencies';
 import { setPlan } from './subscription';
 
 const { minTeamSeats, maxTeamSeats } = PLAN_LIMITS;
@@ -17,7 +17,10 @@ const argumentsSchema = z.union([
 ]);
 
 /** Returns the line to print. */
-export async function runSetPlanCommand(dependencies: Dependencies, commandArguments: string[]): Promise<string> {
+export async function runSetPlanCommand(
+  dependencies: DatabaseDependencies,
+  commandArguments: string[],
+): Promise<string> {
   const parsedArguments = argumentsSchema.safeParse(commandArguments);
   if (!parsedArguments.success) throw new StartupError(USAGE);
   const [email, plan, seats] = parsedArguments.data;

@@ -1,13 +1,13 @@
 import type { PoolClient } from 'pg';
 
-import type { Dependencies } from '../dependencies';
+import type { DatabaseDependencies } from '../dependencies';
 import { createDatabase, type Database } from './connection';
 
-export interface Transaction {
+export interface Transaction<Available extends DatabaseDependencies = DatabaseDependencies> {
   client: PoolClient;
   /** The query builder on `client`. */
   readonly db: Database;
-  dependencies: Dependencies;
+  dependencies: Available;
   /** The clock's time when the transaction began. */
   now: string;
   /** Runs `callback` once the transaction has committed, and never after a rollback. */
@@ -23,9 +23,9 @@ export function getErrorCode(error: unknown): unknown {
   return 'code' in error ? error.code : getErrorCode(error.cause);
 }
 
-async function attemptTransaction<Result>(
-  dependencies: Dependencies,
-  work: (transaction: Transaction) => Promise<Result>,
+async function attemptTransaction<Available extends DatabaseDependencies, Result>(
+  dependencies: Available,
+  work: (transaction: Transaction<Available>) => Promise<Result>,
 ): Promise<Result> {
   const client = await dependencies.pool.connect();
   const commitCallbacks: (() => void)[] = [];
@@ -55,9 +55,9 @@ async function attemptTransaction<Result>(
 }
 
 /** Runs `work` again after a deadlock, so its effects outside the database belong in `afterCommit` or a job. */
-export async function runInTransaction<Result>(
-  dependencies: Dependencies,
-  work: (transaction: Transaction) => Promise<Result>,
+export async function runInTransaction<Available extends DatabaseDependencies, Result>(
+  dependencies: Available,
+  work: (transaction: Transaction<Available>) => Promise<Result>,
 ): Promise<Result> {
   for (let attemptCount = 1; ; attemptCount++) {
     try {

@@ -49,7 +49,10 @@ describe('the task', () => {
     ],
     [
       'writes each link’s address once',
-      { subject: 'Links', html: '<a href="https://a.example">Order</a> <a href="https://b.example">https://b.example</a>' },
+      {
+        subject: 'Links',
+        html: '<a href="https://a.example">Order</a> <a href="https://b.example">https://b.example</a>',
+      },
       { note: 'Order [https://a.example] https://b.example' },
     ],
     [

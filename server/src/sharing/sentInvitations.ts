@@ -46,7 +46,7 @@ async function claimAddress(
   else if (previous) throw new ApiError(409, 'already_invited', 'email has a pending invitation');
 }
 
-async function issueInvitation(transaction: Transaction, inviterId: string, request: InvitationRequest) {
+async function issueInvitation(transaction: Transaction<Dependencies>, inviterId: string, request: InvitationRequest) {
   const code = createCode(SHARING_LIMITS.invitationCodeLength);
   const expiresAt = addMilliseconds(transaction.now, SHARING_LIMITS.invitationDays * DAY_MS);
   const [row] = await transaction.db
@@ -61,7 +61,7 @@ async function issueInvitation(transaction: Transaction, inviterId: string, requ
 }
 
 export async function inviteToProject(
-  transaction: Transaction,
+  transaction: Transaction<Dependencies>,
   { userId }: Actor,
   { projectId, email, role }: { projectId: string; email: string; role: MemberRole },
 ): Promise<SentInvitation> {
@@ -77,7 +77,11 @@ export async function inviteToProject(
 }
 
 /** The team's lock keeps parallel invitations from taking the last seat twice. */
-export async function inviteToTeam(transaction: Transaction, actor: Actor, email: string): Promise<SentInvitation> {
+export async function inviteToTeam(
+  transaction: Transaction<Dependencies>,
+  actor: Actor,
+  email: string,
+): Promise<SentInvitation> {
   await requireTeamId(transaction, actor.userId, transaction.now);
   const team = await lockOwnedTeam(transaction, actor);
   const request = { kind: 'team' as const, scopeId: team.id, email, role: 'editor' as const };
@@ -113,7 +117,11 @@ export async function withdrawInvitation(
 }
 
 /** Only the code's hash is stored, so resending issues a new invitation. */
-export async function resendInvitation(transaction: Transaction, actor: Actor, id: string): Promise<SentInvitation> {
+export async function resendInvitation(
+  transaction: Transaction<Dependencies>,
+  actor: Actor,
+  id: string,
+): Promise<SentInvitation> {
   const { kind, scopeId, email, role } = await withdrawInvitation(transaction, actor, id, 'replaced');
   if (kind === 'team') return inviteToTeam(transaction, actor, email);
   return inviteToProject(transaction, actor, { projectId: scopeId, email, role });
@@ -123,7 +131,7 @@ export async function resendInvitation(transaction: Transaction, actor: Actor, i
 export async function sendWithinRateLimit(
   dependencies: Dependencies,
   userId: string,
-  sendInvitation: (transaction: Transaction) => Promise<SentInvitation>,
+  sendInvitation: (transaction: Transaction<Dependencies>) => Promise<SentInvitation>,
 ): Promise<SentInvitation> {
   await consumeRateLimit(dependencies, INVITATION_RATE_LIMIT, userId);
   return runInTransaction(dependencies, sendInvitation);

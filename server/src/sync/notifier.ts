@@ -4,7 +4,7 @@ import { EventEmitter } from 'node:events';
 import pg from 'pg';
 import type { Logger } from 'pino';
 
-import type { Dependencies } from '../dependencies';
+import type { Config } from '../config';
 
 const CHANNEL = 'sync_updates';
 const RECONNECT_DELAY_MS = 500;
@@ -120,7 +120,10 @@ export class SyncNotifier {
 export async function createSyncNotifier({
   config,
   logger,
-}: Pick<Dependencies, 'config' | 'pool' | 'logger'>): Promise<SyncNotifier> {
+}: {
+  config: Pick<Config, 'databaseUrl'>;
+  logger: Logger;
+}): Promise<SyncNotifier> {
   const notifier = new SyncNotifier(config.databaseUrl, logger);
   await notifier.connect();
   return notifier;
