@@ -2,6 +2,7 @@ import { v4 as createUuid } from 'uuid';
 
 import type { Services } from '../src/services/services';
 import { createDevSettingsStore, type DevSettings } from './settings';
+import { ACCESSIBILITY_WITHOUT_SCREEN_READER } from './standIns/accessibility';
 import { createManualBackgroundTask } from './standIns/backgroundTask';
 import { createMemoryBilling, createSwitchedBilling } from './standIns/billing';
 import { createMemoryCalendar } from './standIns/calendar';
@@ -38,6 +39,7 @@ export function createTestServices(options: TestServicesOptions = {}) {
     secureStorage: createSecureStorage(createMemoryStore()),
     connectivity: createSwitchedConnectivity(settings),
     haptics: { playFeedback: () => {} },
+    accessibility: ACCESSIBILITY_WITHOUT_SCREEN_READER,
     TimePicker: options.TimePicker ?? (() => null),
     clipboard: { copyText: async (text: string) => void copiedTexts.push(text) },
     files: createMemoryFiles(settings, fetch),

@@ -3,6 +3,7 @@ import { v4 as createUuid } from 'uuid';
 import type { DeviceLocale } from '../../src/services/locale';
 import type { Services } from '../../src/services/services';
 import { type DevSettingsStore, getDevApiUrl } from '../settings';
+import { ACCESSIBILITY_WITHOUT_SCREEN_READER } from '../standIns/accessibility';
 import { createManualBackgroundTask } from '../standIns/backgroundTask';
 import { createMemoryCalendar } from '../standIns/calendar';
 import { createMemoryCaptureSources } from '../standIns/captureSources';
@@ -48,6 +49,7 @@ export function createBrowserServices(settings: DevSettingsStore) {
     secureStorage: createSecureStorage(openLocalStorageStore('secure')),
     connectivity: createSwitchedConnectivity(settings),
     haptics: { playFeedback: () => {} },
+    accessibility: ACCESSIBILITY_WITHOUT_SCREEN_READER,
     TimePicker: InputTimePicker,
     clipboard: { copyText: (text) => navigator.clipboard.writeText(text) },
     files: createBrowserFiles(settings, server.fetch),

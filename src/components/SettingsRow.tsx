@@ -22,6 +22,8 @@ export interface SettingsRowProps {
   hasChevron?: boolean;
   /** Makes the row an option, with a check mark while true. */
   isSelected?: boolean;
+  /** For a row that shows or hides the rows below it. */
+  isExpanded?: boolean;
   isDestructive?: boolean;
   isDisabled?: boolean;
   isLoading?: boolean;
@@ -74,6 +76,7 @@ export function SettingsRow(props: SettingsRowProps) {
       aria-label={[label, valueText].filter(Boolean).join(', ')}
       accessibilityHint={description}
       aria-selected={isSelected}
+      aria-expanded={props.isExpanded}
       aria-busy={isLoading}
       disabled={isDisabled || isLoading}
       onPress={() => onPress()}

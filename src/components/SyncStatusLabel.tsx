@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { formatCount } from '../format';
+import { useChangeAnnouncement } from '../hooks/useChangeAnnouncement';
 import { useSyncStatus } from '../store/hooks';
 import { sizes, spacing } from '../theme';
 import { Icon, type IconName } from './Icon';
@@ -20,7 +21,7 @@ function StatusLine({ icon, text, isError }: { icon: IconName; text?: string; is
   return (
     <View style={styles.line}>
       <Icon name={icon} size={16} color={color} />
-      <Text variant="subtitle" color={color} aria-live="polite" style={styles.shrinkable}>
+      <Text variant="subtitle" color={color} style={styles.shrinkable}>
         {text}
       </Text>
     </View>
@@ -32,6 +33,8 @@ export function SyncStatusLabel({ style }: { style?: ViewStyle }) {
   const navigation = useNavigation();
   const status = useSyncStatus();
   const delayText = describeDelay(status);
+  // Without the count, so that each edit made offline does not interrupt its own confirmation.
+  useChangeAnnouncement(describeDelay({ ...status, pendingCount: 0 }));
   if (status.rejectedCount === 0 && delayText === undefined) return null;
   return (
     <View style={[styles.shrinkable, style]}>

@@ -47,7 +47,12 @@ export function setFormatLocale(nextLocale: FormatLocale): void {
 
 /** Formats a `YYYY-MM-DD` date in the device's locale. */
 export function formatDate(date: string, style: DateStyle): string {
-  dateFormatters[style] ??= new Intl.DateTimeFormat(locale?.languageTag, { ...DATE_STYLES[style], timeZone: 'UTC' });
+  dateFormatters[style] ??= new Intl.DateTimeFormat(locale?.languageTag, {
+    ...DATE_STYLES[style],
+    // The grids are Gregorian, whereas some locales default to another calendar.
+    calendar: 'gregory',
+    timeZone: 'UTC',
+  });
   return dateFormatters[style].format(new Date(date));
 }
 

@@ -1,6 +1,7 @@
 import {
   formatBytes,
   formatClockTime,
+  formatDate,
   formatDuration,
   formatInitials,
   formatLongDuration,
@@ -17,6 +18,12 @@ it.each([
   [230, '3 h 50 min'],
 ])('formats %i minutes as %s', (minutes, expected) => {
   expect(formatDuration(minutes)).toBe(expected);
+});
+
+it('formats a Gregorian date in a locale whose default calendar is another', () => {
+  setFormatLocale({ languageTag: 'th-TH', uses24HourClock: true });
+
+  expect(formatDate('2027-01-29', 'monthWithYear')).toContain('2027');
 });
 
 it('spells out a duration for a sentence', () => {

@@ -1,6 +1,7 @@
 import { createNavigationContainerRef, DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useMemo, useState } from 'react';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import { OverlayHost } from '../components/overlay/OverlayHost';
 import { createOverlayStore } from '../components/overlay/overlayStore';
@@ -29,6 +30,7 @@ function createRootState() {
 export function RootNavigator({ onReady }: { onReady: () => void }) {
   const { status } = useSession();
   const theme = useNavigationTheme();
+  const isMotionReduced = useReducedMotion();
   const [{ navigationRef, overlayStore }] = useState(createRootState);
 
   useEffect(() => {
@@ -53,6 +55,7 @@ export function RootNavigator({ onReady }: { onReady: () => void }) {
         >
           {renderStackScreens(
             status === 'signedIn' ? { Tabs: { component: TabNavigator }, ...workspaceRoutes } : authRoutes,
+            isMotionReduced,
           )}
         </Stack.Navigator>
       </NavigationContainer>

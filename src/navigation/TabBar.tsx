@@ -1,5 +1,5 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 
 import { Icon, type IconName } from '../components/Icon';
 import { Text } from '../components/Text';
@@ -16,10 +16,12 @@ const TAB_ICONS: Record<keyof TabParamList, { active: IconName; inactive: IconNa
 };
 
 const TOP_PADDING = 5;
+/** iOS leaves a margin around its home indicator. Android's three-button bar fills its inset and takes the touches. */
+const INSET_OVERLAP = Platform.OS === 'android' ? 0 : TOP_PADDING;
 
 export function TabBar({ state, navigation, insets, onAddPress }: BottomTabBarProps & { onAddPress: () => void }) {
   const styles = useStyles();
-  const bottomPadding = Math.max(insets.bottom - TOP_PADDING, TOP_PADDING);
+  const bottomPadding = Math.max(insets.bottom - INSET_OVERLAP, TOP_PADDING);
 
   function selectTab({ key, name }: { key: string; name: string }, isActive: boolean): void {
     // Listeners of this event scroll a list to the top and pop a nested stack.

@@ -11,9 +11,19 @@ interface RouteDefinition {
   options?: NativeStackNavigationOptions;
 }
 
+/** iOS applies Reduce Motion only to its default transition, so a custom one becomes a fade. */
+function reduceMotion(options: RouteDefinition['options']): RouteDefinition['options'] {
+  return options?.animation ? { ...options, animation: 'fade' } : options;
+}
+
 /** Each `RouteTable` has checked its components against its params already. */
-export function renderStackScreens(routes: Record<string, RouteDefinition>) {
+export function renderStackScreens(routes: Record<string, RouteDefinition>, isMotionReduced = false) {
   return Object.entries(routes).map(([name, { component, options }]) => (
-    <Stack.Screen key={name} name={name} component={component as FunctionComponent} options={options} />
+    <Stack.Screen
+      key={name}
+      name={name}
+      component={component as FunctionComponent}
+      options={isMotionReduced ? reduceMotion(options) : options}
+    />
   ));
 }

@@ -1,3 +1,4 @@
+import type { Accessibility } from './accessibility';
 import type { BackgroundTask } from './backgroundTask';
 import type { Billing } from './billing';
 import type { DeviceCalendar } from './calendar';
@@ -23,6 +24,7 @@ export interface Services {
   secureStorage: SecureStorage;
   connectivity: Connectivity;
   haptics: Haptics;
+  accessibility: Accessibility;
   TimePicker: TimePicker;
   clipboard: Clipboard;
   files: Files;

@@ -1,10 +1,11 @@
-import { useEffect } from 'react';
+import { useEffect, useRef } from 'react';
 import { Pressable, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { Easing, useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useServices } from '../../services/ServicesContext';
 import { createThemedStyles, durationsMs, radii, sizes, spacing } from '../../theme';
 import { SurfaceContext } from '../surface';
 import { Text } from '../Text';
@@ -26,11 +27,24 @@ export function BottomSheet({ sheet, isActive, onClose }: BottomSheetProps) {
   const slideDistance = useWindowDimensions().height / 2;
   const progress = useSharedValue(0);
   const dragOffset = useSharedValue(0);
+  const { accessibility } = useServices();
+  const titleRef = useRef<View>(null);
+  const backdropRef = useRef<View>(null);
 
   useEffect(() => {
     const duration = isClosing ? durationsMs.fast : durationsMs.normal;
     progress.set(withTiming(isClosing ? 0 : 1, { duration, easing: Easing.out(Easing.cubic) }));
   }, [isClosing, progress]);
+
+  // The sheet is no native modal, so the screen reader's focus would stay on the hidden control that opened it.
+  useEffect(() => {
+    if (!isActive) return;
+    const timer = setTimeout(() => {
+      const element = titleRef.current ?? backdropRef.current;
+      if (element) accessibility.focusElement(element);
+    }, durationsMs.normal);
+    return () => clearTimeout(timer);
+  }, [accessibility, isActive]);
 
   const backdropStyle = useAnimatedStyle(() => ({ opacity: progress.get() }));
   const slideStyle = useAnimatedStyle(() => ({
@@ -46,7 +60,7 @@ export function BottomSheet({ sheet, isActive, onClose }: BottomSheetProps) {
   return (
     <View aria-hidden={!isActive} style={[StyleSheet.absoluteFill, isClosing && styles.inert]}>
       <Animated.View style={[StyleSheet.absoluteFill, styles.backdrop, backdropStyle]}>
-        <Pressable role="button" aria-label="Dismiss" onPress={onClose} style={styles.fill} />
+        <Pressable ref={backdropRef} role="button" aria-label="Dismiss" onPress={onClose} style={styles.fill} />
       </Animated.View>
       <KeyboardAvoidingView
         behavior="padding"
@@ -64,9 +78,11 @@ export function BottomSheet({ sheet, isActive, onClose }: BottomSheetProps) {
             <View collapsable={false} style={styles.header}>
               <View style={styles.handle} />
               {title ? (
-                <Text role="heading" variant="heading" numberOfLines={3}>
-                  {title}
-                </Text>
+                <View ref={titleRef} accessible role="heading">
+                  <Text variant="heading" numberOfLines={3}>
+                    {title}
+                  </Text>
+                </View>
               ) : null}
               {message ? <Text color="textSecondary">{message}</Text> : null}
             </View>

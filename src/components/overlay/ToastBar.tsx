@@ -3,6 +3,7 @@ import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 
 import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useServices } from '../../services/ServicesContext';
 import { createThemedStyles, durationsMs, radii, sizes, spacing } from '../../theme';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
@@ -24,6 +25,7 @@ export function ToastBar({
   onHide,
 }: ToastBarProps) {
   const styles = useStyles();
+  const { accessibility } = useServices();
   const progress = useSharedValue(0);
   const enterStyle = useAnimatedStyle(() => ({
     opacity: progress.get(),
@@ -33,9 +35,24 @@ export function ToastBar({
 
   useEffect(() => {
     progress.set(withTiming(1, { duration: durationsMs.fast }));
-    const timer = setTimeout(onHide, durationsMs.toast);
-    return () => clearTimeout(timer);
-  }, [onHide, progress]);
+  }, [progress]);
+
+  const hasAction = action !== undefined;
+  useEffect(() => {
+    let isCancelled = false;
+    let timer = setTimeout(onHide, durationsMs.toast);
+    if (hasAction) {
+      void accessibility.getActionTimeoutMs(durationsMs.toast).then((timeoutMs) => {
+        if (isCancelled) return;
+        clearTimeout(timer);
+        timer = setTimeout(onHide, timeoutMs);
+      });
+    }
+    return () => {
+      isCancelled = true;
+      clearTimeout(timer);
+    };
+  }, [accessibility, hasAction, onHide]);
 
   function renderAction(toastAction: ToastAction | undefined) {
     if (!toastAction) return null;

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { formatDate } from '../../format';
 import { formatRepeatRule } from '../../format/repeats';
+import { useChangeAnnouncement } from '../../hooks/useChangeAnnouncement';
 import { useToday } from '../../store/hooks';
 import { createThemedStyles, radii, spacing } from '../../theme';
 import { Text } from '../Text';
@@ -20,11 +21,13 @@ export function RepeatSummary({ deadline, repeat }: { deadline: string; repeat: 
         `${formatDate(date, 'weekdayShort')} ${formatDate(date, date.startsWith(year) ? 'short' : 'shortWithYear')}`,
     );
   const lead = repeat.recurrenceMode === 'completion' ? 'If done on time' : 'Next';
+  const ruleText = formatRepeatRule(repeat, deadline);
+  useChangeAnnouncement(ruleText);
 
   return (
-    <View accessible aria-live="polite" style={styles.summary}>
+    <View accessible style={styles.summary}>
       <Text variant="rowStrong" color="accentText">
-        {formatRepeatRule(repeat, deadline)}
+        {ruleText}
       </Text>
       <Text variant="metadata" color="accentText">
         {nextDates.length > 0 ? `${lead}: ${nextDates.join(' · ')}` : 'This is the last one.'}

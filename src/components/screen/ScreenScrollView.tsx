@@ -20,6 +20,7 @@ export function ScreenScrollView({ children, isPadded, ...props }: ScreenScrollV
   return (
     <KeyboardAwareScrollView
       bottomOffset={KEYBOARD_CLEARANCE}
+      keyboardDismissMode="interactive"
       keyboardShouldPersistTaps="handled"
       onScroll={onScroll}
       scrollEventThrottle={16}

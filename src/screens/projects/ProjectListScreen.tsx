@@ -74,6 +74,7 @@ export function ProjectListScreen({ route }: ScreenProps<ProjectTabParamList, 'P
       icon="archive-outline"
       value={String(archivedProjects.length)}
       hasChevron={false}
+      isExpanded={isArchiveExpanded}
       trailing={<Icon name={isArchiveExpanded ? 'chevron-up' : 'chevron-down'} size={18} color="textSecondary" />}
       onPress={() => setIsArchiveExpanded(!isArchiveExpanded)}
     />

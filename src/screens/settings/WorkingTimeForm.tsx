@@ -8,7 +8,8 @@ import { FieldGroup } from '../../components/form/FieldGroup';
 import { IconButton } from '../../components/IconButton';
 import { WeekdayPicker } from '../../components/pickers/WeekdayPicker';
 import { Text } from '../../components/Text';
-import { formatDuration } from '../../format';
+import { formatDuration, formatLongDuration } from '../../format';
+import { useChangeAnnouncement } from '../../hooks/useChangeAnnouncement';
 import { useCommit } from '../../hooks/useCommit';
 import { useUser } from '../../store/hooks';
 import { spacing } from '../../theme';
@@ -20,6 +21,7 @@ export function WorkingTimeForm({ onDone }: { onDone: () => void }) {
   const user = useUser();
   const commit = useCommit();
   const [weekdaysError, setWeekdaysError] = useState<string>();
+  useChangeAnnouncement(user && formatLongDuration(user.dailyCapacityMin));
   if (!user) return null;
 
   const { id, dailyCapacityMin, workingWeekdays } = user;
@@ -46,7 +48,7 @@ export function WorkingTimeForm({ onDone }: { onDone: () => void }) {
           variant="tinted"
           onPress={() => stepCapacity(-CAPACITY_STEP_MIN)}
         />
-        <Text variant="taskTitle" isCentered aria-live="polite" style={styles.capacity}>
+        <Text variant="taskTitle" isCentered style={styles.capacity}>
           {formatDuration(dailyCapacityMin)}
         </Text>
         <IconButton

@@ -11,6 +11,7 @@ import { SectionHeader } from '../../components/SectionHeader';
 import { createListItems, type TaskListItem } from '../../components/tasks/listItems';
 import { Text } from '../../components/Text';
 import { formatCount } from '../../format';
+import { useChangeAnnouncement } from '../../hooks/useChangeAnnouncement';
 import { useCommit } from '../../hooks/useCommit';
 import { draftMoveFromToday } from '../../store/today/moveDrafts';
 import { spacing } from '../../theme';
@@ -28,13 +29,14 @@ interface DayLoadProps {
 
 function DayLoad({ label, ...barProps }: DayLoadProps) {
   const freeMin = barProps.dailyCapacityMin - barProps.completedMin - sumTimeNeeded(barProps.tasks);
+  useChangeAnnouncement(`${label}, ${describeFreeTime(freeMin)}`);
   return (
     <View style={styles.load}>
       <View style={styles.loadLabels}>
         <Text variant="subtitle" color="textSecondary">
           {label}
         </Text>
-        <Text variant="subtitle" color={freeMin < 0 ? 'danger' : 'accentText'} aria-live="polite">
+        <Text variant="subtitle" color={freeMin < 0 ? 'danger' : 'accentText'}>
           {describeFreeTime(freeMin)}
         </Text>
       </View>

@@ -3,6 +3,7 @@ import { randomUUID } from 'expo-crypto';
 import { Linking, Platform } from 'react-native';
 
 import type { Services } from '../services';
+import { accessibility } from './accessibility';
 import { backgroundTask } from './backgroundTask';
 import { calendar } from './calendar';
 import { listQueuedCaptures, removeQueuedCapture } from './captureQueue';
@@ -29,6 +30,7 @@ export function createNativeServices(apiUrl: string): Omit<Services, 'createBill
     secureStorage,
     connectivity: createNetInfoConnectivity(apiUrl),
     haptics,
+    accessibility,
     TimePicker: SystemTimePicker,
     clipboard: { copyText: async (text) => void (await setStringAsync(text)) },
     files,
