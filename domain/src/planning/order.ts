@@ -17,16 +17,19 @@ function sortByUniqueKey<Item>(items: readonly Item[], getKey: (item: Item) => s
   return [...itemsByKey.keys()].sort().map((key) => itemsByKey.get(key) as Item);
 }
 
-function getDeadlineKey({ deadline, timeNeededMin, createdAt, id }: Task, zone: ZoneConverter): string {
+function getDeadlineKey({ deadline, timeNeededMin, sortKey, createdAt, id }: Task, zone: ZoneConverter): string {
   const dateKey =
     deadline !== null && isTimedDeadline(deadline)
       ? zone.toWallClock(deadline).date + deadline
       : (deadline ?? '') + LAST;
   const durationKey = timeNeededMin === null ? LAST : String(timeNeededMin).padStart(4, '0');
-  return dateKey + durationKey + createdAt + id;
+  return `${dateKey}${durationKey}${sortKey} ${createdAt}${id}`;
 }
 
-/** By deadline (on one day, timed before all-day; none last), then by time needed, shortest first. */
+/**
+ * By deadline (on one day, timed before all-day; none last), then by time needed, shortest first. Equal tasks that were
+ * created together, as from a template, keep the order of their `sortKey`.
+ */
 export function sortByDeadline(tasks: readonly Task[], zone: ZoneConverter): Task[] {
   return sortByUniqueKey(tasks, (task) => getDeadlineKey(task, zone));
 }

@@ -14,6 +14,15 @@ function selectPlan(openTasks: Task[], overrides: Partial<TodayInput> = {}, time
 const listNames = (tasks: Task[]) => tasks.map((task) => task.name);
 
 describe('selectToday', () => {
+  it('keeps the manual order of otherwise equal tasks', () => {
+    const plan = selectPlan([
+      buildTask({ name: 'Second step', deadline: '2027-01-11', sortKey: 'a1' }),
+      buildTask({ name: 'First step', deadline: '2027-01-11', sortKey: 'a0' }),
+    ]);
+
+    expect(listNames(plan.tasks)).toEqual(['First step', 'Second step']);
+  });
+
   it('puts each task in one section and omits later ones', () => {
     const plan = selectPlan([
       buildTask({ name: 'Late', deadline: '2027-01-10', starred: true }),

@@ -6,6 +6,7 @@ import { defineRoute, type Route } from '../http/defineRoute';
 import { grantScopeAccess } from '../sync/membership';
 import { assertPlanAllowsRole, assertProjectOwner, lockOwnedProject, lockProject } from './authorization';
 import { removeProjectMember, requireNonOwnerMember, transferProject } from './members';
+import { enqueueRemovalMail } from './removalMail';
 import { idParamsSchema } from './schemas';
 import { shareProjectWithTeam, stopSharingWithTeam } from './teamSharing';
 
@@ -48,6 +49,11 @@ export const memberRoutes: Route[] = [
         if (!isLeaving) assertProjectOwner(project, session.userId);
         const assigneeId = isLeaving ? null : (query.assigneeId ?? null);
         await removeProjectMember(transaction, project, params.userId, { assigneeId, actorId: session.userId });
+        await enqueueRemovalMail(transaction, {
+          userId: params.userId,
+          removerId: session.userId,
+          projectName: project.name,
+        });
       }),
   }),
   defineRoute({

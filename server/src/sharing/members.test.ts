@@ -132,6 +132,30 @@ describe('transferring a project', () => {
   });
 });
 
+describe('removal mail', () => {
+  async function listRemovalSubjects(user: TestUser): Promise<string[]> {
+    await server.runDueJobs();
+    const subjects = server.mailbox.listMails(user.email).map((mail) => mail.subject);
+    return subjects.filter((subject) => subject.includes('removed'));
+  }
+
+  it('names the owner and the project', async () => {
+    const { owner, member, projectId } = await createSharedProject(server);
+
+    await owner.api.delete(`/projects/${projectId}/members/${member.id}`).expect(204);
+
+    expect(await listRemovalSubjects(member)).toEqual(['Maya removed you from “Website launch” on Daymark']);
+  });
+
+  it('is not sent to a member who leaves', async () => {
+    const { member, projectId } = await createSharedProject(server);
+
+    await member.api.delete(`/projects/${projectId}/members/${member.id}`).expect(204);
+
+    expect(await listRemovalSubjects(member)).toEqual([]);
+  });
+});
+
 describe('assignment mail', () => {
   async function listAssignmentSubjects(user: TestUser): Promise<string[]> {
     await server.runDueJobs();

@@ -11,6 +11,7 @@ import { ApiError } from '../http/errors';
 import { consumeRateLimit } from '../http/rateLimit';
 import { enqueueMail } from '../mail/jobs';
 import type { DatabaseHolder } from '../sharing/authorization';
+import { enqueueRemovalMail } from '../sharing/removalMail';
 import { listSentInvitations } from '../sharing/sentInvitations';
 import { removeTeamMember } from './membership';
 import { teamSchema } from './schemas';
@@ -69,6 +70,7 @@ export const teamRoutes: Route[] = [
       runInTransaction(dependencies, async (transaction) => {
         if (params.userId !== session.userId) await lockOwnedTeam(transaction, session);
         await removeTeamMember(transaction, await requireSeat(transaction, session.accountId), params.userId);
+        await enqueueRemovalMail(transaction, { userId: params.userId, removerId: session.userId });
       }),
   }),
   defineRoute({

@@ -84,7 +84,7 @@ export function CommentItem({ comment, context }: CommentItemProps) {
         </View>
         {context}
         {body !== '' && <Text selectable>{body}</Text>}
-        {body === '' && !hasFiles && <Text color="textTertiary">No file here.</Text>}
+        {body === '' && !hasFiles && <Text color="textTertiary">The file was deleted, or hasn’t arrived yet.</Text>}
         {hasFiles && (
           <View style={styles.files}>
             {attachments.map((attachment) => (

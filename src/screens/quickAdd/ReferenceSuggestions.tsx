@@ -2,12 +2,13 @@ import { filterByNamePrefix, type NamedRecord } from '@daymark/domain';
 
 import { Chip } from '../../components/Chip';
 import { ChipRow } from '../../components/ChipRow';
+import { CreateReferenceChip } from './CreateReferenceChip';
 import type { QuickAddController } from './useQuickAdd';
 
 const UNFINISHED_REFERENCE = /(?:^|\s)([+#@])(\S*)$/;
 const MAX_SUGGESTION_COUNT = 8;
 
-/** Completes a `+project`, `#category` or `@name` at the end of the text that matches no single record yet. */
+/** Completes a final `+project`, `#category` or `@name` that matches no single record yet, or offers to create it. */
 export function ReferenceSuggestions({ quickAdd }: { quickAdd: QuickAddController }) {
   const { text, matches, fields, projects, categories, setText } = quickAdd;
   const [, sigil, prefix] = UNFINISHED_REFERENCE.exec(text) ?? [];
@@ -20,7 +21,17 @@ export function ReferenceSuggestions({ quickAdd }: { quickAdd: QuickAddControlle
     '@': members.map((member) => ({ id: member.userId, name: member.displayName })),
   };
   const suggestions = filterByNamePrefix(recordsBySigil[sigil] ?? [], prefix).slice(0, MAX_SUGGESTION_COUNT);
-  if (suggestions.length === 0) return null;
+  if (suggestions.length === 0) {
+    if (sigil === '@') return null;
+    return (
+      <CreateReferenceChip
+        entity={sigil === '+' ? 'project' : 'category'}
+        name={prefix}
+        existingCount={sigil === '+' ? projects.length : categories.length}
+        onCreated={() => setText(`${text} `)}
+      />
+    );
+  }
 
   return (
     <ChipRow isScrollable>

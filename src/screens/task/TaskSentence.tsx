@@ -25,10 +25,17 @@ interface ClauseProps {
   onPress: (() => void) | false;
 }
 
+function describeDate(date: string, today: string): string {
+  const dateText = formatRelativeDate(date, today);
+  const dayCount = countDaysBetween(today, date);
+  if (Math.abs(dayCount) <= 1) return dateText.toLowerCase();
+  // "Due Friday" would be read as the coming one.
+  return dayCount < 0 && dayCount >= -6 ? `last ${dateText}` : dateText;
+}
+
 function describeDeadline(deadline: string, today: string): string {
   const date = getDeadlineDate(deadline, deviceZoneConverter);
-  const dateText = formatRelativeDate(date, today);
-  const dayText = Math.abs(countDaysBetween(today, date)) <= 1 ? dateText.toLowerCase() : dateText;
+  const dayText = describeDate(date, today);
   return isTimedDeadline(deadline) ? `${dayText} at ${formatTime(deadline)}` : dayText;
 }
 

@@ -78,7 +78,7 @@ export function ChooseProjectsScreen() {
       leading="close"
       subtitle={
         <Text color="textSecondary">
-          You’re now on the free plan, with {MAX_KEPT_COUNT} active projects. The others are archived: nothing is
+          You’re now on the free plan, with {MAX_KEPT_COUNT} active projects. The others will be archived: nothing is
           deleted, and you can still read them.
         </Text>
       }

@@ -21,6 +21,11 @@ export function createSortKeyAfter(sortedRecords: readonly ManuallyOrdered[]): s
   return findKeyBetween(lastRecord, undefined) ?? `${lastRecord?.sortKey}V`;
 }
 
+/** The key of one of several records created at `now`, which lists them at the top in the order of `index`. */
+export function createBatchSortKey(id: string, index: number, now: string): string {
+  return getEffectiveSortKey({ id, sortKey: '', createdAt: new Date(Date.parse(now) - index).toISOString() });
+}
+
 /** One change, unless no key fits between the new neighbours; then every record gets a new key. */
 export function draftReorder(
   entity: OrderedEntity,
