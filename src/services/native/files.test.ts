@@ -42,7 +42,13 @@ describe('stored files', () => {
     });
 
     await files
-      .downloadFile('file-4', { url: 'http://api.test/files/4', headers: {}, fileName: 'plan.txt' })
+      .downloadFile('file-4', {
+        url: 'http://api.test/files/4',
+        headers: {},
+        fileName: 'plan.txt',
+        signal: new AbortController().signal,
+        onProgress: () => {},
+      })
       .catch(() => {});
 
     expect(await files.findStoredFileUri('file-4')).toBeUndefined();
