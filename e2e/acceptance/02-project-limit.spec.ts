@@ -1,6 +1,5 @@
-import { expect, getVisibleText, openTab, test } from '../support';
+import { expect, getButton, getVisibleText, openTab, test } from '../support';
 import { AFTER_TRIAL_TIME, listActiveProjectNames, registerUserWithProjects } from '../support/accounts';
-import { getButton } from '../support/editor';
 
 test('2. New project opens Upgrade on the free plan with 3 active projects', async ({ server, openDevice }) => {
   const user = await registerUserWithProjects(server, ['Finance', 'Hiring', 'Home']);

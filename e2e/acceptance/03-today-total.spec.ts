@@ -1,6 +1,6 @@
-import { expect, getVisibleText, openTab, test } from '../support';
+import { expect, getButton, getVisibleText, openTab, test } from '../support';
 import { addTask } from '../support/editor';
-import { getTaskRow, pushTasks } from '../support/tasks';
+import { pushTasks } from '../support/tasks';
 
 test('3. a task due today is listed in Today and counts in the total', async ({ server, openDevice }) => {
   const user = await server.registerUser();
@@ -14,5 +14,5 @@ test('3. a task due today is listed in Today and counts in the total', async ({ 
   await openTab(page, 'Today');
 
   await expect(getVisibleText(page, '1 h 45 min to do · 4 h 15 min free')).toBeVisible();
-  await expect(getTaskRow(page, 'Call the bank')).toBeVisible();
+  await expect(getButton(page, 'Call the bank')).toBeVisible();
 });

@@ -1,5 +1,5 @@
-import { expect, getVisibleText, test } from '../support';
-import { addTask, getButton, openTask } from '../support/editor';
+import { expect, getButton, getVisibleText, test } from '../support';
+import { addTask, openTask } from '../support/editor';
 
 test('4. Completing a weekly task due Monday creates one due the following Monday', async ({ server, openDevice }) => {
   const user = await server.registerUser();

@@ -1,5 +1,5 @@
-import { expect, getVisibleText, test } from '../support';
-import { addTask, getButton, getTextbox, openTask } from '../support/editor';
+import { expect, getButton, getTextbox, getVisibleText, test } from '../support';
+import { addTask, openTask } from '../support/editor';
 import { listTaskNames, pushTasks } from '../support/tasks';
 
 test('5. Three changes made in airplane mode reach a second device within 30 s', async ({ server, openDevice }) => {

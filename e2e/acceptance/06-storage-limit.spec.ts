@@ -2,8 +2,8 @@ import { randomUUID } from 'node:crypto';
 
 import { draftCreation } from '@daymark/domain';
 
-import { expect, getVisibleText, test } from '../support';
-import { attachFile, getButton, openTask } from '../support/editor';
+import { expect, getButton, getVisibleText, test } from '../support';
+import { attachFile, openTask } from '../support/editor';
 
 test('6. A free user at 99 MB cannot attach a 5 MB file', async ({ server, openDevice }) => {
   const user = await server.registerUser();

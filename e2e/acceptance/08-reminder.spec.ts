@@ -1,8 +1,8 @@
 import type { Page } from '@playwright/test';
 
-import { expect, test } from '../support';
+import { expect, getButton, test } from '../support';
 import { getNotification, listDeliveredTitles, listScheduledTitles } from '../support/device';
-import { addTask, getButton, openTask } from '../support/editor';
+import { addTask, openTask } from '../support/editor';
 
 /** Leaves Task detail open, at 10:00 with a reminder at 10:01. */
 async function addTaskWithReminder(page: Page) {

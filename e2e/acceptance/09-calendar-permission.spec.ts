@@ -1,5 +1,4 @@
-import { expect, openMoreEntry, test } from '../support';
-import { getButton } from '../support/editor';
+import { expect, getButton, openMoreEntry, test } from '../support';
 
 test('9. calendar export reverts and explains itself when the permission is denied', async ({ server, openDevice }) => {
   const page = await openDevice({ user: await server.registerUser(), settings: { calendarPermission: 'denied' } });

@@ -1,5 +1,5 @@
-import { expect, getVisibleText, openTab, test } from '../support';
-import { getButton, getTextbox, openTask } from '../support/editor';
+import { expect, getButton, getTextbox, getVisibleText, openTab, test } from '../support';
+import { openTask } from '../support/editor';
 import { openProject } from '../support/organise';
 import { pushTasks } from '../support/tasks';
 import { pushProject, submitInvitation, waitForInvitationCode } from '../support/teams';

@@ -1,5 +1,4 @@
-import { expect, getVisibleText, openMoreEntry, test } from '../support';
-import { getButton } from '../support/editor';
+import { expect, getButton, getVisibleText, openMoreEntry, test } from '../support';
 import { submitInvitation } from '../support/teams';
 
 test('11. A team owner with all 10 seats in use cannot invite an 11th', async ({ server, openDevice }) => {

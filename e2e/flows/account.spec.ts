@@ -1,11 +1,10 @@
-import { expect, getVisibleText, openMoreEntry, test } from '../support';
+import { expect, getButton, getTextbox, getVisibleText, openMoreEntry, test } from '../support';
 import {
   AFTER_TRIAL_TIME,
   FIVE_PROJECT_NAMES,
   listActiveProjectNames,
   registerUserWithProjects,
 } from '../support/accounts';
-import { getButton, getTextbox } from '../support/editor';
 
 test('an upgrade restores the projects that a downgrade archived', async ({ server, openDevice }) => {
   const user = await registerUserWithProjects(server, FIVE_PROJECT_NAMES);

@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 
-import { expect, getVisibleText, signIn, test } from '../support';
-import { addTask, getButton, getTextbox } from '../support/editor';
+import { expect, getButton, getTextbox, getVisibleText, signIn, test } from '../support';
+import { addTask } from '../support/editor';
 import { addTasksToDeletedProject } from '../support/sync';
 
 function expectInbox(page: Page) {

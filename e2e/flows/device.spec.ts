@@ -2,9 +2,9 @@ import { randomUUID } from 'node:crypto';
 
 import { draftCreation } from '@daymark/domain';
 
-import { expect, getVisibleText, openMoreEntry, openTab, signIn, test } from '../support';
+import { expect, getButton, getTextbox, getVisibleText, openMoreEntry, openTab, signIn, test } from '../support';
 import { getNotification, listScheduledTitles, openSettingsRow, pairWatch } from '../support/device';
-import { getButton, getTextbox, openTask } from '../support/editor';
+import { openTask } from '../support/editor';
 
 const WEEKLY = { freq: 'weekly' as const, interval: 1, weekdays: null, until: null, timeZone: 'Europe/London' };
 

@@ -2,8 +2,8 @@ import { randomUUID } from 'node:crypto';
 
 import { draftCreation } from '@daymark/domain';
 
-import { dragByTouch, expect, getVisibleText, test } from '../support';
-import { attachFile, getButton, getTextbox, openQuickAdd, openTask } from '../support/editor';
+import { dragByTouch, expect, getButton, getTextbox, getVisibleText, test } from '../support';
+import { attachFile, openQuickAdd, openTask } from '../support/editor';
 
 test('quick add turns one sentence into a task with its fields', async ({ server, openDevice }) => {
   const user = await server.registerUser();

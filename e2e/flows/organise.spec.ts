@@ -2,8 +2,8 @@ import { randomUUID } from 'node:crypto';
 
 import { draftCreation } from '@daymark/domain';
 
-import { expect, getVisibleText, openMoreEntry, openTab, test } from '../support';
-import { addTask, getButton, getTextbox } from '../support/editor';
+import { expect, getButton, getTextbox, getVisibleText, openMoreEntry, openTab, test } from '../support';
+import { addTask } from '../support/editor';
 import { chooseProjectAction, getProjectRow, openProject } from '../support/organise';
 
 test('a project is created, filled, deleted and restored with its tasks', async ({ server, openDevice }) => {

@@ -1,5 +1,5 @@
-import { dragByTouch, expect, getVisibleText, openTab, test } from '../support';
-import { getTaskRow, listTaskNames, pushTasks, selectByLongPress } from '../support/tasks';
+import { dragByTouch, expect, getButton, getVisibleText, openTab, test } from '../support';
+import { listTaskNames, pushTasks, selectByLongPress } from '../support/tasks';
 
 const TODAY = '2027-01-11';
 
@@ -7,14 +7,14 @@ test('a swipe deletes a task, and Undo brings it back', async ({ server, openDev
   const user = await server.registerUser();
   await pushTasks(user, [{ name: 'Call supplier' }]);
   const page = await openDevice({ user });
-  await expect(getTaskRow(page, 'Call supplier')).toBeVisible();
+  await expect(getButton(page, 'Call supplier')).toBeVisible();
 
-  await dragByTouch(getTaskRow(page, 'Call supplier'), { deltaX: -150 });
+  await dragByTouch(getButton(page, 'Call supplier'), { deltaX: -150 });
   await page.getByRole('button', { name: 'Delete', exact: true }).click();
-  await expect(getTaskRow(page, 'Call supplier')).toBeHidden();
+  await expect(getButton(page, 'Call supplier')).toBeHidden();
   await page.getByRole('button', { name: 'Undo' }).click();
 
-  await expect(getTaskRow(page, 'Call supplier')).toBeVisible();
+  await expect(getButton(page, 'Call supplier')).toBeVisible();
 });
 
 test('a dragged task has its new position on a second device', async ({ server, openDevice }) => {
@@ -25,7 +25,7 @@ test('a dragged task has its new position on a second device', async ({ server, 
     { name: 'Third', sortKey: 'a2' },
   ]);
   const page = await openDevice({ user });
-  await expect(getTaskRow(page, 'First')).toBeVisible();
+  await expect(getButton(page, 'First')).toBeVisible();
 
   await selectByLongPress(page, 'First');
   await dragByTouch(page.getByRole('button', { name: 'Reorder First' }), { deltaY: 120 });
@@ -42,10 +42,10 @@ test('selected tasks are scheduled together', async ({ server, openDevice }) => 
     { name: 'Unselected', timeNeededMin: 5 },
   ]);
   const page = await openDevice({ user });
-  await expect(getTaskRow(page, 'Short')).toBeVisible();
+  await expect(getButton(page, 'Short')).toBeVisible();
 
   await selectByLongPress(page, 'Short');
-  await getTaskRow(page, 'Long').click();
+  await getButton(page, 'Long').click();
   await page.getByRole('button', { name: 'Schedule' }).click();
   await page
     .getByRole('button', { name: /^Today/ })
@@ -82,5 +82,5 @@ test('Today updates when the app stays open past midnight', async ({ server, ope
   await page.clock.fastForward('15:00:00');
 
   await expect(getVisibleText(page, 'Due today')).toBeVisible();
-  await expect(getTaskRow(page, 'Water the plants')).toBeVisible();
+  await expect(getButton(page, 'Water the plants')).toBeVisible();
 });

@@ -1,10 +1,19 @@
 import { readFile } from 'node:fs/promises';
 
-import { expect, getVisibleText, openMoreEntry, openTab, test } from '../support';
-import { getButton, getTextbox, openTask } from '../support/editor';
+import {
+  expect,
+  getButton,
+  getSheetButton,
+  getTextbox,
+  getVisibleText,
+  openMoreEntry,
+  openTab,
+  test,
+} from '../support';
+import { openTask } from '../support/editor';
 import { getProjectRow, openProject } from '../support/organise';
-import { getTaskRow, pushTasks } from '../support/tasks';
-import { addByInvitation, getSheetButton, openProjectTab, pushProject, verifyAddress } from '../support/teams';
+import { pushTasks } from '../support/tasks';
+import { addByInvitation, openProjectTab, pushProject, verifyAddress } from '../support/teams';
 
 const BEN = { email: 'ben@example.com', displayName: 'Ben Okoro' };
 
@@ -51,7 +60,7 @@ test('a verified user accepts an invitation in the app, and later leaves', async
   await openTab(page, 'Projects');
   await getButton(page, 'View').click();
   await getButton(page, 'Accept invitation').click();
-  await expect(getTaskRow(page, 'Review the copy')).toBeVisible();
+  await expect(getButton(page, 'Review the copy')).toBeVisible();
 
   await openProjectTab(page, 'Members');
   await getButton(page, 'Leave project').click();

@@ -1,7 +1,6 @@
 import { readFile } from 'node:fs/promises';
 
-import { expect, getVisibleText, test } from '../support';
-import { getButton } from '../support/editor';
+import { expect, getButton, getVisibleText, test } from '../support';
 import { getProjectRow } from '../support/organise';
 import { chooseImportFiles, openImportExport, TICKTICK_CSV, TODOIST_CSV } from '../support/transfer';
 

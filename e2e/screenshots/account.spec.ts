@@ -6,6 +6,8 @@ import type { Page } from '@playwright/test';
 import {
   captureScreen,
   expect,
+  getButton,
+  getTextbox,
   getVisibleText,
   openMoreEntry,
   openTab,
@@ -14,7 +16,7 @@ import {
   updateDevSettings,
 } from '../support';
 import { AFTER_TRIAL_TIME, FIVE_PROJECT_NAMES, registerUserWithProjects } from '../support/accounts';
-import { dismissSheet, getButton, getTextbox } from '../support/editor';
+import { dismissSheet } from '../support/editor';
 import type { TestServer, TestUser } from '../support/testServer';
 
 const FILE_SIZES = { 'Site visit.mp4': 31_000_000, 'Signed lease and appendices.pdf': 9_400_000, 'Budget.csv': 48_000 };

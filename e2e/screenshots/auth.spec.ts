@@ -1,5 +1,13 @@
-import { captureScreen, expect, getVisibleText, signIn, SMALL_PHONE_WITH_LARGE_TEXT, test } from '../support';
-import { getButton, getTextbox } from '../support/editor';
+import {
+  captureScreen,
+  expect,
+  getButton,
+  getTextbox,
+  getVisibleText,
+  signIn,
+  SMALL_PHONE_WITH_LARGE_TEXT,
+  test,
+} from '../support';
 
 test('Sign-in', async ({ server, openDevice }) => {
   const user = await server.registerUser();

@@ -1,5 +1,4 @@
-import { captureScreen, openTab, SMALL_PHONE_WITH_LARGE_TEXT, test } from '../support';
-import { getButton } from '../support/editor';
+import { captureScreen, getButton, openTab, SMALL_PHONE_WITH_LARGE_TEXT, test } from '../support';
 
 test('calendar', async ({ server, openDevice }) => {
   const page = await openDevice({ user: await server.getSeededUser('maya') });

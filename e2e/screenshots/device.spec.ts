@@ -1,6 +1,8 @@
 import {
   captureScreen,
   expect,
+  getButton,
+  getTextbox,
   getVisibleText,
   openMoreEntry,
   openTab,
@@ -9,7 +11,6 @@ import {
   updateDevSettings,
 } from '../support';
 import { openSettingsRow, pairWatch } from '../support/device';
-import { getButton, getTextbox } from '../support/editor';
 
 const WATCH_VIEWPORT = { width: 250, height: 260 };
 

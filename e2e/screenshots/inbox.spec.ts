@@ -1,5 +1,14 @@
-import { captureScreen, dragByTouch, expect, openTab, signIn, SMALL_PHONE_WITH_LARGE_TEXT, test } from '../support';
-import { getTaskRow, pushTasks, selectByLongPress } from '../support/tasks';
+import {
+  captureScreen,
+  dragByTouch,
+  expect,
+  getButton,
+  openTab,
+  signIn,
+  SMALL_PHONE_WITH_LARGE_TEXT,
+  test,
+} from '../support';
+import { pushTasks, selectByLongPress } from '../support/tasks';
 
 test('Inbox before the first task', async ({ server, openDevice }) => {
   const user = await server.registerUser();
@@ -22,14 +31,14 @@ test('Inbox while loading', async ({ server, openDevice }) => {
 
 test('Inbox with tasks', async ({ server, openDevice }) => {
   const page = await openDevice({ user: await server.getSeededUser('maya') });
-  await expect(getTaskRow(page, 'Call supplier')).toBeVisible();
+  await expect(getButton(page, 'Call supplier')).toBeVisible();
   await captureScreen(page, 'inbox/filled');
 
   await page.context().setOffline(true);
-  await dragByTouch(getTaskRow(page, 'Order printer paper'), { deltaX: -150 });
+  await dragByTouch(getButton(page, 'Order printer paper'), { deltaX: -150 });
   await captureScreen(page, 'inbox/swiped-left');
   await page.getByRole('button', { name: 'Star', exact: true }).click();
-  await dragByTouch(getTaskRow(page, 'Book train to Leeds'), { deltaX: 90 });
+  await dragByTouch(getButton(page, 'Book train to Leeds'), { deltaX: 90 });
   await captureScreen(page, 'inbox/offline-swiped-right-undo');
 
   await selectByLongPress(page, 'Call supplier');
@@ -48,6 +57,6 @@ test('Inbox with long text on a small phone', async ({ server, openDevice }) => 
   const name = 'Ask the regional suppliers for revised quotes before the quarterly budget review, and compare them';
   await pushTasks(user, [{ name, deadline: '2027-01-12', timeNeededMin: 150, starred: true, source: 'email' }]);
   const page = await openDevice({ user, ...SMALL_PHONE_WITH_LARGE_TEXT });
-  await expect(getTaskRow(page, name)).toBeVisible();
+  await expect(getButton(page, name)).toBeVisible();
   await captureScreen(page, 'inbox/small-large-text');
 });

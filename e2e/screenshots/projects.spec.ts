@@ -1,7 +1,14 @@
 import { draftDeletion, type Project } from '@daymark/domain';
 
-import { captureScreen, openMoreEntry, openTab, SMALL_PHONE_WITH_LARGE_TEXT, test } from '../support';
-import { getButton, getTextbox } from '../support/editor';
+import {
+  captureScreen,
+  getButton,
+  getTextbox,
+  openMoreEntry,
+  openTab,
+  SMALL_PHONE_WITH_LARGE_TEXT,
+  test,
+} from '../support';
 import { chooseProjectAction, getProjectRow, openProject } from '../support/organise';
 
 test('projects', async ({ server, openDevice }) => {

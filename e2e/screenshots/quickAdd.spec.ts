@@ -1,13 +1,14 @@
 import {
   captureScreen,
   expect,
+  getButton,
   getVisibleText,
   openTab,
   SMALL_PHONE_WITH_LARGE_TEXT,
   test,
   updateDevSettings,
 } from '../support';
-import { closeQuickAdd, getButton, openQuickAdd } from '../support/editor';
+import { closeQuickAdd, openQuickAdd } from '../support/editor';
 
 const SENTENCE = 'Send proposal tomorrow 3pm ~45m +Website';
 

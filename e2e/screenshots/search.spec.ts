@@ -1,5 +1,4 @@
-import { captureScreen, openMoreEntry, SMALL_PHONE_WITH_LARGE_TEXT, test } from '../support';
-import { getButton } from '../support/editor';
+import { captureScreen, getButton, openMoreEntry, SMALL_PHONE_WITH_LARGE_TEXT, test } from '../support';
 
 test('search and logbook', async ({ server, openDevice }) => {
   const page = await openDevice({ user: await server.getSeededUser('maya') });

@@ -1,22 +1,18 @@
 import {
   captureScreen,
   expect,
+  getButton,
+  getSheetButton,
+  getTextbox,
   getVisibleText,
   openMoreEntry,
   openTab,
   SMALL_PHONE_WITH_LARGE_TEXT,
   test,
 } from '../support';
-import { dismissSheet, getButton, getTextbox } from '../support/editor';
+import { dismissSheet } from '../support/editor';
 import { openProject } from '../support/organise';
-import {
-  getSheetButton,
-  openProjectTab,
-  pushProject,
-  submitInvitation,
-  verifyAddress,
-  waitForInvitationCode,
-} from '../support/teams';
+import { openProjectTab, pushProject, submitInvitation, verifyAddress, waitForInvitationCode } from '../support/teams';
 
 test("A project's members, as its owner", async ({ server, openDevice }) => {
   const rosa = await server.getSeededUser('rosa');

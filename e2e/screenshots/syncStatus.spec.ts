@@ -2,8 +2,16 @@ import { randomUUID } from 'node:crypto';
 
 import { draftCreation, draftDeletion } from '@daymark/domain';
 
-import { captureScreen, expect, getVisibleText, SMALL_PHONE_WITH_LARGE_TEXT, test } from '../support';
-import { getButton, getTextbox, openTask } from '../support/editor';
+import {
+  captureScreen,
+  expect,
+  getButton,
+  getTextbox,
+  getVisibleText,
+  SMALL_PHONE_WITH_LARGE_TEXT,
+  test,
+} from '../support';
+import { openTask } from '../support/editor';
 import { addTasksToDeletedProject } from '../support/sync';
 
 const LONG_NAME = 'Ask three venues for quotes that include lunch, parking and a projector for the afternoon';

@@ -6,13 +6,15 @@ import type { Page } from '@playwright/test';
 import {
   captureScreen,
   expect,
+  getButton,
+  getTextbox,
   getVisibleText,
   openTab,
   SMALL_PHONE_WITH_LARGE_TEXT,
   test,
   type TestUser,
 } from '../support';
-import { attachFile, dismissSheet, getButton, getTextbox, openTask } from '../support/editor';
+import { attachFile, dismissSheet, openTask } from '../support/editor';
 
 const PICKER_BUTTONS = {
   deadline: /^Deadline,/,

@@ -1,8 +1,16 @@
 import type { Route } from '@playwright/test';
 
-import { captureScreen, expect, getVisibleText, openMoreEntry, SMALL_PHONE_WITH_LARGE_TEXT, test } from '../support';
-import { dismissSheet, getButton } from '../support/editor';
-import { getSheetButton } from '../support/teams';
+import {
+  captureScreen,
+  expect,
+  getButton,
+  getSheetButton,
+  getVisibleText,
+  openMoreEntry,
+  SMALL_PHONE_WITH_LARGE_TEXT,
+  test,
+} from '../support';
+import { dismissSheet } from '../support/editor';
 
 test('Team and Reports, as the owner', async ({ server, openDevice }) => {
   const user = await server.getSeededUser('maya');

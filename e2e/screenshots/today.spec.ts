@@ -2,13 +2,13 @@ import { randomUUID } from 'node:crypto';
 
 import { draftCreation, draftDeletion } from '@daymark/domain';
 
-import { captureScreen, expect, openTab, SMALL_PHONE_WITH_LARGE_TEXT, test } from '../support';
-import { getTaskRow, pushTasks, selectByLongPress } from '../support/tasks';
+import { captureScreen, expect, getButton, openTab, SMALL_PHONE_WITH_LARGE_TEXT, test } from '../support';
+import { pushTasks, selectByLongPress } from '../support/tasks';
 
 test('Today and More', async ({ server, openDevice }) => {
   const page = await openDevice({ user: await server.getSeededUser('maya') });
   await openTab(page, 'Today');
-  await expect(getTaskRow(page, 'Review homepage copy')).toBeVisible();
+  await expect(getButton(page, 'Review homepage copy')).toBeVisible();
   await captureScreen(page, 'today/filled');
 
   await page.getByRole('button', { name: 'I have 15 minutes' }).click();
@@ -34,7 +34,7 @@ test('Today over capacity', async ({ server, openDevice }) => {
   await expect(page.getByRole('button', { name: 'Fit my day' })).toBeVisible();
   await captureScreen(page, 'today/over-capacity');
 
-  await getTaskRow(page, 'Review homepage copy').hover();
+  await getButton(page, 'Review homepage copy').hover();
   await page.mouse.wheel(0, 400);
   await captureScreen(page, 'today/scrolled');
 
@@ -73,7 +73,7 @@ test('Today with a read-only task and a refused change', async ({ server, openDe
   await expect(page.getByRole('button', { name: 'Couldn’t sync 1 change' })).toBeVisible();
   await captureScreen(page, 'today/refused');
 
-  await getTaskRow(page, 'Review homepage copy').hover();
+  await getButton(page, 'Review homepage copy').hover();
   await page.mouse.wheel(0, 450);
   await captureScreen(page, 'today/refused-and-read-only');
 });

@@ -1,5 +1,4 @@
-import { captureScreen, expect, getVisibleText, SMALL_PHONE_WITH_LARGE_TEXT, test } from '../support';
-import { getButton } from '../support/editor';
+import { captureScreen, expect, getButton, getVisibleText, SMALL_PHONE_WITH_LARGE_TEXT, test } from '../support';
 import { chooseImportFiles, openImportExport, TICKTICK_CSV, TODOIST_CSV } from '../support/transfer';
 
 const FILES = { 'Garden.csv': TODOIST_CSV, 'TickTick.csv': TICKTICK_CSV };

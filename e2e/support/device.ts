@@ -1,7 +1,7 @@
 import { expect, type Page } from '@playwright/test';
 
-import { getButton, getTextbox } from './editor';
 import { openMoreEntry } from './gestures';
+import { getButton, getTextbox } from './locators';
 
 export function listDeliveredTitles(page: Page) {
   return page.evaluate(() => window.daymarkDev.listDeliveredNotifications().map(({ title }) => title));

@@ -1,12 +1,6 @@
 import { expect, type Page } from '@playwright/test';
 
-export function getButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true });
-}
-
-export function getTextbox(page: Page, name: string) {
-  return page.getByRole('textbox', { name, exact: true });
-}
+import { getButton, getTextbox } from './locators';
 
 /** Opens quick add from the tab bar, and returns its input. */
 export async function openQuickAdd(page: Page) {

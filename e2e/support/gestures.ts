@@ -1,14 +1,15 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 
 import type { DevSettings } from '../../dev/settings';
+import { getButton, getTextbox } from './locators';
 
 export async function signIn(page: Page, { email, password }: { email: string; password: string }) {
-  await page.getByRole('textbox', { name: 'E-mail', exact: true }).fill(email);
-  await page.getByRole('textbox', { name: 'Password', exact: true }).fill(password);
-  const signInButton = page.getByRole('button', { name: 'Sign in', exact: true });
+  await getTextbox(page, 'E-mail').fill(email);
+  await getTextbox(page, 'Password').fill(password);
+  const signInButton = getButton(page, 'Sign in');
   await signInButton.click();
   await expect(signInButton).toBeHidden();
-  await expect(page.getByRole('textbox', { name: 'Password', exact: true })).toBeHidden();
+  await expect(getTextbox(page, 'Password')).toBeHidden();
 }
 
 export function openTab(page: Page, name: 'Inbox' | 'Today' | 'Calendar' | 'Projects' | 'More') {
@@ -18,11 +19,6 @@ export function openTab(page: Page, name: 'Inbox' | 'Today' | 'Calendar' | 'Proj
 export async function openMoreEntry(page: Page, name: string) {
   await openTab(page, 'More');
   await page.getByRole('button', { name }).click();
-}
-
-/** Screens below the top of the stack stay mounted, so a plain text locator can match them too. */
-export function getVisibleText(page: Page, text: string | RegExp): Locator {
-  return page.getByText(text, { exact: true }).filter({ visible: true });
 }
 
 export function updateDevSettings(page: Page, patch: Partial<DevSettings>) {

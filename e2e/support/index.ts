@@ -1,4 +1,5 @@
 export * from './fixtures';
 export * from './gestures';
+export * from './locators';
 export * from './screenshots';
 export type { TestServer, TestUser } from './testServer';

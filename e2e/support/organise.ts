@@ -1,7 +1,7 @@
 import type { Locator, Page } from '@playwright/test';
 
-import { getButton } from './editor';
 import { openTab } from './gestures';
+import { getButton, getSheetButton } from './locators';
 
 export function getProjectRow(page: Page, name: string): Locator {
   return getButton(page, new RegExp(`^${name}, .*\\d+ open`));
@@ -14,5 +14,5 @@ export async function openProject(page: Page, name: string) {
 
 export async function chooseProjectAction(page: Page, name: string | RegExp) {
   await getButton(page, 'Project actions').click();
-  await page.getByRole('dialog').getByRole('button', { name, exact: true }).click();
+  await getSheetButton(page, name).click();
 }

@@ -3,7 +3,8 @@ import { randomUUID } from 'node:crypto';
 import { draftCreation, draftDeletion } from '@daymark/domain';
 import { expect, type Page } from '@playwright/test';
 
-import { addTask, getButton } from './editor';
+import { addTask } from './editor';
+import { getButton } from './locators';
 import type { TestUser } from './testServer';
 
 /** Adds `texts` offline to a project that another device deletes meanwhile, and opens "Couldn't sync". */

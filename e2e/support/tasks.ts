@@ -1,21 +1,18 @@
 import { randomUUID } from 'node:crypto';
 
 import { draftCreation, type PatchesByEntity } from '@daymark/domain';
-import type { Locator, Page } from '@playwright/test';
+import type { Page } from '@playwright/test';
 
 import { dragByTouch } from './gestures';
+import { getButton } from './locators';
 import type { TestUser } from './testServer';
 
 export async function pushTasks(user: TestUser, tasks: PatchesByEntity['task'][]) {
   await user.pushChanges(tasks.map((fields) => draftCreation('task', randomUUID(), fields)));
 }
 
-export function getTaskRow(page: Page, name: string): Locator {
-  return page.getByRole('button', { name, exact: true });
-}
-
 export function selectByLongPress(page: Page, name: string) {
-  return dragByTouch(getTaskRow(page, name), { holdMs: 900 });
+  return dragByTouch(getButton(page, name), { holdMs: 900 });
 }
 
 /** From top to bottom. A recycling list's document order differs from its visual order. */

@@ -3,12 +3,8 @@ import { randomUUID } from 'node:crypto';
 import { draftCreation } from '@daymark/domain';
 import { expect, type Page } from '@playwright/test';
 
-import { getButton, getTextbox } from './editor';
+import { getButton, getTextbox } from './locators';
 import type { TestServer, TestUser } from './testServer';
-
-export function getSheetButton(page: Page, name: string | RegExp) {
-  return page.getByRole('dialog').getByRole('button', { name, exact: true });
-}
 
 export function openProjectTab(page: Page, name: 'Tasks' | 'Comments' | 'Members') {
   return page.getByRole('tab', { name }).click();

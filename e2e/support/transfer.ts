@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 
-import { getButton } from './editor';
 import { openMoreEntry } from './gestures';
+import { getButton } from './locators';
 
 export async function openImportExport(page: Page) {
   await openMoreEntry(page, 'Settings');

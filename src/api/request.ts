@@ -31,6 +31,11 @@ export class ResponseError extends Error {
   }
 }
 
+/** True when the server refused the request itself, so that repeating it cannot succeed. A 401 ends with a sign-in. */
+export function isPermanentRefusal(error: unknown): error is ResponseError {
+  return error instanceof ResponseError && error.status < 500 && ![401, 408, 429].includes(error.status);
+}
+
 /** What a method of `ApiClient` resolves to. */
 export interface ApiResult<Data> {
   data?: Data;

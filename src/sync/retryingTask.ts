@@ -4,7 +4,7 @@ const FIRST_RETRY_DELAY_MS = 1000;
 const MAX_RETRY_DELAY_MS = 30_000;
 
 /** Exponential back-off with jitter, and never shorter than the server's `Retry-After`. */
-export function getRetryDelayMs(failureCount: number, error: unknown): number {
+function getRetryDelayMs(failureCount: number, error: unknown): number {
   const maxDelayMs = Math.min(MAX_RETRY_DELAY_MS, FIRST_RETRY_DELAY_MS * 2 ** (failureCount - 1));
   const retryAfterMs = error instanceof ResponseError ? error.retryAfterMs : 0;
   return Math.max(retryAfterMs, maxDelayMs * (0.5 + Math.random() / 2));

@@ -1,6 +1,6 @@
 import type { Attachment } from '@daymark/domain';
 
-import { ResponseError } from '../api/request';
+import { isPermanentRefusal, ResponseError } from '../api/request';
 import { readJson, writeJson } from '../db/jsonStore';
 import type { LocalFile } from '../services/files';
 import type { Services } from '../services/services';
@@ -37,9 +37,7 @@ interface UploadQueueOptions {
 }
 
 function classifyFailure(error: unknown): UploadFailure {
-  if (!(error instanceof ResponseError) || error.status >= 500 || [401, 408, 429].includes(error.status)) {
-    return 'connection';
-  }
+  if (!isPermanentRefusal(error)) return 'connection';
   if (error.code === 'storage_full') return 'storage_full';
   return error.status === 413 ? 'file_too_large' : 'refused';
 }

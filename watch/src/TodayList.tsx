@@ -1,8 +1,8 @@
-import { deviceZoneConverter, sumTimeNeeded } from '@daymark/domain';
+import { deviceZoneConverter } from '@daymark/domain';
 import { useEffect, useState } from 'react';
 import { ActivityIndicator, FlatList, StyleSheet, Text, View } from 'react-native';
 
-import { formatCount, formatDuration } from '../../src/format';
+import { formatTaskTotals } from '../../src/format';
 import { durationsMs, spacing } from '../../src/theme/metrics';
 import { TaskRow } from './TaskRow';
 import { colors, textStyles } from './theme';
@@ -17,8 +17,7 @@ interface TodayListProps {
 function getSubtitle({ tasks, queue, hasSyncFailed }: WatchState): string {
   if (hasSyncFailed) return queue.length > 0 ? `Offline · ${queue.length} to send` : 'Offline';
   if (!tasks?.length) return '';
-  const totalMin = sumTimeNeeded(tasks);
-  return formatCount(tasks.length, 'task') + (totalMin > 0 ? ` · ${formatDuration(totalMin)}` : '');
+  return formatTaskTotals(tasks);
 }
 
 function EmptyList({ tasks, hasSyncFailed }: WatchState) {

@@ -2,7 +2,7 @@ import { createStore } from 'zustand/vanilla';
 
 import { type ApiClient, createApiClient } from '../../src/api/client';
 import type { paths } from '../../src/api/generated/schema';
-import { ResponseError, sendRequest } from '../../src/api/request';
+import { isPermanentRefusal, ResponseError, sendRequest } from '../../src/api/request';
 import { readJson, StorageError, writeJson } from '../../src/db/jsonStore';
 import type { KeyValueStore } from '../../src/services/storage';
 import { createSerialTask } from '../../src/store/device/serialTask';
@@ -33,10 +33,6 @@ export interface WatchState extends WatchData {
 }
 
 const EMPTY_DATA: WatchData = { tasks: null, queue: [], refusedActions: [] };
-
-function isRefusal(error: unknown): boolean {
-  return error instanceof ResponseError && error.status < 500 && ![401, 408, 429].includes(error.status);
-}
 
 function sendAction(api: ApiClient, action: QueuedAction): Promise<unknown> {
   if (action.kind === 'create') {
@@ -150,7 +146,7 @@ export class WatchStore {
   private async deliverAction(api: ApiClient, action: QueuedAction): Promise<void> {
     const isRefused = await sendAction(api, action).then(
       () => false,
-      (error: unknown) => (isRefusal(error) ? true : Promise.reject(error)),
+      (error: unknown) => (isPermanentRefusal(error) ? true : Promise.reject(error)),
     );
     const { queue, refusedActions } = this.store.getState();
     this.saveData({

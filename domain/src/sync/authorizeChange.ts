@@ -123,10 +123,7 @@ function authorizeTemplate(template: Template, context: AuthorizationContext): v
  *
  * @throws ChangeRejection
  */
-export function authorizeChange(
-  [target, ...sideEffects]: readonly EntityRecord[],
-  context: AuthorizationContext,
-): void {
+function authorizeChange([target, ...sideEffects]: readonly EntityRecord[], context: AuthorizationContext): void {
   switch (target?.entity) {
     case 'project':
       return authorizeProject(target.record, context);

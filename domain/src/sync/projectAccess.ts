@@ -44,7 +44,7 @@ export function isArchivedImportTarget(project: Project): boolean {
   return project.status === 'archived' && project.isArchivedByPlanLimit && project.fieldUpdatedAt.status === undefined;
 }
 
-export function getProjectRole(project: Project, userId: string): ProjectRole | null {
+function getProjectRole(project: Project, userId: string): ProjectRole | null {
   if (project.ownerId === userId) return 'owner';
   return project.members.find((member) => member.userId === userId)?.role ?? null;
 }

@@ -6,7 +6,7 @@ import fc from 'fast-check';
 import type { SimulatedDevice } from '../../../src/testing/simulatedDevice';
 import { DAY_MS, MINUTE_MS } from './devices';
 
-export const DEVICE_COUNT = 3;
+const DEVICE_COUNT = 3;
 
 const WEEKLY = { freq: 'weekly', interval: 1, weekdays: null, until: null, timeZone: 'UTC' } as const;
 
@@ -38,7 +38,7 @@ const EDITS = {
 
 type EditName = keyof typeof EDITS;
 
-export const SYNC_FAULTS = ['none', 'offline', 'losePush', 'losePull', 'refusePush', 'kill', 'fullStorage'] as const;
+const SYNC_FAULTS = ['none', 'offline', 'losePush', 'losePull', 'refusePush', 'kill', 'fullStorage'] as const;
 
 function createCommand<Type extends string, Fields>(
   type: Type,

@@ -25,7 +25,7 @@ const EDGE_DATES = ['0000-01-01', '9999-12-31', '2027-02-30', '0000-01-01T00:00:
 const EDGE_ZONES = ['utc', 'UTC+3', '+01', 'EST', 'PST', 'Factory', 'Etc/GMT-14', 'US/Pacific-New', 'SystemV/AST4'];
 const EDGE_NUMBERS = [0, -1, 0.5, 2 ** 31, Number.MAX_SAFE_INTEGER, 1e308];
 
-export const malformedValue = fc.oneof(
+const malformedValue = fc.oneof(
   fc.constantFrom<unknown>(...EDGE_TEXTS, ...EDGE_DATES, ...EDGE_ZONES, ...EDGE_NUMBERS, null, undefined),
   fc.jsonValue({ maxDepth: 2, stringUnit: 'binary' }),
 );

@@ -13,9 +13,9 @@ import { IconButton } from '../IconButton';
 import { useOverlay } from '../overlay/useOverlay';
 import { isImage } from './FileTile';
 import { UPLOAD_FAILURE_MESSAGES } from './uploadMessages';
-import { type ComposerProblem, useCommentComposer } from './useCommentComposer';
+import { type ComposerFailure, useCommentComposer } from './useCommentComposer';
 
-const PROBLEM_MESSAGES: Record<ComposerProblem, string> = {
+const FAILURE_MESSAGES: Record<ComposerFailure, string> = {
   storage_full: UPLOAD_FAILURE_MESSAGES.storage_full,
   file_too_large: UPLOAD_FAILURE_MESSAGES.file_too_large,
   permission_denied: 'Allow Daymark to use the camera and your photos to attach a picture.',
@@ -28,9 +28,9 @@ export function CommentComposer({ task, onSent }: { task: Task; onSent: () => vo
   const { openSystemSettings } = useServices();
   const { showMenu } = useOverlay();
   const composer = useCommentComposer(task, onSent);
-  const { problem, stagedFiles, stageFiles } = composer;
+  const { failure, stagedFiles, stageFiles } = composer;
 
-  const problemActions: Partial<Record<ComposerProblem, { label: string; onPress: () => void }>> = {
+  const failureActions: Partial<Record<ComposerFailure, { label: string; onPress: () => void }>> = {
     storage_full: { label: 'Upgrade', onPress: () => navigation.navigate('Upgrade', { reason: 'storage' }) },
     permission_denied: { label: 'Open settings', onPress: () => void openSystemSettings() },
   };
@@ -48,13 +48,13 @@ export function CommentComposer({ task, onSent }: { task: Task; onSent: () => vo
 
   return (
     <View style={styles.composer}>
-      {problem && (
+      {failure && (
         <Banner
           isInline
           tone="error"
-          message={PROBLEM_MESSAGES[problem]}
-          action={problemActions[problem]}
-          onDismiss={composer.dismissProblem}
+          message={FAILURE_MESSAGES[failure]}
+          action={failureActions[failure]}
+          onDismiss={composer.dismissFailure}
         />
       )}
       {stagedFiles.length > 0 && (

@@ -9,7 +9,7 @@ import { type FileRefusal, findFileRefusal } from '../../store/comments/fileLimi
 import { useWorkspace } from '../../store/hooks';
 import { useStagedFiles } from './useStagedFiles';
 
-export type ComposerProblem = FileRefusal | 'permission_denied' | 'unreadable';
+export type ComposerFailure = FileRefusal | 'permission_denied' | 'unreadable';
 
 export function useCommentComposer(task: Task, onSent: () => void) {
   const workspace = useWorkspace();
@@ -17,16 +17,16 @@ export function useCommentComposer(task: Task, onSent: () => void) {
   const commit = useCommit();
   const [body, setBody] = useUnsavedText(task.id, 'comment');
   const [stagedFiles, setStagedFiles] = useStagedFiles(task.id);
-  const [problem, setProblem] = useState<ComposerProblem>();
+  const [failure, setFailure] = useState<ComposerFailure>();
   const bodyError = commentBodySchema.safeParse(body.trim()).error?.issues[0]?.message;
   const hasContent = body.trim() !== '' || stagedFiles.length > 0;
 
   async function stageFiles(source: FileSource) {
     const picked = await files.pickFiles(source).catch(() => 'unreadable' as const);
-    if (typeof picked === 'string') return setProblem(picked);
+    if (typeof picked === 'string') return setFailure(picked);
     if (picked.length === 0) return;
     const refusal = findFileRefusal(workspace, task, [...stagedFiles, ...picked]);
-    setProblem(refusal);
+    setFailure(refusal);
     if (refusal === undefined) setStagedFiles((current) => [...current, ...picked]);
   }
 
@@ -36,12 +36,12 @@ export function useCommentComposer(task: Task, onSent: () => void) {
     if (!commit([draftCreation('comment', commentId, { taskId: task.id, body: body.trim() })])) return;
     setBody('');
     setStagedFiles([]);
-    setProblem(undefined);
+    setFailure(undefined);
 
     for (const file of stagedFiles) {
       await workspace.uploads.enqueueUpload(commentId, file).catch(() => {
         setStagedFiles((current) => [...current, file]);
-        setProblem('unreadable');
+        setFailure('unreadable');
       });
     }
     onSent();
@@ -55,8 +55,8 @@ export function useCommentComposer(task: Task, onSent: () => void) {
     stagedFiles,
     stageFiles,
     unstageFile: (file: LocalFile) => setStagedFiles((current) => current.filter((other) => other !== file)),
-    problem,
-    dismissProblem: () => setProblem(undefined),
+    failure,
+    dismissFailure: () => setFailure(undefined),
     sendComment,
   };
 }

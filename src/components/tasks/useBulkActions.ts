@@ -3,6 +3,7 @@ import { draftEdit, type Task } from '@daymark/domain';
 import { useCommit } from '../../hooks/useCommit';
 import { useServices } from '../../services/ServicesContext';
 import { useWorkspace } from '../../store/hooks';
+import { getProjectName } from '../../store/projects/projectName';
 import { draftTaskDuplicate } from '../../store/tasks/taskDuplication';
 import { usePickers } from '../pickers/usePickers';
 import { describeTasks, draftTaskEdits } from './useTaskActions';
@@ -25,7 +26,7 @@ export function useBulkActions(tasks: readonly Task[]) {
   async function moveTasks(): Promise<boolean> {
     const projectId = await pickers.pickProject(commonProjectId);
     if (projectId === undefined) return false;
-    const projectName = projectId === null ? 'Inbox' : reader.getRecord('project', projectId)?.name;
+    const projectName = getProjectName(reader, projectId);
     return commit(draftTaskEdits(tasks, { projectId }), { undoMessage: `Moved to ${projectName}` });
   }
 

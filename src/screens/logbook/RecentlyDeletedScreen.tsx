@@ -15,6 +15,7 @@ import { formatCount } from '../../format';
 import { useCommit } from '../../hooks/useCommit';
 import { useDeletedTasks, useReader, useServerNow, useSyncStatus, useWorkspace } from '../../store/hooks';
 import { type DeletedItem, selectRecentlyDeleted } from '../../store/logbook/recentlyDeleted';
+import { getProjectName } from '../../store/projects/projectName';
 import type { WorkspaceReader } from '../../store/workspace';
 
 function listDeletedProjects(reader: WorkspaceReader) {
@@ -27,7 +28,7 @@ function DeletedItemRow({ item }: { item: DeletedItem }) {
   const origin = useReader((reader) =>
     item.entity === 'project'
       ? `Project with ${formatCount(reader.listProjectTasks(id).length, 'task')}`
-      : (reader.getRecord('project', item.record.projectId ?? '')?.name ?? 'Inbox'),
+      : getProjectName(reader, item.record.projectId),
   );
 
   return (

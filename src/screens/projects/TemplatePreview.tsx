@@ -1,11 +1,11 @@
-import { expandTemplateTasks, sumTimeNeeded, type Template } from '@daymark/domain';
+import { expandTemplateTasks, type Template } from '@daymark/domain';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../../components/Button';
 import { FieldGroup } from '../../components/form/FieldGroup';
 import { Text } from '../../components/Text';
-import { formatCount, formatDate, formatDuration } from '../../format';
+import { formatDate, formatTaskTotals } from '../../format';
 import { spacing } from '../../theme';
 
 const PAGE_SIZE = 20;
@@ -14,12 +14,9 @@ const PAGE_SIZE = 20;
 export function TemplatePreview({ template, startDate }: { template: Template; startDate: string }) {
   const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
   const tasks = expandTemplateTasks(template.tasks, startDate);
-  const totalMin = sumTimeNeeded(tasks);
 
   return (
-    <FieldGroup
-      label={`Adds ${formatCount(tasks.length, 'task')}${totalMin > 0 ? ` · ${formatDuration(totalMin)}` : ''}`}
-    >
+    <FieldGroup label={`Adds ${formatTaskTotals(tasks)}`}>
       {tasks.slice(0, visibleCount).map(({ name, deadline }, index) => (
         <View key={index} accessible style={styles.row}>
           <Text numberOfLines={2} style={styles.name}>

@@ -1,4 +1,4 @@
-import { sumTimeNeeded, type Tag } from '@daymark/domain';
+import { type Tag } from '@daymark/domain';
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 
@@ -12,7 +12,7 @@ import { SectionHeader } from '../../components/SectionHeader';
 import { SettingsRow } from '../../components/SettingsRow';
 import { SkeletonRows } from '../../components/SkeletonRows';
 import { Text } from '../../components/Text';
-import { formatCount, formatDuration } from '../../format';
+import { formatCount, formatTaskTotals } from '../../format';
 import { useHasLoaded, useRecords } from '../../store/hooks';
 import { sortByName } from '../../store/projects/sortByName';
 import { spacing, useTheme } from '../../theme';
@@ -46,26 +46,29 @@ interface TagRowProps {
   onShowMenu: () => void;
 }
 
+function TagMenuButton({ tag, onShowMenu }: TagRowProps) {
+  return (
+    <IconButton
+      icon="ellipsis-horizontal"
+      label={`Actions for ${tag.name}`}
+      size={20}
+      color="textSecondary"
+      onPress={onShowMenu}
+    />
+  );
+}
+
 function CategoryRow({ tag, onShowMenu }: TagRowProps) {
   const navigation = useNavigation();
   const { palette } = useTheme();
   const tasks = useCategoryTasks(tag.id);
-  const totalMin = sumTimeNeeded(tasks);
   return (
     <ListRow
       title={tag.name}
-      description={formatCount(tasks.length, 'open task') + (totalMin > 0 ? ` · ${formatDuration(totalMin)}` : '')}
+      description={formatTaskTotals(tasks, 'open task')}
       leading={<Icon name="pricetag" size={21} tintColor={palette[tag.color].mark} />}
       onPress={() => navigation.navigate('Category', { categoryId: tag.id })}
-      accessory={
-        <IconButton
-          icon="ellipsis-horizontal"
-          label={`Actions for ${tag.name}`}
-          size={20}
-          color="textSecondary"
-          onPress={onShowMenu}
-        />
-      }
+      accessory={<TagMenuButton tag={tag} onShowMenu={onShowMenu} />}
     />
   );
 }
@@ -86,15 +89,7 @@ function LabelRow({ tag, onShowMenu }: TagRowProps) {
       description={formatCount(projectCount, 'project')}
       leading={<Icon name="bookmark" size={21} tintColor={palette[tag.color].mark} />}
       onPress={projectCount > 0 ? openProjects : onShowMenu}
-      accessory={
-        <IconButton
-          icon="ellipsis-horizontal"
-          label={`Actions for ${tag.name}`}
-          size={20}
-          color="textSecondary"
-          onPress={onShowMenu}
-        />
-      }
+      accessory={<TagMenuButton tag={tag} onShowMenu={onShowMenu} />}
     />
   );
 }

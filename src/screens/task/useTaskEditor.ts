@@ -15,6 +15,7 @@ import { useReschedule } from '../../components/pickers/useReschedule';
 import { formatDeadline } from '../../format';
 import { useCommit } from '../../hooks/useCommit';
 import { useAccount, useRecord, useServerNow, useToday, useWorkspace } from '../../store/hooks';
+import { getProjectName } from '../../store/projects/projectName';
 import { useAutosavedText } from './useAutosavedText';
 
 export type TaskEditor = ReturnType<typeof useTaskEditor>;
@@ -80,10 +81,7 @@ export function useTaskEditor(task: Task) {
   async function editProject() {
     const projectId = await pickers.pickProject(task.projectId);
     if (projectId === undefined || projectId === task.projectId) return;
-    saveFields(
-      { projectId },
-      `Moved to ${projectId === null ? 'Inbox' : reader.getRecord('project', projectId)?.name}`,
-    );
+    saveFields({ projectId }, `Moved to ${getProjectName(reader, projectId)}`);
   }
 
   function createOccurrenceAction(patch: ReturnType<typeof skipOccurrence>) {

@@ -1,17 +1,12 @@
-import { sumTimeNeeded, type Template } from '@daymark/domain';
+import { type Template } from '@daymark/domain';
 
-import { formatCount, formatDuration } from '../../format';
+import { formatCount, formatTaskTotals } from '../../format';
 
 /** "6 tasks · 4 h 15 min · over 15 days" */
 export function describeTemplate({ tasks }: Template): string {
   if (tasks.length === 0) return 'No tasks yet';
-  const totalMin = sumTimeNeeded(tasks);
   const lastOffsetDays = Math.max(...tasks.map((task) => task.offsetDays ?? 0));
-  const parts = [
-    formatCount(tasks.length, 'task'),
-    totalMin > 0 && formatDuration(totalMin),
-    lastOffsetDays > 0 && `over ${formatCount(lastOffsetDays, 'day')}`,
-  ];
+  const parts = [formatTaskTotals(tasks), lastOffsetDays > 0 && `over ${formatCount(lastOffsetDays, 'day')}`];
   return parts.filter(Boolean).join(' · ');
 }
 

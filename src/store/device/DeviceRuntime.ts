@@ -6,6 +6,7 @@ import type { Services } from '../../services/services';
 import { CalendarExporter } from '../calendarExport/CalendarExporter';
 import { type Capture, captureTask } from '../capture/captureTask';
 import { type AppLink, parseAppLink } from '../capture/links';
+import { memoizeByInstance } from '../memoizeByInstance';
 import { completeFromNotification } from '../reminders/completeFromNotification';
 import { createPushRegistration } from '../reminders/pushRegistration';
 import { ReminderScheduler } from '../reminders/ReminderScheduler';
@@ -134,11 +135,5 @@ export class DeviceRuntime {
   }
 }
 
-const runtimes = new WeakMap<Services, DeviceRuntime>();
-
 /** The first call registers the background handlers, so an entry point makes it before the system can deliver an event. */
-export function getDeviceRuntime(services: Services): DeviceRuntime {
-  const runtime = runtimes.get(services) ?? new DeviceRuntime(services);
-  runtimes.set(services, runtime);
-  return runtime;
-}
+export const getDeviceRuntime = memoizeByInstance((services: Services) => new DeviceRuntime(services));

@@ -6,6 +6,7 @@ import { visitInSlices } from './slices';
 const DELIMITERS = [',', ';', '\t', '|'];
 const HEADER_SEARCH_LENGTH = 20_000;
 const CHUNK_LENGTH = 50_000;
+const GROUPED_INTEGER = /^[1-9]\d{0,2}([,. '’]\d{3})+$/;
 
 export interface CsvLayout {
   delimiter: string;
@@ -80,7 +81,12 @@ export async function readCsvRows(text: string, layout: CsvLayout): Promise<CsvR
   return rows;
 }
 
-/** Accepts the decimal forms that spreadsheets write, such as `2.0` and `2,0`. `NaN` for an empty or other cell. */
+/**
+ * Accepts the forms that spreadsheets write: `2.0`, `2,0`, full-width digits, and `1,200` with any thousands
+ * separator. `NaN` for an empty or other cell.
+ */
 export function parseNumberCell(cell: string): number {
-  return cell === '' ? NaN : Number(cell.replace(',', '.'));
+  if (cell === '') return NaN;
+  const text = cell.normalize('NFKC');
+  return Number(GROUPED_INTEGER.test(text) ? text.replace(/\D/g, '') : text.replace(',', '.'));
 }

@@ -143,6 +143,9 @@ describe('Todoist import', () => {
   it.each([
     ['45', 'minute', { timeNeededMin: 45, note: '' }],
     ['1', 'day', { timeNeededMin: 1440, note: '' }],
+    ['1,000', 'minute', { timeNeededMin: 1000, note: '' }],
+    ['1\u00A0200', 'minute', { timeNeededMin: 1200, note: '' }],
+    ['９０', 'minute', { timeNeededMin: 90, note: '' }],
     ['3', 'day', { timeNeededMin: null, note: 'Duration: 3 day' }],
     ['', 'None', { timeNeededMin: null, note: '' }],
   ])('reads the duration "%s %s"', async (amount, unit, expectedFields) => {

@@ -44,14 +44,20 @@ function readDuration(task: ImportedTask, row: CsvRow): void {
   else keepInNote(task, 'duration', 'Duration', `${amountText} ${unit}`.trim());
 }
 
+function parsePriority(row: CsvRow): number {
+  return parseNumberCell(row.getCell('PRIORITY').replace(/^p/i, ''));
+}
+
 /** An unquoted comma in a hand-edited file shifts text into the numeric columns. */
 function hasShiftedCells(row: CsvRow): boolean {
-  return [row.getCell('PRIORITY'), row.getCell('INDENT')].some((cell) => !/^(p?\d+([.,]0+)?)?$/i.test(cell));
+  const isPriorityValid = row.getCell('PRIORITY') === '' || Number.isInteger(parsePriority(row));
+  const isIndentValid = row.getCell('INDENT') === '' || Number.isInteger(parseNumberCell(row.getCell('INDENT')));
+  return !isPriorityValid || !isIndentValid;
 }
 
 function readTaskFields(task: ImportedTask, row: CsvRow): void {
   task.noteParagraphs.push(row.getCell('DESCRIPTION'));
-  if (parseNumberCell(row.getCell('PRIORITY').replace(/^p/i, '')) === HIGHEST_PRIORITY) task.fields.starred = true;
+  if (parsePriority(row) === HIGHEST_PRIORITY) task.fields.starred = true;
   readDuration(task, row);
   const assigneeName = row.getCell('RESPONSIBLE').replace(/\s*\(\d+\)$/, '');
   if (assigneeName !== '') keepInNote(task, 'assignee', 'Assigned to', assigneeName);
@@ -114,7 +120,7 @@ export async function readTodoistRows(
   }
 
   await visitInSlices(rows, (row) => {
-    const rowType = row.getCell('TYPE').toLowerCase();
+    const rowType = row.getCell('TYPE').normalize('NFKC').toLowerCase().replace(/\.$/, '');
     const content = row.getCell('CONTENT');
     if (rowType === 'task') {
       readTaskRow(row);
