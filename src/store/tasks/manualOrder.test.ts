@@ -2,7 +2,7 @@ import { type ChangeDraft, compareBySortKey, sortBySortKey, type Task } from '@d
 import { buildTask } from '@daymark/domain/testing';
 import fc from 'fast-check';
 
-import { createSortKeyAfter, draftReorder } from './manualOrder';
+import { createBatchSortKey, createSortKeyAfter, draftReorder } from './manualOrder';
 
 function applyDrafts(tasks: Task[], drafts: ChangeDraft[]): Task[] {
   return sortBySortKey(
@@ -19,6 +19,18 @@ function buildUnmovedTasks(): Task[] {
     buildTask({ name: 'A', createdAt: '2027-01-01T00:00:00.000Z' }),
   ];
 }
+
+describe('createBatchSortKey', () => {
+  it('lists tasks that are created together in order, above older ones', () => {
+    const createdAt = '2027-01-11T10:00:00.000Z';
+    const olderTask = buildTask({ name: 'Older', createdAt: '2027-01-11T09:59:00.000Z' });
+    const batch = ['First', 'Second', 'Third']
+      .map((name) => buildTask({ name, createdAt }))
+      .map((task, index) => ({ ...task, sortKey: createBatchSortKey(task.id, index, createdAt) }));
+
+    expect(sortBySortKey([olderTask, ...batch]).map(({ name }) => name)).toEqual(['First', 'Second', 'Third', 'Older']);
+  });
+});
 
 describe('draftReorder', () => {
   it('makes any sequence of moves with one change each', () => {
