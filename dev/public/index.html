@@ -20,6 +20,8 @@
       }
       * {
         outline: none;
+        /* As on a phone, the caret stays visible in an input whose text is transparent. */
+        caret-color: #0c8a80;
         scrollbar-width: none;
         -webkit-tap-highlight-color: transparent;
       }

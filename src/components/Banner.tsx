@@ -2,11 +2,11 @@ import type { ColorName } from '@daymark/domain';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { useAnnouncement } from '../hooks/useAnnouncement';
-import { radii, sizes, spacing, useTheme } from '../theme';
+import { radii, sizes, spacing, useIsLargeText, useTheme } from '../theme';
 import { Icon, type IconName } from './Icon';
 import { IconButton } from './IconButton';
+import { PillButton } from './PillButton';
 import { Text } from './Text';
-import { Touchable } from './Touchable';
 
 type BannerTone = 'info' | 'success' | 'warning' | 'error';
 
@@ -32,6 +32,7 @@ const TONES: Record<BannerTone, { color: ColorName; icon: IconName }> = {
 export function Banner({ message, title, tone = 'info', icon, action, onDismiss, isInline, style }: BannerProps) {
   const swatch = useTheme().palette[TONES[tone].color];
   const textStyle = { color: swatch.text };
+  const isLargeText = useIsLargeText();
   useAnnouncement(tone === 'error' ? message : undefined);
 
   return (
@@ -39,9 +40,9 @@ export function Banner({ message, title, tone = 'info', icon, action, onDismiss,
       role={tone === 'error' ? 'alert' : undefined}
       style={[styles.banner, !isInline && styles.margins, { backgroundColor: swatch.tint }, style]}
     >
-      <Icon name={icon ?? TONES[tone].icon} size={21} tintColor={swatch.text} />
+      {!isLargeText && <Icon name={icon ?? TONES[tone].icon} size={21} tintColor={swatch.text} />}
       <View style={styles.content}>
-        <View style={styles.texts}>
+        <View style={[styles.texts, isLargeText && styles.fullWidthTexts]}>
           {title ? (
             <Text variant="bodyStrong" style={textStyle}>
               {title}
@@ -51,13 +52,7 @@ export function Banner({ message, title, tone = 'info', icon, action, onDismiss,
             {message}
           </Text>
         </View>
-        {action && (
-          <Touchable onPress={() => action.onPress()} style={styles.action}>
-            <Text variant="subtitle" style={[styles.actionLabel, textStyle]}>
-              {action.label}
-            </Text>
-          </Touchable>
-        )}
+        {action && <PillButton {...action} textColor={swatch.text} />}
       </View>
       {onDismiss && <IconButton icon="close" label="Dismiss" size={18} onPress={onDismiss} style={styles.dismiss} />}
     </View>
@@ -73,9 +68,15 @@ const styles = StyleSheet.create({
     borderRadius: radii.card,
   },
   margins: { marginHorizontal: sizes.cardMargin, marginBottom: spacing.md },
-  content: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.md },
-  texts: { flexGrow: 1, flexBasis: 150, paddingVertical: spacing.md },
-  action: { minHeight: sizes.touchTarget, minWidth: sizes.touchTarget, justifyContent: 'center' },
-  actionLabel: { textDecorationLine: 'underline' },
+  content: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+    paddingVertical: spacing.xs,
+  },
+  texts: { flexGrow: 1, flexBasis: 150, paddingVertical: spacing.sm },
+  fullWidthTexts: { flexBasis: '100%' },
   dismiss: { marginHorizontal: -spacing.md },
 });

@@ -10,21 +10,29 @@ export interface EmptyStateProps {
   icon: IconName;
   title: string;
   message: string;
+  /** Draws the tile in grey, for content that is missing or failed to load. */
+  isUnavailable?: boolean;
   action?: ButtonProps;
   children?: ReactNode;
 }
 
-export function EmptyState({ icon, title, message, action, children }: EmptyStateProps) {
+export function EmptyState({ icon, title, message, isUnavailable, action, children }: EmptyStateProps) {
   const styles = useStyles();
   return (
     <View style={styles.container}>
-      <View style={styles.tile}>
-        <Icon name={icon} size={38} color="accentText" />
+      <View style={[styles.tile, isUnavailable && styles.unavailableTile]}>
+        <Icon name={icon} size={38} color={isUnavailable ? 'textSecondary' : 'accentText'} />
       </View>
       <Text role="heading" variant="heading" isCentered>
         {title}
       </Text>
-      <Text color="textSecondary" isCentered>
+      <Text
+        color="textSecondary"
+        isCentered
+        textBreakStrategy="balanced"
+        lineBreakStrategyIOS="standard"
+        style={styles.message}
+      >
         {message}
       </Text>
       {action && <Button size="small" style={action.variant !== 'link' && styles.action} {...action} />}
@@ -33,7 +41,7 @@ export function EmptyState({ icon, title, message, action, children }: EmptyStat
   );
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
+const useStyles = createThemedStyles(({ colors, palette }) => ({
   container: {
     flexGrow: 1,
     alignItems: 'center',
@@ -51,5 +59,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     justifyContent: 'center',
     backgroundColor: colors.accentTint,
   },
+  unavailableTile: { backgroundColor: palette.slate.tint },
+  message: { maxWidth: 280 },
   action: { marginTop: spacing.sm, paddingHorizontal: spacing.xl },
 }));

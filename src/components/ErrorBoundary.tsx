@@ -10,6 +10,7 @@ function ErrorScreen({ onRetry }: { onRetry: () => void }) {
     <View style={{ flex: 1, backgroundColor: colors.page }}>
       <EmptyState
         icon="construct-outline"
+        isUnavailable
         title="Something went wrong"
         message="Your tasks are still saved on this phone."
         action={{ label: 'Try again', onPress: onRetry }}

@@ -1,9 +1,9 @@
 import type { ColorName } from '@daymark/domain';
 import { StyleSheet, View } from 'react-native';
 
-import { radii, sizes, spacing, useTheme } from '../theme';
+import { radii, spacing, useTheme } from '../theme';
+import { PillButton } from './PillButton';
 import { Text } from './Text';
-import { Touchable } from './Touchable';
 
 export interface SectionHeaderProps {
   title: string;
@@ -21,13 +21,7 @@ export function SectionHeader({ title, color = 'slate', detail, action }: Sectio
       <Text role="heading" variant="sectionTitle" style={[styles.title, textStyle]}>
         {title}
       </Text>
-      {action && (
-        <Touchable onPress={() => action.onPress()} style={styles.action}>
-          <Text variant="metadataStrong" style={[styles.actionLabel, textStyle]}>
-            {action.label}
-          </Text>
-        </Touchable>
-      )}
+      {action && <PillButton {...action} textColor={swatch.text} />}
       {detail ? (
         <Text variant="metadataStrong" style={textStyle}>
           {detail}
@@ -50,6 +44,4 @@ const styles = StyleSheet.create({
     borderTopRightRadius: radii.card,
   },
   title: { flexGrow: 1, flexShrink: 1, paddingVertical: spacing.xs },
-  action: { minHeight: sizes.touchTarget, justifyContent: 'center' },
-  actionLabel: { textDecorationLine: 'underline' },
 });

@@ -9,9 +9,11 @@ function joinDurationParts(totalMinutes: number, formatHours: (hours: number) =>
   return totalMinutes % 60 === 0 ? formatHours(hours) : `${formatHours(hours)} ${minuteText}`;
 }
 
-/** "1 h 30 min" */
+const NO_BREAK_SPACE = '\u00A0';
+
+/** "1 h 30 min", joined by no-break spaces so that it never wraps. */
 export function formatDuration(minutes: number): string {
-  return joinDurationParts(minutes, (hours) => `${hours} h`, `${minutes % 60} min`);
+  return joinDurationParts(minutes, (hours) => `${hours} h`, `${minutes % 60} min`).replaceAll(' ', NO_BREAK_SPACE);
 }
 
 /** "1 hour 30 minutes", for sentences and screen readers. */

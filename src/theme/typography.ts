@@ -21,6 +21,8 @@ export const typography = {
   heading: createDisplayStyle(20, 26),
   sectionTitle: createDisplayStyle(17, 22),
   lead: { fontFamily: fonts.regular, fontSize: 17, lineHeight: 27 },
+  leadMedium: { fontFamily: fonts.medium, fontSize: 17, lineHeight: 27 },
+  code: { fontFamily: fonts.semibold, fontSize: 22, lineHeight: 28, letterSpacing: 2 },
   row: { fontFamily: fonts.medium, fontSize: 16, lineHeight: 22 },
   rowRegular: { fontFamily: fonts.regular, fontSize: 16, lineHeight: 22 },
   rowStrong: { fontFamily: fonts.semibold, fontSize: 16, lineHeight: 22 },

@@ -33,7 +33,10 @@ function isLineBreakInsertion(previousText: string, text: string): boolean {
   return text.length === previousText.length + 1 && text.replace(/\n/g, '') === previousText.replace(/\n/g, '');
 }
 
-/** A borderless input as tall as its text. An invisible copy of the text behind it sets the height and draws highlights. */
+/**
+ * A borderless input as tall as its text. A copy of the text behind it sets the height. While there are `highlights`,
+ * the copy is visible instead of the input's own text. Both use one font weight, which keeps the caret aligned.
+ */
 export function GrowingTextInput(props: GrowingTextInputProps) {
   const { label, value, onChangeText, onSubmit, highlights = [], isStruckThrough, style, ...otherProps } = props;
   const { variant = 'body', color = 'text', paddingVertical = 0, ...inputProps } = otherProps;
@@ -41,10 +44,16 @@ export function GrowingTextInput(props: GrowingTextInputProps) {
   const font = typography[variant];
   const maxScale = getMaxTextScale(variant);
   const scale = Math.min(useTextScale(), maxScale);
+  const hasHighlights = highlights.length > 0;
 
   const segments: ReactNode[] = highlights.flatMap(({ start, end }, index) => [
     value.slice(highlights[index - 1]?.end ?? 0, start),
-    <Text key={start} variant={variant} style={[styles.copy, styles.highlight, { backgroundColor: colors.accentTint }]}>
+    <Text
+      key={start}
+      variant={variant}
+      color="accentText"
+      style={[styles.highlight, { backgroundColor: colors.accentTint }]}
+    >
       {value.slice(start, end)}
     </Text>,
   ]);
@@ -55,7 +64,13 @@ export function GrowingTextInput(props: GrowingTextInputProps) {
 
   return (
     <View style={style}>
-      <Text aria-hidden variant={variant} textBreakStrategy="simple" style={[styles.copy, { paddingVertical }]}>
+      <Text
+        aria-hidden
+        variant={variant}
+        color={color}
+        textBreakStrategy="simple"
+        style={[!hasHighlights && styles.invisible, { paddingVertical }]}
+      >
         {segments}
         {(value === '' ? (props.placeholder ?? '') : value.slice(highlights.at(-1)?.end ?? 0)) + ZERO_WIDTH_SPACE}
       </Text>
@@ -78,6 +93,7 @@ export function GrowingTextInput(props: GrowingTextInputProps) {
           font,
           { color: colors[color], fontSize: font.fontSize * scale, lineHeight: font.lineHeight * scale },
           { paddingTop: paddingVertical },
+          hasHighlights && styles.invisible,
           isStruckThrough && styles.struckThrough,
         ]}
       />
@@ -87,7 +103,7 @@ export function GrowingTextInput(props: GrowingTextInputProps) {
 
 const styles = StyleSheet.create({
   // Android treats a fully transparent black as no colour.
-  copy: { color: 'rgba(255, 255, 255, 0)' },
+  invisible: { color: 'rgba(255, 255, 255, 0)' },
   highlight: { borderRadius: 6 },
   input: { paddingHorizontal: 0, paddingBottom: 0, textAlignVertical: 'top', overflow: 'hidden' },
   struckThrough: { textDecorationLine: 'line-through' },

@@ -16,6 +16,8 @@ export interface TextFieldProps extends Omit<TextInputProps, 'style'> {
   labelAccessory?: ReactNode;
   icon?: IconName;
   trailing?: ReactNode;
+  /** Draws a one-time code large and letter-spaced, so that it is easy to compare with its source. */
+  isCode?: boolean;
   hint?: string;
   error?: string;
   style?: StyleProp<ViewStyle>;
@@ -24,10 +26,11 @@ export interface TextFieldProps extends Omit<TextInputProps, 'style'> {
 
 /** With `secureTextEntry`, it adds a button that reveals the text. */
 export function TextField(props: TextFieldProps) {
-  const { label, isLabelHidden, labelAccessory, icon, trailing, hint, error, style, ...inputProps } = props;
+  const { label, isLabelHidden, labelAccessory, icon, trailing, isCode, hint, error, style, ...inputProps } = props;
   const styles = useStyles();
   const { colors } = useTheme();
-  const fontSize = typography.rowRegular.fontSize * useTextScale();
+  const maxScale = isCode ? 1 : 2;
+  const fontSize = typography[isCode ? 'code' : 'rowRegular'].fontSize * Math.min(useTextScale(), maxScale);
   const backgroundColor = useControlFill();
   const [isFocused, setIsFocused] = useState(false);
   const [isRevealed, setIsRevealed] = useState(false);
@@ -49,7 +52,7 @@ export function TextField(props: TextFieldProps) {
           aria-label={label}
           placeholderTextColor={colors.textTertiary}
           cursorColor={colors.text}
-          maxFontSizeMultiplier={2}
+          maxFontSizeMultiplier={maxScale}
           {...inputProps}
           secureTextEntry={inputProps.secureTextEntry && !isRevealed}
           onFocus={(event) => {
@@ -60,7 +63,12 @@ export function TextField(props: TextFieldProps) {
             setIsFocused(false);
             inputProps.onBlur?.(event);
           }}
-          style={[styles.input, { fontSize }, inputProps.multiline && styles.multilineInput]}
+          style={[
+            styles.input,
+            { fontSize },
+            isCode && styles.codeInput,
+            inputProps.multiline && styles.multilineInput,
+          ]}
         />
         {inputProps.secureTextEntry && (
           <IconButton
@@ -106,6 +114,11 @@ const useStyles = createThemedStyles(({ colors }) => ({
     paddingHorizontal: 0,
     fontFamily: fonts.regular,
     color: colors.text,
+  },
+  codeInput: {
+    paddingVertical: spacing.lg,
+    fontFamily: typography.code.fontFamily,
+    letterSpacing: typography.code.letterSpacing,
   },
   multilineInput: { minHeight: 112, textAlignVertical: 'top' },
 }));

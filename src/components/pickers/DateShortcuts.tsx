@@ -2,13 +2,14 @@ import { addDaysToDate, getNextWeekStartDate } from '@daymark/domain';
 import { View } from 'react-native';
 
 import { useToday } from '../../store/hooks';
-import { createThemedStyles, radii, spacing } from '../../theme';
+import { createThemedStyles, radii, spacing, useIsLargeText } from '../../theme';
 import { Icon, type IconName } from '../Icon';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
 
 export function DateShortcuts({ onSelect }: { onSelect: (date: string | null) => void }) {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const today = useToday();
   const shortcuts: { label: string; icon: IconName; date: string | null }[] = [
     { label: 'Today', icon: 'sunny-outline', date: today },
@@ -19,7 +20,13 @@ export function DateShortcuts({ onSelect }: { onSelect: (date: string | null) =>
   return (
     <View style={styles.row}>
       {shortcuts.map(({ label, icon, date }) => (
-        <Touchable key={label} feedback="scale" aria-label={label} onPress={() => onSelect(date)} style={styles.tile}>
+        <Touchable
+          key={label}
+          feedback="scale"
+          aria-label={label}
+          onPress={() => onSelect(date)}
+          style={[styles.tile, isLargeText && styles.halfWidthTile]}
+        >
           <Icon name={icon} size={20} color={date === null ? 'textSecondary' : 'accentText'} />
           <Text variant="metadataStrong">{label}</Text>
         </Touchable>
@@ -32,11 +39,12 @@ const useStyles = createThemedStyles(({ colors }) => ({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs + 2 },
   tile: {
     flexGrow: 1,
+    flexBasis: '20%',
     alignItems: 'center',
     gap: 2,
     paddingVertical: spacing.sm,
-    paddingHorizontal: spacing.xs,
     borderRadius: radii.chip,
     backgroundColor: colors.input,
   },
+  halfWidthTile: { flexBasis: '45%' },
 }));

@@ -73,7 +73,11 @@ export function Screen(props: ScreenProps) {
             )}
           </ScreenScrollContext>
         </View>
-        {footer ? <ScreenFooter backgroundColor={backgroundColor}>{footer}</ScreenFooter> : null}
+        {footer ? (
+          <ScreenFooter backgroundColor={backgroundColor} isPadded={layout === 'form'}>
+            {footer}
+          </ScreenFooter>
+        ) : null}
       </View>
     </SurfaceContext>
   );

@@ -4,17 +4,26 @@ import { StyleSheet, View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { spacing } from '../../theme';
+import { sizes, spacing } from '../../theme';
 import { useToastClearance } from '../overlay/useToastClearance';
 
-export function ScreenFooter({ backgroundColor, children }: { backgroundColor: string; children: ReactNode }) {
+interface ScreenFooterProps {
+  backgroundColor: string;
+  /** Aligns the children with the fields of a form. */
+  isPadded: boolean;
+  children: ReactNode;
+}
+
+export function ScreenFooter({ backgroundColor, isPadded, children }: ScreenFooterProps) {
   const insets = useSafeAreaInsets();
   const tabBarHeight = use(BottomTabBarHeightContext);
   const handleLayout = useToastClearance();
+  // A shadow in the background's colour fades the content that scrolls under the footer.
+  const boxShadow = `0 -4px 8px 4px ${backgroundColor}`;
   return (
     <KeyboardStickyView offset={{ opened: tabBarHeight ?? insets.bottom }}>
-      <View style={{ backgroundColor, paddingBottom: tabBarHeight === undefined ? insets.bottom : 0 }}>
-        <View onLayout={handleLayout} style={styles.content}>
+      <View style={{ backgroundColor, boxShadow, paddingBottom: tabBarHeight === undefined ? insets.bottom : 0 }}>
+        <View onLayout={handleLayout} style={[styles.content, isPadded && styles.padded]}>
           {children}
         </View>
       </View>
@@ -24,4 +33,5 @@ export function ScreenFooter({ backgroundColor, children }: { backgroundColor: s
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm, gap: spacing.xs },
+  padded: { paddingHorizontal: sizes.pageInset },
 });

@@ -21,6 +21,10 @@ export interface MetadataItem {
   dotColor?: ColorName;
   paletteColor?: ColorName;
   color?: ColorRole;
+  /** A name, which is truncated when the line is too long. */
+  isTruncatable?: boolean;
+  /** Announced by screen readers but not drawn, which keeps the metadata on one line. */
+  isHidden?: boolean;
 }
 
 const SOURCE_ITEMS: Partial<Record<Task['source'], MetadataItem>> = {
@@ -28,8 +32,6 @@ const SOURCE_ITEMS: Partial<Record<Task['source'], MetadataItem>> = {
   voice: { key: 'source', icon: 'mic-outline', text: 'Dictated' },
   watch: { key: 'source', icon: 'watch-outline', text: 'From watch' },
 };
-
-const MAX_CATEGORY_COUNT = 3;
 
 function describeDeadline(task: Task, today: string, isOverdue: boolean, hidesDate = false): MetadataItem | undefined {
   if (task.deadline === null || (hidesDate && !task.hasTime)) return undefined;
@@ -44,18 +46,27 @@ function describeDeadline(task: Task, today: string, isOverdue: boolean, hidesDa
   };
 }
 
-function useCategoryItems(task: Task, project: Project | undefined): MetadataItem[] {
+/** Draws the first category, with a count of the others. */
+function useCategoryItems(task: Task, project: Project | undefined, isHidden: boolean): MetadataItem[] {
   const ownCategories = useRecords('category');
   const categories = task.categoryIds.flatMap((categoryId) => {
     const hasId = ({ id }: { id: string }) => id === categoryId;
     return ownCategories.find(hasId) ?? project?.categories.find(hasId) ?? [];
   });
-  const items = categories
-    .slice(0, MAX_CATEGORY_COUNT)
-    .map(({ id, name, color }): MetadataItem => ({ key: id, icon: 'pricetag', text: name, paletteColor: color }));
-  const hiddenCount = categories.length - items.length;
-  const description = formatCount(hiddenCount, 'more category', 'more categories');
-  return hiddenCount > 0 ? [...items, { key: 'hiddenCategories', text: `+${hiddenCount}`, description }] : items;
+  const [firstCategory, ...otherCategories] = categories;
+  if (!firstCategory) return [];
+  const { name, color } = firstCategory;
+  const firstItem: MetadataItem = {
+    key: 'category',
+    icon: 'pricetag',
+    text: name,
+    paletteColor: color,
+    isTruncatable: true,
+    isHidden,
+  };
+  if (otherCategories.length === 0) return [firstItem];
+  const description = otherCategories.map((category) => category.name).join(', ');
+  return [firstItem, { key: 'otherCategories', text: `+${otherCategories.length}`, description, isHidden }];
 }
 
 function useChildItems(taskId: string): (MetadataItem | false)[] {
@@ -75,7 +86,7 @@ function useChildItems(taskId: string): (MetadataItem | false)[] {
     hasUnreadComments && {
       key: 'unread',
       icon: 'chatbubble',
-      text: commentCount > 0 ? `${commentCount} · New` : 'New',
+      text: 'New',
       description: 'Unread comments',
       color: 'accentText',
     },
@@ -91,11 +102,12 @@ function useChildItems(taskId: string): (MetadataItem | false)[] {
       icon: 'attach',
       text: String(fileCount),
       description: formatCount(fileCount, 'file'),
+      isHidden: commentCount > 0,
     },
   ];
 }
 
-/** What a row shows under a task's name. A property without a value has no item. */
+/** What a row shows under a task's name. A property without a value has no item, and a project takes precedence over categories. */
 export function useTaskMetadata(
   task: Task,
   project: Project | undefined,
@@ -103,12 +115,13 @@ export function useTaskMetadata(
 ) {
   const today = useToday();
   const isOverdue = isTaskOverdue(task, today, deviceZoneConverter);
+  const isProjectVisible = !hidesProject && project !== undefined;
   const candidates: (MetadataItem | false | undefined)[] = [
     useHasRejectedChange(task.id) && { key: 'rejected', icon: 'cloud-offline', text: 'Not synced', color: 'danger' },
     describeDeadline(task, today, isOverdue, hidesDate),
     task.repeat !== null && { key: 'repeat', icon: 'repeat', description: 'Repeats' },
-    !hidesProject && project && { key: 'project', dotColor: project.color, text: project.name },
-    ...useCategoryItems(task, project),
+    isProjectVisible && { key: 'project', dotColor: project.color, text: project.name, isTruncatable: true },
+    ...useCategoryItems(task, project, isProjectVisible),
     task.projectId === null && SOURCE_ITEMS[task.source],
     ...useChildItems(task.id),
   ];

@@ -99,9 +99,9 @@ const useStyles = createThemedStyles(({ colors }) => ({
   screen: { flex: 1, backgroundColor: colors.card },
   content: {
     flexGrow: 1,
-    justifyContent: 'center',
+    // Anchored to the top, so that an error banner does not move the fields.
     gap: spacing.lg,
-    paddingTop: spacing.lg,
+    paddingTop: spacing.xxl + spacing.sm,
     paddingHorizontal: sizes.pageInset,
   },
   introduction: { gap: spacing.sm, marginTop: spacing.md, marginBottom: spacing.lg },

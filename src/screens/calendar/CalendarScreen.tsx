@@ -1,14 +1,17 @@
 import { addDaysToDate, DEFAULT_USER_PREFERENCES, getWeekStartDate } from '@daymark/domain';
 import { useEffect, useRef, useState } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { Screen } from '../../components/screen/Screen';
 import { SkeletonRows } from '../../components/SkeletonRows';
+import { SyncStatusLabel } from '../../components/SyncStatusLabel';
 import type { TaskListHandle } from '../../components/tasks/TaskList';
 import { formatDate } from '../../format';
 import { usePreference } from '../../hooks/usePreference';
 import { useQuickAddDefaults } from '../../hooks/useQuickAddDefaults';
 import { useServices } from '../../services/ServicesContext';
 import { useHasLoaded, useToday, useUser } from '../../store/hooks';
+import { sizes, spacing } from '../../theme';
 import { DayAgenda } from './DayAgenda';
 import { formatDayLoad } from './dayLoad';
 import { useCalendarWeek } from './useCalendarWeek';
@@ -71,8 +74,13 @@ export function CalendarScreen() {
       subtitle={<WeekNavigator startDate={startDate} {...selection} />}
       subtitleEnd={describeLoad()}
     >
+      <SyncStatusLabel style={styles.syncStatus} />
       <WeekStrip days={days} user={user} {...selection} />
       {renderAgenda()}
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  syncStatus: { flexShrink: 0, marginHorizontal: sizes.pageInset, marginTop: -spacing.sm, marginBottom: spacing.md },
+});

@@ -1,6 +1,7 @@
 import { addDaysToDate, type CalendarDay, getDayOfMonth } from '@daymark/domain';
 import { type Ref, useMemo } from 'react';
 
+import { EmptyState } from '../../components/EmptyState';
 import { TaskList, type TaskListHandle, type TaskSection } from '../../components/tasks/TaskList';
 import { formatDate, formatRelativeDate } from '../../format';
 import { formatDayLoad } from './dayLoad';
@@ -36,5 +37,12 @@ export function WeekAgenda({ days, today, selectedDate, capacityMin, ref }: Week
         }),
     [days, today, selectedDate, capacityMin],
   );
-  return <TaskList ref={ref} sections={sections} rowOptions={{ hidesDate: true }} />;
+  const emptyState = days.every((day) => day.entries.length === 0) ? (
+    <EmptyState
+      icon="calendar-clear-outline"
+      title="A clear week"
+      message="Give a task a deadline, and it shows up here on its day."
+    />
+  ) : undefined;
+  return <TaskList ref={ref} sections={sections} rowOptions={{ hidesDate: true }} footer={emptyState} />;
 }

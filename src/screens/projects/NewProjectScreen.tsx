@@ -24,6 +24,7 @@ import { useCategories, useRecords, useToday } from '../../store/hooks';
 import { sortByName } from '../../store/projects/sortByName';
 import { draftTemplateExpansion } from '../../store/templates/templateDrafts';
 import { describeTemplate } from '../templates/describeTemplate';
+import { ProjectTile } from './ProjectTile';
 import type { ProjectParamList } from './routes';
 import { TemplatePreview } from './TemplatePreview';
 
@@ -128,7 +129,14 @@ export function NewProjectScreen({ route }: ScreenProps<ProjectParamList, 'NewPr
         surface="card"
         footer={<Button label="Create project" isLoading={form.isSubmitting} onPress={() => void form.submitForm()} />}
       >
-        <FormField name="name" label="Name" autoFocus={!initialTemplate} returnKeyType="done" />
+        <FormField
+          name="name"
+          label="Name"
+          placeholder="What are you working on?"
+          autoFocus={!initialTemplate}
+          returnKeyType="done"
+          trailing={<ProjectTile name={values.name} color={values.color} />}
+        />
         <FieldGroup label="Colour">
           <ColorPicker color={values.color} onChange={(color) => void form.setFieldValue('color', color)} />
         </FieldGroup>

@@ -86,6 +86,7 @@ export function ProjectScreen({ route }: ScreenProps<ProjectTabParamList, 'Proje
       {hasLoaded ? (
         <EmptyState
           icon="albums-outline"
+          isUnavailable
           title="This project is gone"
           message="It was deleted, or it’s no longer shared with you."
           action={{ label: 'Back to projects', onPress: () => navigation.goBack() }}

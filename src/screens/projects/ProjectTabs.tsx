@@ -1,4 +1,5 @@
-import { ScrollView, View } from 'react-native';
+import { useRef } from 'react';
+import { type LayoutChangeEvent, ScrollView, View } from 'react-native';
 
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
@@ -15,8 +16,16 @@ interface ProjectTabsProps {
 
 export function ProjectTabs({ selectedTab, hasUnreadComments, onSelect }: ProjectTabsProps) {
   const styles = useStyles();
+  const scrollViewRef = useRef<ScrollView>(null);
+
+  // Each tab's content mounts a new header, and at large text sizes the selected tab can be outside the viewport.
+  function scrollToTab({ nativeEvent }: LayoutChangeEvent): void {
+    scrollViewRef.current?.scrollTo({ x: Math.max(0, nativeEvent.layout.x - 2 * sizes.pageInset), animated: false });
+  }
+
   return (
     <ScrollView
+      ref={scrollViewRef}
       horizontal
       role="tablist"
       showsHorizontalScrollIndicator={false}
@@ -33,6 +42,7 @@ export function ProjectTabs({ selectedTab, hasUnreadComments, onSelect }: Projec
             aria-label={isUnread ? `${tab}, unread` : tab}
             aria-selected={isSelected}
             onPress={() => onSelect(tab)}
+            onLayout={isSelected ? scrollToTab : undefined}
             style={styles.tab}
           >
             <Text variant="bodyStrong" color={isSelected ? 'text' : 'textTertiary'}>

@@ -17,7 +17,7 @@ const FAILURE_MESSAGES: Record<DictationFailure, string> = {
 export function DictationFailureBanner({ failure, onRetry, onDismiss }: DictationFailureBannerProps) {
   const { openSystemSettings } = useServices();
   const actions = {
-    permission_denied: { label: 'Open settings', onPress: () => void openSystemSettings() },
+    permission_denied: { label: 'Open Settings', onPress: () => void openSystemSettings() },
     no_speech: { label: 'Try again', onPress: onRetry },
     unavailable: undefined,
   };

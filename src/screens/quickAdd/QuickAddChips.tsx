@@ -107,14 +107,8 @@ export function QuickAddChips({ quickAdd, onPickerClose }: QuickAddChipsProps) {
         .map(({ id, name }) => (
           <Chip key={id} icon="pricetag" label={name} onPress={editCategories} onRemove={() => clearCategory(id)} />
         ))}
-      {categoryIds.length === 0 && (
-        <Chip
-          icon="pricetag-outline"
-          label={project?.shared ? undefined : 'Category'}
-          aria-label="Category"
-          onPress={editCategories}
-        />
-      )}
+      {categoryIds.length === 0 && <Chip icon="pricetag-outline" label="Category" onPress={editCategories} />}
+      {project?.shared && !assignee && <Chip icon="person-outline" label="Assignee" onPress={editAssignee} />}
       <Chip
         icon={starred ? 'star' : 'star-outline'}
         aria-label="Star"
@@ -123,7 +117,6 @@ export function QuickAddChips({ quickAdd, onPickerClose }: QuickAddChipsProps) {
           starred ? clearFields(findMatches('star'), { starred: false }) : pickFields('star', { starred: true })
         }
       />
-      {project?.shared && !assignee && <Chip icon="person-outline" aria-label="Assignee" onPress={editAssignee} />}
     </ChipRow>
   );
 }

@@ -78,7 +78,7 @@ export function QuickAddForm({ quickAdd, onDictate }: { quickAdd: QuickAddContro
           ref={input}
           label="Task"
           placeholder="What needs doing?"
-          variant="lead"
+          variant="leadMedium"
           autoFocus
           returnKeyType={hasSeveralLines ? 'default' : 'done'}
           paddingVertical={spacing.sm}

@@ -152,6 +152,6 @@ export function ReportsScreen() {
 }
 
 const styles = StyleSheet.create({
-  weekButtons: { flexDirection: 'row', marginVertical: -spacing.md, marginEnd: -spacing.md },
+  weekButtons: { flexDirection: 'row', marginVertical: -spacing.md, marginStart: 'auto', marginEnd: -spacing.md },
   filter: { marginBottom: spacing.sm },
 });

@@ -12,6 +12,7 @@ import { SectionHeader } from '../../components/SectionHeader';
 import { SettingsRow } from '../../components/SettingsRow';
 import { SkeletonRows } from '../../components/SkeletonRows';
 import { usePreference } from '../../hooks/usePreference';
+import { useHasLoaded } from '../../store/hooks';
 import { useSearch } from '../../store/search/useSearch';
 import { sizes, spacing } from '../../theme';
 import { createResultItems } from './resultItems';
@@ -23,6 +24,7 @@ const MAX_QUERY_LENGTH = 200;
 
 export function SearchScreen() {
   const navigation = useNavigation();
+  const hasLoaded = useHasLoaded();
   const [typedQuery, setTypedQuery] = useState('');
   const [taskLimit, setTaskLimit] = useState(PAGE_SIZE);
   const [recentQueries, setRecentQueries] = usePreference<string[]>('recentSearches', []);
@@ -47,7 +49,7 @@ export function SearchScreen() {
 
   function renderEmptyState() {
     if (query !== '') {
-      if (isBuilding) return <SkeletonRows rowCount={3} />;
+      if (isBuilding || !hasLoaded) return <SkeletonRows rowCount={3} />;
       const action = { label: 'Add it as a task', onPress: () => navigation.navigate('QuickAdd', { text: query }) };
       return <EmptyState icon="search" title="No results" message={`Nothing matches “${query}”.`} action={action} />;
     }

@@ -48,6 +48,7 @@ export function InvitationCodeForm({ initialCode, onFound }: InvitationCodeFormP
       <FormikProvider value={form}>
         <FormField
           name="code"
+          isCode
           label="Invitation code"
           placeholder="XXXX-XXXX-XXXX"
           autoFocus={!initialCode}

@@ -87,7 +87,7 @@ export function InvitationDetails({ invitation, code }: { invitation: ReceivedIn
         </>
       }
     >
-      <EmptyState icon={kind === 'team' ? 'people-outline' : 'file-tray-stacked-outline'} {...getTexts(invitation)} />
+      <EmptyState icon={kind === 'team' ? 'people-outline' : 'albums-outline'} {...getTexts(invitation)} />
       {kind === 'team' && <Banner message={TEAM_NOTICE} />}
       {kind === 'project' && plan === 'free' && (
         <Banner

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Avatar } from '../../components/Avatar';
 import { Icon } from '../../components/Icon';
-import { Text } from '../../components/Text';
+import { Text, type TextProps } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { useWorkspace } from '../../store/hooks';
 import { spacing, useIsLargeText } from '../../theme';
@@ -19,6 +19,11 @@ interface PersonRowProps {
   onPress?: () => void;
 }
 
+/** Text without spaces, such as an e-mail address, would wrap in the middle of a word. */
+function getTruncationProps(text: string): TextProps {
+  return text.includes(' ') ? { numberOfLines: 2 } : { numberOfLines: 1, ellipsizeMode: 'middle' };
+}
+
 export function PersonRow({ leading, title, description, status, onPress }: PersonRowProps) {
   const isLargeText = useIsLargeText();
   const statusText = status ? (
@@ -30,10 +35,10 @@ export function PersonRow({ leading, title, description, status, onPress }: Pers
     <>
       {leading}
       <View style={styles.texts}>
-        <Text variant="row" numberOfLines={2}>
+        <Text variant="row" {...getTruncationProps(title)}>
           {title}
         </Text>
-        <Text variant="metadata" color="textSecondary" numberOfLines={2}>
+        <Text variant="metadata" color="textSecondary" {...getTruncationProps(description)}>
           {description}
         </Text>
         {isLargeText && statusText}

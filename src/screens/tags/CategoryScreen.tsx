@@ -59,6 +59,7 @@ export function CategoryScreen({ route }: ScreenProps<TagParamList, 'Category'>)
     <Screen>
       <EmptyState
         icon="pricetag-outline"
+        isUnavailable
         title="This category is gone"
         message="It was deleted. Its tasks are still in their projects."
       />

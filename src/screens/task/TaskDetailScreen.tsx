@@ -24,6 +24,7 @@ function MissingTask({ taskId }: { taskId: string }) {
       {hasLoaded && hasLoadedHistory ? (
         <EmptyState
           icon="help-circle-outline"
+          isUnavailable
           title="This task isn’t here"
           message="It was deleted, is no longer shared with you, or hasn’t synced to this phone yet."
           action={{ label: 'Go back', onPress: navigation.goBack }}

@@ -12,6 +12,7 @@ export function QueryPlaceholder({ query: { failure, reload } }: { query: Server
       {failure ? (
         <EmptyState
           icon="cloud-offline-outline"
+          isUnavailable
           title="Couldn’t load this"
           message={failure.message}
           action={{ label: 'Retry', onPress: reload }}

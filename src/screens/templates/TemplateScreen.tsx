@@ -155,6 +155,7 @@ export function TemplateScreen({ route }: ScreenProps<TemplateParamList, 'Templa
     <Screen>
       <EmptyState
         icon="copy-outline"
+        isUnavailable
         title="This template is gone"
         message="It was deleted, or it’s no longer shared with you."
       />

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Chip } from '../../components/Chip';
 import { ChipRow } from '../../components/ChipRow';
 import { Text } from '../../components/Text';
+import { formatDuration } from '../../format';
 import { sizes, spacing } from '../../theme';
 
 interface AvailableTimeFilterProps {
@@ -23,7 +24,7 @@ export function AvailableTimeFilter({ availableMin, onChange }: AvailableTimeFil
         {MINUTE_OPTIONS.map((minutes) => (
           <Chip
             key={minutes}
-            label={`${minutes} min`}
+            label={formatDuration(minutes)}
             aria-label={`I have ${minutes} minutes`}
             isSelected={minutes === availableMin}
             selectedVariant="solid"

@@ -10,7 +10,7 @@ import { OmissionsCard } from './OmissionsCard';
 
 const COUNT_ROWS: { entity: keyof ImportPlan['counts']; label: string; icon: IconName }[] = [
   { entity: 'task', label: 'Tasks', icon: 'checkbox-outline' },
-  { entity: 'project', label: 'Projects', icon: 'file-tray-stacked-outline' },
+  { entity: 'project', label: 'Projects', icon: 'albums-outline' },
   { entity: 'checklistItem', label: 'Checklist items', icon: 'list-outline' },
   { entity: 'comment', label: 'Comments', icon: 'chatbubble-outline' },
   { entity: 'category', label: 'Categories', icon: 'pricetag-outline' },

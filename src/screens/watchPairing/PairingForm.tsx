@@ -28,7 +28,7 @@ export function PairingForm({ onPaired }: { onPaired: () => void }) {
     if (!isSuccess) return;
     Keyboard.dismiss();
     resetForm();
-    showToast('Your watch is paired.');
+    showToast('Your watch is paired');
     onPaired();
   }
 
@@ -41,7 +41,9 @@ export function PairingForm({ onPaired }: { onPaired: () => void }) {
           </Text>
           <FormField
             name="code"
+            isCode
             label="Code"
+            placeholder="XXXXXX"
             error={codeError}
             autoCapitalize="characters"
             autoComplete="off"
