@@ -57,7 +57,13 @@ export function UploadTile({ upload }: { upload: Upload }) {
       )}
       {canRetry && (
         <View style={styles.actions}>
-          <Button label="Retry" variant="link" size="small" onPress={() => uploads.retryUpload(attachmentId)} />
+          <Button
+            label="Retry"
+            variant="link"
+            size="small"
+            style={styles.retryButton}
+            onPress={() => uploads.retryUpload(attachmentId)}
+          />
           {failure === 'storage_full' && (
             <Button
               label="Upgrade"
@@ -73,6 +79,7 @@ export function UploadTile({ upload }: { upload: Upload }) {
 }
 
 const styles = StyleSheet.create({
+  retryButton: { justifyContent: 'flex-start' },
   progress: { marginTop: spacing.xs },
   actions: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.lg, marginVertical: -spacing.xs },
 });

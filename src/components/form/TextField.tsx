@@ -20,13 +20,16 @@ export interface TextFieldProps extends Omit<TextInputProps, 'style'> {
   isCode?: boolean;
   hint?: string;
   error?: string;
+  /** Marks the field as invalid where its error is displayed elsewhere. */
+  isInvalid?: boolean;
   style?: StyleProp<ViewStyle>;
   ref?: Ref<TextInput>;
 }
 
 /** With `secureTextEntry`, it adds a button that reveals the text. */
 export function TextField(props: TextFieldProps) {
-  const { label, isLabelHidden, labelAccessory, icon, trailing, isCode, hint, error, style, ...inputProps } = props;
+  const { label, isLabelHidden, labelAccessory, icon, trailing, isCode, hint, error, isInvalid, style, ...inputProps } =
+    props;
   const styles = useStyles();
   const { colors } = useTheme();
   const maxScale = isCode ? 1 : 2;
@@ -46,7 +49,14 @@ export function TextField(props: TextFieldProps) {
           {labelAccessory && <View style={styles.labelAccessory}>{labelAccessory}</View>}
         </View>
       )}
-      <View style={[styles.box, { backgroundColor }, isFocused && styles.focusedBox, !!error && styles.invalidBox]}>
+      <View
+        style={[
+          styles.box,
+          { backgroundColor },
+          isFocused && styles.focusedBox,
+          (isInvalid || !!error) && styles.invalidBox,
+        ]}
+      >
         {icon && <Icon name={icon} size={20} color="textTertiary" />}
         <TextInput
           aria-label={label}

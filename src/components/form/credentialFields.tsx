@@ -47,6 +47,7 @@ export function MailedCodeField(props: FieldProps) {
   return (
     <FormField
       name="code"
+      isCode
       label="Code"
       autoFocus
       autoComplete="one-time-code"

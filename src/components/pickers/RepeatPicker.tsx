@@ -85,6 +85,7 @@ export function RepeatPicker({ task, pickUntilDate, onSelect }: RepeatPickerProp
           maxLength={3}
           selectTextOnFocus
           value={values.interval}
+          isInvalid={errors.interval !== undefined}
           onChangeText={(interval) => updateValues({ interval })}
           style={styles.intervalField}
         />

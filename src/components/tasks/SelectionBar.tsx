@@ -123,6 +123,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
     marginHorizontal: sizes.cardMargin,
     paddingVertical: spacing.xs,
     borderRadius: radii.card,
+    borderWidth: 1,
+    borderColor: colors.separator,
     backgroundColor: colors.card,
     boxShadow: `0 2px 20px ${colors.shadow}`,
   },

@@ -17,6 +17,8 @@ import { useQuickAdd } from './useQuickAdd';
 export function QuickAddScreen({ route: { params } }: ScreenProps<QuickAddParamList, 'QuickAdd'>) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  // With the keyboard closed, the card extends into the bottom inset to cover the tab bar's labels.
+  const restingOffset = Math.max(insets.bottom - 2 * sizes.cardMargin, 0);
   const navigation = useNavigation();
   const quickAdd = useQuickAdd(params);
   const dictation = useDictation(params?.shouldDictate ?? false, quickAdd.appendTranscript);
@@ -44,12 +46,12 @@ export function QuickAddScreen({ route: { params } }: ScreenProps<QuickAddParamL
       <KeyboardAvoidingView
         behavior="padding"
         pointerEvents="box-none"
-        keyboardVerticalOffset={-insets.bottom}
+        keyboardVerticalOffset={-restingOffset}
         style={[styles.container, { paddingTop: insets.top + sizes.touchTarget }]}
       >
         <View
           onAccessibilityEscape={closeCard}
-          style={[styles.card, { marginBottom: insets.bottom + sizes.cardMargin }]}
+          style={[styles.card, { marginBottom: restingOffset + sizes.cardMargin }]}
         >
           <SurfaceContext value="card">
             {dictation.failure && (

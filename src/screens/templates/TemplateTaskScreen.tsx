@@ -2,11 +2,14 @@ import { draftEdit, type TemplateTask } from '@daymark/domain';
 import { useNavigation } from '@react-navigation/native';
 import { FormikProvider, useFormik } from 'formik';
 import { useState } from 'react';
+import { Keyboard, View } from 'react-native';
 
 import { Button } from '../../components/Button';
 import { createValidator } from '../../components/form/createValidator';
+import { FieldError } from '../../components/form/FieldError';
 import { FieldGroup } from '../../components/form/FieldGroup';
 import { FormField } from '../../components/form/FormField';
+import { GrowingTextInput } from '../../components/form/GrowingTextInput';
 import { IconButton } from '../../components/IconButton';
 import { TimeNeededChips } from '../../components/pickers/TimeNeededChips';
 import { usePickers } from '../../components/pickers/usePickers';
@@ -17,6 +20,7 @@ import { useDiscardConfirmation } from '../../hooks/useDiscardConfirmation';
 import type { ScreenProps } from '../../navigation/routeTable';
 import { useCategories, useRecord } from '../../store/hooks';
 import { replaceTemplateTask } from '../../store/templates/templateDrafts';
+import { spacing } from '../../theme';
 import type { TemplateParamList } from './routes';
 import { createTemplateTaskValues, templateTaskFormSchema } from './templateTaskForm';
 
@@ -37,6 +41,7 @@ export function TemplateTaskScreen({ route }: ScreenProps<TemplateParamList, 'Te
     onSubmit: (submittedValues) => saveTask(templateTaskFormSchema.parse(submittedValues)),
   });
   const { values, setFieldValue } = form;
+  const visibleErrors = form.submitCount > 0 ? form.errors : {};
   const markSaved = useDiscardConfirmation(form.dirty);
   const categoryNames = categories.filter(({ id }) => values.categoryIds.includes(id)).map(({ name }) => name);
 
@@ -60,7 +65,7 @@ export function TemplateTaskScreen({ route }: ScreenProps<TemplateParamList, 'Te
   return (
     <FormikProvider value={form}>
       <Screen
-        title={originalTask ? 'Edit task' : 'New task'}
+        collapsedTitle={values.name}
         leading="close"
         layout="form"
         surface="card"
@@ -75,7 +80,28 @@ export function TemplateTaskScreen({ route }: ScreenProps<TemplateParamList, 'Te
         }
         footer={<Button label="Save task" isLoading={form.isSubmitting} onPress={() => void form.submitForm()} />}
       >
-        <FormField name="name" label="Name" autoFocus={!originalTask} returnKeyType="done" />
+        <View>
+          <GrowingTextInput
+            label="Name"
+            placeholder="Task name"
+            variant="taskTitle"
+            autoFocus={!originalTask}
+            returnKeyType="done"
+            paddingVertical={spacing.xs + 2}
+            value={values.name}
+            onChangeText={(text) => void setFieldValue('name', text.replaceAll('\n', ' '))}
+            onSubmit={Keyboard.dismiss}
+          />
+          <FieldError message={visibleErrors.name} />
+          <GrowingTextInput
+            label="Note"
+            placeholder="Add a note"
+            paddingVertical={spacing.md}
+            value={values.note}
+            onChangeText={(text) => void setFieldValue('note', text)}
+          />
+          <FieldError message={visibleErrors.note} />
+        </View>
         <FormField
           name="offsetDays"
           label="Days after the start"
@@ -99,7 +125,6 @@ export function TemplateTaskScreen({ route }: ScreenProps<TemplateParamList, 'Te
           onPress={() => void chooseCategories()}
         />
         <FormField name="checklist" label="Checklist" placeholder="One item a line" multiline />
-        <FormField name="note" label="Note" multiline />
       </Screen>
     </FormikProvider>
   );

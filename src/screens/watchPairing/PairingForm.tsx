@@ -1,6 +1,6 @@
 import { pairingCodeSchema } from '@daymark/domain';
 import { Formik, type FormikHelpers } from 'formik';
-import { Keyboard } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { z } from 'zod';
 
 import { Button } from '../../components/Button';
@@ -11,6 +11,8 @@ import { FormField } from '../../components/form/FormField';
 import { useOverlay } from '../../components/overlay/useOverlay';
 import { Text } from '../../components/Text';
 import { useServerAction } from '../../store/hooks';
+import { spacing, useIsLargeText } from '../../theme';
+import { WatchIllustration } from './WatchIllustration';
 
 const pairingFormSchema = z.object({ code: pairingCodeSchema });
 type PairingValues = z.infer<typeof pairingFormSchema>;
@@ -18,6 +20,7 @@ const validatePairing = createValidator(pairingFormSchema);
 
 export function PairingForm({ onPaired }: { onPaired: () => void }) {
   const { showToast } = useOverlay();
+  const isLargeText = useIsLargeText();
   const pairing = useServerAction((api, body: PairingValues) => api.POST('/watch/devices', { body }), {
     not_found: 'That code is wrong or has expired. Check your watch and try again.',
   });
@@ -36,9 +39,12 @@ export function PairingForm({ onPaired }: { onPaired: () => void }) {
     <Formik initialValues={{ code: '' }} validate={validatePairing} onSubmit={pairWatch}>
       {({ submitForm }) => (
         <Card header={{ title: 'Pair a watch', color: 'teal' }} isPadded>
-          <Text color="textSecondary">
-            Open Daymark on your Apple Watch or Wear OS watch, and enter the code that it shows.
-          </Text>
+          <View style={styles.introduction}>
+            {!isLargeText && <WatchIllustration />}
+            <Text color="textSecondary" style={styles.instructions}>
+              Open Daymark on your Apple Watch or Wear OS watch, and enter the code that it shows.
+            </Text>
+          </View>
           <FormField
             name="code"
             isCode
@@ -59,3 +65,8 @@ export function PairingForm({ onPaired }: { onPaired: () => void }) {
     </Formik>
   );
 }
+
+const styles = StyleSheet.create({
+  introduction: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
+  instructions: { flex: 1 },
+});
