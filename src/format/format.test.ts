@@ -12,10 +12,10 @@ import {
 beforeEach(() => setFormatLocale({ languageTag: 'en-GB', uses24HourClock: true }));
 
 it.each([
-  [0, '0 min'],
-  [45, '45 min'],
-  [60, '1 h'],
-  [230, '3 h 50 min'],
+  [0, '0\u00A0min'],
+  [45, '45\u00A0min'],
+  [60, '1\u00A0h'],
+  [230, '3\u00A0h\u00A050\u00A0min'],
 ])('formats %i minutes as %s', (minutes, expected) => {
   expect(formatDuration(minutes)).toBe(expected);
 });

@@ -1,5 +1,5 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
-import { Platform, View } from 'react-native';
+import { Platform, useWindowDimensions, View } from 'react-native';
 
 import { Icon, type IconName } from '../components/Icon';
 import { Text } from '../components/Text';
@@ -16,11 +16,14 @@ const TAB_ICONS: Record<keyof TabParamList, { active: IconName; inactive: IconNa
 };
 
 const TOP_PADDING = 5;
+/** Below this width, the add button shrinks so that the tab labels do not touch. */
+const COMPACT_WIDTH = 360;
 /** iOS leaves a margin around its home indicator. Android's three-button bar fills its inset and takes the touches. */
 const INSET_OVERLAP = Platform.OS === 'android' ? 0 : TOP_PADDING;
 
 export function TabBar({ state, navigation, insets, onAddPress }: BottomTabBarProps & { onAddPress: () => void }) {
   const styles = useStyles();
+  const isCompact = useWindowDimensions().width < COMPACT_WIDTH;
   const bottomPadding = Math.max(insets.bottom - INSET_OVERLAP, TOP_PADDING);
 
   function selectTab({ key, name }: { key: string; name: string }, isActive: boolean): void {
@@ -30,7 +33,7 @@ export function TabBar({ state, navigation, insets, onAddPress }: BottomTabBarPr
   }
 
   return (
-    <View style={[styles.bar, { paddingBottom: bottomPadding }]}>
+    <View style={[styles.bar, isCompact && styles.compactBar, { paddingBottom: bottomPadding }]}>
       <View role="tablist" style={styles.tabs}>
         {state.routes.map((route, index) => {
           const isActive = index === state.index;
@@ -60,7 +63,12 @@ export function TabBar({ state, navigation, insets, onAddPress }: BottomTabBarPr
           );
         })}
       </View>
-      <Touchable feedback="scale" aria-label="Add task" onPress={onAddPress} style={styles.addButton}>
+      <Touchable
+        feedback="scale"
+        aria-label="Add task"
+        onPress={onAddPress}
+        style={[styles.addButton, isCompact && styles.compactAddButton]}
+      >
         <Icon name="add" size={30} color="primaryIcon" />
       </Touchable>
     </View>
@@ -78,6 +86,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderTopColor: colors.separator,
     backgroundColor: colors.card,
   },
+  compactBar: { gap: 0, paddingStart: 0, paddingEnd: spacing.sm },
   tabs: { flex: 1, flexDirection: 'row' },
   tab: { flex: 1, alignItems: 'center', paddingTop: spacing.xs, gap: 2 },
   label: { letterSpacing: -0.3 },
@@ -88,5 +97,11 @@ const useStyles = createThemedStyles(({ colors }) => ({
     alignItems: 'center',
     justifyContent: 'center',
     backgroundColor: colors.primary,
+  },
+  compactAddButton: {
+    width: sizes.touchTarget,
+    height: sizes.touchTarget,
+    marginVertical: (sizes.tabBar - sizes.touchTarget) / 2,
+    borderRadius: radii.button,
   },
 }));

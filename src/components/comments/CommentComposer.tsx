@@ -32,7 +32,7 @@ export function CommentComposer({ task, onSent }: { task: Task; onSent: () => vo
 
   const failureActions: Partial<Record<ComposerFailure, { label: string; onPress: () => void }>> = {
     storage_full: { label: 'Upgrade', onPress: () => navigation.navigate('Upgrade', { reason: 'storage' }) },
-    permission_denied: { label: 'Open settings', onPress: () => void openSystemSettings() },
+    permission_denied: { label: 'Open Settings', onPress: () => void openSystemSettings() },
   };
 
   function showFileSources() {

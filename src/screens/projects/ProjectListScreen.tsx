@@ -15,6 +15,7 @@ import { ScreenList } from '../../components/screen/ScreenList';
 import { ScreenScrollView } from '../../components/screen/ScreenScrollView';
 import { SettingsRow } from '../../components/SettingsRow';
 import { SkeletonRows } from '../../components/SkeletonRows';
+import { SyncStatusLabel } from '../../components/SyncStatusLabel';
 import { Text } from '../../components/Text';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import type { ScreenProps } from '../../navigation/routeTable';
@@ -135,6 +136,7 @@ export function ProjectListScreen({ route }: ScreenProps<ProjectTabParamList, 'P
     <Screen
       title="Projects"
       subtitle={allProjects.length > 0 && activeCountText}
+      subtitleEnd={<SyncStatusLabel />}
       leading="none"
       layout="list"
       actions={
