@@ -38,7 +38,7 @@ function findMatches(text: string, phraseContext: PhraseContext, rejectedPhrases
     phraseContext,
   );
   return phrases
-    .filter((phrase, index) => isPlausiblePhrase(phrase, phrases[index + 1], tokens, text))
+    .filter((phrase, index) => isPlausiblePhrase(phrase, index, phrases, tokens))
     .map(({ value, startIndex, endIndex }) => {
       const start = tokens[startIndex]?.start ?? 0;
       const end = tokens[endIndex - 1]?.end ?? 0;
@@ -56,6 +56,8 @@ function collectFields(candidates: readonly QuickAddMatch[], clock: WallClock, c
 
   for (const match of [...candidates].reverse()) {
     if (match.kind === 'schedule') {
+      // A past date is a reference, as in "Archive logs 2026-03-01".
+      if (match.schedule.date !== undefined && match.schedule.date < clock.date) continue;
       const merged = mergeSchedules(schedule, match.schedule);
       const scheduleFields = merged && resolveSchedule(merged, clock, context);
       if (merged === null || scheduleFields === null) continue;

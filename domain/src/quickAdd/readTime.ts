@@ -17,10 +17,12 @@ export const DAY_PART_TIMES = new Map([
 const CLOCK_PATTERN = /^(\d{1,2})(?:([:.])([0-5]\d))?(?:([ap])\.?m\.?)?$/;
 const MERIDIEM_PATTERN = /^([ap])\.?m\.?$/;
 
-/** Without am or pm, the hours 1 to 6 mean the afternoon. */
-const LAST_ASSUMED_AFTERNOON_HOUR = 6;
+/** Without am or pm, the hours 1 to 5 mean the afternoon. */
+const LAST_ASSUMED_AFTERNOON_HOUR = 5;
 /** "At 7" is as likely to be dinner as breakfast. */
-const AMBIGUOUS_HOUR_WORDS = ['7', '8'];
+const AMBIGUOUS_HOUR_TEXTS = ['6', '7', '8'];
+/** "Tonight at 12" falls on the next date. */
+const AFTER_MIDNIGHT_HOUR_TEXTS = ['12', '1', '2', '3', '4'];
 
 function getDayPartMeridiem(word: string): string | undefined {
   if (word === 'morning') return 'a';
@@ -63,7 +65,9 @@ function readClockTime(words: readonly string[], startIndex: number): Reading<Ti
     statedMeridiem ??
     getDayPartMeridiem(getWord(words, startIndex - 1)) ??
     getDayPartMeridiem(getWord(words, endIndex));
-  if (meridiem === undefined && AMBIGUOUS_HOUR_WORDS.includes(word)) return null;
+  if (meridiem === undefined && AMBIGUOUS_HOUR_TEXTS.includes(hourText)) return null;
+  const isAtNight = [startIndex - 1, endIndex].some((neighborIndex) => getWord(words, neighborIndex).endsWith('night'));
+  if (isAtNight && AFTER_MIDNIGHT_HOUR_TEXTS.includes(hourText)) return null;
   if (meridiem !== undefined && isTwelveHourValue) hour = (hour % 12) + (meridiem === 'p' ? 12 : 0);
   else if (hour <= LAST_ASSUMED_AFTERNOON_HOUR && !hourText.startsWith('0')) hour += 12;
 
@@ -76,6 +80,8 @@ export function readTime(words: readonly string[], index: number): Reading<TimeO
   const dayPartTime = DAY_PART_TIMES.get(getWord(words, index));
   if (dayPartTime === undefined) return readClockTime(words, index);
   const clockTime = readClockTime(words, index + 1);
+  const hasUnreadableHour = getWord(words, index + 1) === 'at' && CLOCK_PATTERN.test(getWord(words, index + 2));
+  if (clockTime === null && hasUnreadableHour) return null;
   return {
     value: { time: clockTime?.value.time ?? dayPartTime, requiresDate: true },
     endIndex: clockTime?.endIndex ?? index + 1,

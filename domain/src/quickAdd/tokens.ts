@@ -5,6 +5,7 @@ export interface Token {
   start: number;
   end: number;
   hasPunctuation: boolean;
+  isCapitalized: boolean;
 }
 
 /** What a reader recognised, and the index of the first word after it. */
@@ -24,11 +25,13 @@ export function splitTokens(text: string): Token[] {
     let length = run.length;
     while (length > 0 && TRAILING_PUNCTUATION.includes(run.charAt(length - 1))) length -= 1;
     if (length < run.length && WORD_WITH_OWN_PUNCTUATION.test(run.slice(0, length + 1))) length += 1;
+    const word = run.slice(0, length).toLowerCase();
     tokens.push({
-      word: run.slice(0, length).toLowerCase(),
+      word,
       start: match.index,
       end: match.index + length,
       hasPunctuation: length < run.length,
+      isCapitalized: length > 0 && run.charAt(0) !== word.charAt(0),
     });
   }
   return tokens;
