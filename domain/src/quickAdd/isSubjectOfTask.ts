@@ -37,7 +37,9 @@ function isPastParticiple({ word, isCapitalized }: Token): boolean {
 /** "USA Today", "Tomorrow Never Dies", "Around the World in 80 Days". */
 function isPartOfTitle({ startIndex, endIndex }: Phrase, tokens: readonly Token[]): boolean {
   if (endIndex > startIndex + 1) {
-    return tokens.slice(startIndex, endIndex).some(({ word, isCapitalized }) => isCapitalized && PERIOD_UNITS.has(word));
+    return tokens
+      .slice(startIndex, endIndex)
+      .some(({ word, isCapitalized }) => isCapitalized && PERIOD_UNITS.has(word));
   }
   const token = tokens[startIndex];
   if (!token?.isCapitalized || WEEKDAYS.has(token.word)) return false;

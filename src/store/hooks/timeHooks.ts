@@ -1,4 +1,4 @@
-import { deviceZoneConverter } from '@daymark/domain';
+import { deviceZoneConverter, type ZoneConverter } from '@daymark/domain';
 import { useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
 
@@ -43,9 +43,24 @@ export function useNow(): string {
   return useSyncExternalStore(subscribeToMinutes, () => getMinuteStart(Date.now()));
 }
 
-/** The current calendar date in the device's time zone. */
+const zonesByUtcOffset = new Map<number, ZoneConverter>();
+
+function getDeviceZone(): ZoneConverter {
+  const utcOffsetMin = new Date().getTimezoneOffset();
+  const zone = zonesByUtcOffset.get(utcOffsetMin) ?? { ...deviceZoneConverter };
+  zonesByUtcOffset.set(utcOffsetMin, zone);
+  return zone;
+}
+
+/** `deviceZoneConverter` with an identity that changes with the UTC offset, so that memoised results follow a traveller. */
+export function useDeviceZone(): ZoneConverter {
+  return useSyncExternalStore(subscribeToMinutes, getDeviceZone);
+}
+
+/** The current calendar date in the device's time zone. Also renders again when that zone changes. */
 export function useToday(): string {
-  return useSyncExternalStore(subscribeToMinutes, () => deviceZoneConverter.toWallClock(new Date().toISOString()).date);
+  const zone = useDeviceZone();
+  return useSyncExternalStore(subscribeToMinutes, () => zone.toWallClock(new Date().toISOString()).date);
 }
 
 /**

@@ -1,14 +1,15 @@
-import { deviceZoneConverter, type TagSummary } from '@daymark/domain';
+import type { TagSummary } from '@daymark/domain';
 import { useMemo } from 'react';
 
-import { useProjectTasks, useRecords, useToday, useWorkspace } from '../hooks';
+import { useDeviceZone, useProjectTasks, useRecords, useToday, useWorkspace } from '../hooks';
 import { type ProjectSummary, summarizeProject } from './projectSummary';
 import { sortByName } from './sortByName';
 
 export function useProjectSummary(projectId: string): ProjectSummary {
   const tasks = useProjectTasks(projectId);
   const today = useToday();
-  return useMemo(() => summarizeProject(tasks, today, deviceZoneConverter), [tasks, today]);
+  const zone = useDeviceZone();
+  return useMemo(() => summarizeProject(tasks, today, zone), [tasks, today, zone]);
 }
 
 /** The labels on the user's projects, those of other members included, by name. */

@@ -1,17 +1,20 @@
-import {
-  DEFAULT_USER_PREFERENCES,
-  deviceZoneConverter,
-  selectToday,
-  type TodayInput,
-  type TodayPlan,
-} from '@daymark/domain';
+import { DEFAULT_USER_PREFERENCES, selectToday, type TodayInput, type TodayPlan } from '@daymark/domain';
 import { useMemo } from 'react';
 
-import { useOpenTasks, useRecords, useTasksCompletedOn, useToday, useUser, useWorkspace } from '../hooks';
+import {
+  useDeviceZone,
+  useOpenTasks,
+  useRecords,
+  useTasksCompletedOn,
+  useToday,
+  useUser,
+  useWorkspace,
+} from '../hooks';
 
 export function useTodayPlan(): { input: TodayInput; plan: TodayPlan } {
   const { userId } = useWorkspace();
   const today = useToday();
+  const zone = useDeviceZone();
   const openTasks = useOpenTasks();
   const completedTasks = useTasksCompletedOn(today);
   const projects = useRecords('project');
@@ -19,6 +22,6 @@ export function useTodayPlan(): { input: TodayInput; plan: TodayPlan } {
 
   return useMemo(() => {
     const input = { today, userId, projects, openTasks, completedTasks, dailyCapacityMin };
-    return { input, plan: selectToday(input, deviceZoneConverter) };
-  }, [completedTasks, dailyCapacityMin, openTasks, projects, today, userId]);
+    return { input, plan: selectToday(input, zone) };
+  }, [completedTasks, dailyCapacityMin, openTasks, projects, today, userId, zone]);
 }
