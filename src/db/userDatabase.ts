@@ -3,7 +3,7 @@ import { readJson, writeJson } from './jsonStore';
 import { RecordStorage } from './recordStorage';
 
 /** Raise this when the shape of a stored record changes. A mismatch downloads the records again. */
-export const SCHEMA_VERSION = 1;
+const SCHEMA_VERSION = 1;
 
 interface SyncState {
   schemaVersion: number;

@@ -56,6 +56,11 @@ export function formatDate(date: string, style: DateStyle): string {
   return dateFormatters[style].format(new Date(date));
 }
 
+/** The date of `instant` on the device's calendar. */
+export function formatInstantDate(instant: string, style: DateStyle): string {
+  return formatDate(deviceZoneConverter.toWallClock(instant).date, style);
+}
+
 /** Formats an `HH:mm` time in the device's locale. */
 export function formatClockTime(time: string): string {
   timeFormatter ??= new Intl.DateTimeFormat(locale?.languageTag, {

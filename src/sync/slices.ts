@@ -4,6 +4,10 @@ const SLICE_DURATION_MS = 5;
 /** Long synchronous work. It may be interrupted at each `yield`. */
 export type SlicedJob = Generator<void, void, void>;
 
+export function yieldToEventLoop(): Promise<void> {
+  return new Promise((resolve) => setTimeout(resolve, 0));
+}
+
 /** Runs `job` in short slices, so that input and rendering run in between. Stops when `signal` aborts. */
 export async function runInSlices(job: SlicedJob, signal: AbortSignal, onSliceEnd?: () => void): Promise<void> {
   while (!signal.aborted) {
@@ -15,7 +19,7 @@ export async function runInSlices(job: SlicedJob, signal: AbortSignal, onSliceEn
     } finally {
       onSliceEnd?.();
     }
-    await new Promise((resolve) => setTimeout(resolve, 0));
+    await yieldToEventLoop();
   }
   throw new Error('the job was aborted before its last slice');
 }

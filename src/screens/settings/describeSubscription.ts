@@ -1,11 +1,7 @@
-import { deviceZoneConverter, getTrialDaysLeft } from '@daymark/domain';
+import { getTrialDaysLeft } from '@daymark/domain';
 
-import { formatCount, formatDate } from '../../format';
+import { formatCount, formatInstantDate } from '../../format';
 import type { PlanSummary } from '../../store/plans/usePlan';
-
-function formatDay(instant: string): string {
-  return formatDate(deviceZoneConverter.toWallClock(instant).date, 'shortWithYear');
-}
 
 /** The line under the plan's name. The free plan has none. */
 export function describeSubscription({ account, plan, now }: PlanSummary): string | undefined {
@@ -15,6 +11,6 @@ export function describeSubscription({ account, plan, now }: PlanSummary): strin
   if (plan === 'team' && team && team.id !== account.id) return `Your seat is paid for by ${team.ownerName}`;
   if (subscriptionStatus === 'past_due') return 'Payment overdue';
   if (paidUntil === null) return 'Paid by invoice';
-  if (subscriptionStatus === 'canceled') return `Cancelled · ends ${formatDay(paidUntil)}`;
-  return `Renews ${billingPeriod} · next on ${formatDay(paidUntil)}`;
+  if (subscriptionStatus === 'canceled') return `Cancelled · ends ${formatInstantDate(paidUntil, 'shortWithYear')}`;
+  return `Renews ${billingPeriod} · next on ${formatInstantDate(paidUntil, 'shortWithYear')}`;
 }

@@ -1,10 +1,10 @@
-import { deviceZoneConverter, getDeadlineDate, SHARING_LIMITS } from '@daymark/domain';
+import { SHARING_LIMITS } from '@daymark/domain';
 import { View } from 'react-native';
 
 import { Icon } from '../../components/Icon';
 import { useOverlay } from '../../components/overlay/useOverlay';
 import type { CardSection } from '../../components/screen/CardList';
-import { formatDate } from '../../format';
+import { formatInstantDate } from '../../format';
 import { type SentInvitation, useInvalidateInvitations } from '../../store/sharing/invitationHooks';
 import { createThemedStyles, radii } from '../../theme';
 import { ROLE_LABELS, SEND_INVITATION_MESSAGES } from './messages';
@@ -39,7 +39,7 @@ function SentInvitationRow({ invitation }: { invitation: SentInvitation }) {
       onSuccess: invalidateInvitations,
     });
 
-  const expiryDate = formatDate(getDeadlineDate(expiresAt, deviceZoneConverter), 'short');
+  const expiryDate = formatInstantDate(expiresAt, 'short');
   const expiryText = `${isExpired ? 'Expired' : 'Expires'} ${expiryDate}`;
   return (
     <PersonRow

@@ -1,9 +1,7 @@
-import { deviceZoneConverter } from '@daymark/domain';
-
 import { Button } from '../../components/Button';
 import { useOverlay } from '../../components/overlay/useOverlay';
 import { SettingsRow } from '../../components/SettingsRow';
-import { formatDate } from '../../format';
+import { formatInstantDate } from '../../format';
 import { useServerAction } from '../../store/hooks';
 
 interface PairedWatchRowProps {
@@ -33,7 +31,7 @@ export function PairedWatchRow({ watch: { id, name, createdAt }, onUnpaired }: P
     <SettingsRow
       icon="watch-outline"
       label={name}
-      description={`Paired ${formatDate(deviceZoneConverter.toWallClock(createdAt).date, 'shortWithYear')}`}
+      description={`Paired ${formatInstantDate(createdAt, 'shortWithYear')}`}
       trailing={
         <Button
           label="Unpair"

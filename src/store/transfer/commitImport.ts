@@ -1,7 +1,7 @@
 import type { ChangeDraft } from '@daymark/domain';
 
+import { yieldToEventLoop } from '../../sync/slices';
 import type { ImportPlan } from './planImport';
-import { yieldToEventLoop } from './slices';
 
 const TARGET_BATCH_DURATION_MS = 12;
 const INITIAL_BATCH_SIZE = 20;

@@ -1,11 +1,7 @@
-import { runInSlices } from '../../sync/slices';
+import { runInSlices, yieldToEventLoop } from '../../sync/slices';
 
 /** An import runs to its end, also after its screen has closed. */
 const NEVER_ABORTED = new AbortController().signal;
-
-export function yieldToEventLoop(): Promise<void> {
-  return new Promise((resolve) => setTimeout(resolve, 0));
-}
 
 /** Visits `items` in order, in time slices, so that the UI stays responsive. */
 export async function visitInSlices<Item>(
