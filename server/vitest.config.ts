@@ -2,7 +2,7 @@ import { defineConfig } from 'vitest/config';
 
 export default defineConfig({
   // The linked domain package takes its peer dependencies from this package.
-  resolve: { dedupe: ['date-fns', 'uuid', 'zod'] },
+  resolve: { dedupe: ['uuid', 'zod'] },
   test: {
     testTimeout: 30_000,
     hookTimeout: 60_000,
