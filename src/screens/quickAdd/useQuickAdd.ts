@@ -13,6 +13,7 @@ import { formatCount, formatDeadline } from '../../format';
 import { useCommit } from '../../hooks/useCommit';
 import { useServices } from '../../services/ServicesContext';
 import { useCategories, useNow, useToday, useWorkspace } from '../../store/hooks';
+import { createBatchSortKey } from '../../store/tasks/manualOrder';
 import { getReminderDefaults } from '../../store/tasks/reminderDefaults';
 import { NEW_TASK_ID, readUnsavedText, writeUnsavedText } from '../../store/tasks/unsavedText';
 import {
@@ -114,8 +115,13 @@ export function useQuickAdd(params: QuickAddParams | undefined) {
     const error = findError(tasks);
     if (error !== undefined) return setOutcome({ error });
     const options = getReminderDefaults(workspace);
-    if (!commit(tasks.map((task) => draftTaskCreation(createUuid(), { ...task, source: draft.source }, options))))
-      return;
+    const createdAt = workspace.getServerNow();
+    const drafts = tasks.map((task, index) => {
+      const taskId = createUuid();
+      const sortKey = tasks.length > 1 ? createBatchSortKey(taskId, index, createdAt) : '';
+      return draftTaskCreation(taskId, { ...task, sortKey, source: draft.source }, options);
+    });
+    if (!commit(drafts)) return;
 
     haptics.playFeedback('success');
     setDraft(createDraft({ projectId: params?.projectId, deadline: params?.deadline }));
