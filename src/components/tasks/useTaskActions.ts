@@ -1,20 +1,11 @@
-import {
-  advanceToCurrentOccurrence,
-  createNextOccurrence,
-  deviceZoneConverter,
-  getSuccessorId,
-  type ChangeDraft,
-  draftDeletion,
-  draftEdit,
-  type PatchesByEntity,
-  type Task,
-} from '@daymark/domain';
+import { type ChangeDraft, draftDeletion, draftEdit, type PatchesByEntity, type Task } from '@daymark/domain';
 import { useMemo } from 'react';
 
 import { formatCount } from '../../format';
 import { useCommit } from '../../hooks/useCommit';
 import { useServices } from '../../services/ServicesContext';
 import { useWorkspace } from '../../store/hooks';
+import { draftCatchUps } from '../../store/tasks/catchUpDrafts';
 
 export function draftTaskEdits(tasks: readonly Task[], patch: PatchesByEntity['task']): ChangeDraft[] {
   return tasks.map((task) => draftEdit('task', task.id, patch));
@@ -23,16 +14,6 @@ export function draftTaskEdits(tasks: readonly Task[], patch: PatchesByEntity['t
 /** "task" for one task and "3 tasks" for three, to follow a verb in the undo bar. */
 export function describeTasks(tasks: readonly Task[]): string {
   return tasks.length === 1 ? 'task' : formatCount(tasks.length, 'task');
-}
-
-/** Moves each successor of `completedTasks` that would be overdue already to its first occurrence from today on. */
-function draftCatchUps(completedTasks: readonly Task[]): ChangeDraft[] {
-  const today = deviceZoneConverter.toWallClock(new Date().toISOString()).date;
-  return completedTasks.flatMap((task) => {
-    const occurrence = createNextOccurrence(task, deviceZoneConverter);
-    const patch = occurrence && advanceToCurrentOccurrence({ ...task, ...occurrence }, today, deviceZoneConverter);
-    return patch ? draftEdit('task', getSuccessorId(task.id), patch) : [];
-  });
 }
 
 /** The actions on one task or several that need no picker. Each returns whether it was saved. */
@@ -46,7 +27,7 @@ export function useTaskActions() {
       setCompleted(tasks: readonly Task[], isCompleted: boolean): boolean {
         const changedTasks = tasks.filter((task) => (task.completedAt !== null) !== isCompleted);
         const completedAt = isCompleted ? workspace.getServerNow() : null;
-        const catchUpDrafts = isCompleted ? draftCatchUps(changedTasks.map((task) => ({ ...task, completedAt }))) : [];
+        const catchUpDrafts = completedAt ? draftCatchUps(changedTasks, completedAt, workspace.reader) : [];
         const catchUp = () => commit(catchUpDrafts, { undoMessage: 'Skipped the missed dates' });
         const isSaved = commit(draftTaskEdits(changedTasks, { completedAt }), {
           undoMessage: `${isCompleted ? 'Completed' : 'Reopened'} ${describeTasks(changedTasks)}`,

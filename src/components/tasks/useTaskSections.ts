@@ -1,9 +1,9 @@
-import { type ColorName, compareBySortKey, deviceZoneConverter, type Task } from '@daymark/domain';
+import { type ColorName, compareBySortKey, type Task } from '@daymark/domain';
 import { useMemo } from 'react';
 
 import type { TaskSection } from './TaskList';
 import { useServices } from '../../services/ServicesContext';
-import { useToday } from '../../store/hooks';
+import { useDeviceZone, useToday } from '../../store/hooks';
 import { sortByLatestCompletion } from '../../store/logbook/completedDays';
 import { groupByDeadline } from '../../store/projects/deadlineGroups';
 
@@ -12,6 +12,7 @@ export type TaskOrder = 'deadline' | 'manual';
 /** The open tasks by deadline or in manual order, then the completed ones. `color` tints the current section. */
 export function useTaskSections(tasks: readonly Task[], order: TaskOrder, color: ColorName): TaskSection[] {
   const today = useToday();
+  const zone = useDeviceZone();
   const { firstWeekday } = useServices().getLocale();
 
   return useMemo(() => {
@@ -26,12 +27,12 @@ export function useTaskSections(tasks: readonly Task[], order: TaskOrder, color:
     if (order === 'manual') {
       return [{ key: 'open', title: 'To do', color, tasks: openTasks.sort(compareBySortKey) }, completedSection];
     }
-    const { overdue, thisWeek, later } = groupByDeadline(openTasks, { today, firstWeekday }, deviceZoneConverter);
+    const { overdue, thisWeek, later } = groupByDeadline(openTasks, { today, firstWeekday }, zone);
     return [
       { key: 'overdue', title: 'Overdue', color: 'coral', tasks: overdue },
       { key: 'thisWeek', title: 'This week', color, tasks: thisWeek },
       { key: 'later', title: 'Later', color: 'slate', tasks: later },
       completedSection,
     ];
-  }, [tasks, order, color, today, firstWeekday]);
+  }, [tasks, order, color, today, firstWeekday, zone]);
 }

@@ -1,4 +1,3 @@
-import { deviceZoneConverter } from '@daymark/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
@@ -9,7 +8,7 @@ import { IconButton } from '../../components/IconButton';
 import { Screen } from '../../components/screen/Screen';
 import { TaskList, type TaskSection } from '../../components/tasks/TaskList';
 import { formatCount, formatRelativeDate } from '../../format';
-import { useCompletedTasks, useSyncStatus, useToday } from '../../store/hooks';
+import { useCompletedTasks, useDeviceZone, useSyncStatus, useToday } from '../../store/hooks';
 import { groupByCompletionDate, sortByLatestCompletion } from '../../store/logbook/completedDays';
 import { sizes } from '../../theme';
 
@@ -18,6 +17,7 @@ const PAGE_SIZE = 200;
 export function CompletedTasksScreen() {
   const navigation = useNavigation();
   const today = useToday();
+  const zone = useDeviceZone();
   const completedTasks = useCompletedTasks();
   const { hasLoaded, hasLoadedHistory } = useSyncStatus();
   const [minTaskCount, setMinTaskCount] = useState(PAGE_SIZE);
@@ -25,13 +25,13 @@ export function CompletedTasksScreen() {
   const sortedTasks = useMemo(() => sortByLatestCompletion(completedTasks), [completedTasks]);
   const sections = useMemo(
     () =>
-      groupByCompletionDate(sortedTasks, minTaskCount, deviceZoneConverter).map(({ date, tasks }): TaskSection => ({
+      groupByCompletionDate(sortedTasks, minTaskCount, zone).map(({ date, tasks }): TaskSection => ({
         key: date,
         title: formatRelativeDate(date, today),
         color: date === today ? 'teal' : 'slate',
         tasks,
       })),
-    [sortedTasks, minTaskCount, today],
+    [sortedTasks, minTaskCount, today, zone],
   );
   const visibleCount = sections.reduce((count, section) => count + section.tasks.length, 0);
 

@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 import { createJsonResponse } from '../../../dev/apiServer';
 import { openMemoryDevice } from '../../testing/memoryDevices';
 import type { SimulatedDevice } from '../../testing/simulatedDevice';
+import { useTodayPlan } from '../today/useTodayPlan';
 import {
   useRecord,
   useServerAction,
@@ -24,7 +25,10 @@ function renderOnDevice<Result>(device: SimulatedDevice, useHook: () => Result) 
 
 const useAccountQuery = () => useServerQuery('account', (api) => api.GET('/account'));
 
-afterEach(() => jest.useRealTimers());
+afterEach(() => {
+  jest.restoreAllMocks();
+  jest.useRealTimers();
+});
 
 it('does not render the reader of a record when another record changes', async () => {
   const { device } = await openMemoryDevice();
@@ -56,6 +60,19 @@ it('moves to the next date at midnight', () => {
   act(() => jest.advanceTimersByTime(30_000));
 
   expect(result.current).toBe('2027-01-12');
+});
+
+it('selects Today again when the time zone changes within one date', async () => {
+  jest.useFakeTimers({ now: new Date('2027-01-11T12:00:00Z') });
+  const getOffset = jest.spyOn(Date.prototype, 'getTimezoneOffset').mockReturnValue(0);
+  const { device } = await openMemoryDevice();
+  const { result } = renderOnDevice(device, useTodayPlan);
+  const previousPlan = result.current.plan;
+  getOffset.mockReturnValue(300);
+
+  act(() => jest.advanceTimersByTime(60_000));
+
+  expect(result.current.plan).not.toBe(previousPlan);
 });
 
 it('reaches the end of a trial that the server ended within this minute', async () => {
