@@ -50,7 +50,7 @@ export class ChangeBatch implements AuthorizationContext {
   apply(change: Change): ChangeRejection | undefined {
     try {
       const cappedChange = change.createdAt > this.now ? { ...change, createdAt: this.now } : change;
-      const writes = applyAuthorizedChange(cappedChange, this);
+      const writes = this.omitHiddenSuccessor(applyAuthorizedChange(cappedChange, this));
       writes.forEach((write) => this.assertIsWritable(write));
       writes.forEach((write) => this.addWrite(write));
       return undefined;
@@ -91,6 +91,13 @@ export class ChangeBatch implements AuthorizationContext {
   private findRecord(id: string): EntityRecord | undefined {
     if (!this.stored.loadedIds.has(id)) this.missing.ids.add(id);
     return this.writtenById.get(id) ?? this.stored.recordsById.get(id);
+  }
+
+  /** The reducer makes a successor again if the first was moved where the user cannot see it. The first one stays. */
+  private omitHiddenSuccessor(writes: EntityRecord[]): EntityRecord[] {
+    const successorId = writes.find(({ entity }, index) => index > 0 && entity === 'task')?.record.id;
+    if (!successorId || this.findRecord(successorId) || !this.stored.takenIds.has(successorId)) return writes;
+    return writes.filter(({ record }) => ('taskId' in record ? record.taskId : record.id) !== successorId);
   }
 
   /** To the reducer, an id that belongs to another entity or to a hidden record looks unused. */
