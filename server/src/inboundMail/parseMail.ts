@@ -43,7 +43,8 @@ export async function parseMail(source: Buffer, envelopeSender: string): Promise
   return {
     messageId: mail.messageId,
     sender: toStorableText(mail.from?.value[0]?.address || envelopeSender),
-    subject: toStorableText(mail.subject ?? ''),
+    // An encoded word can hold line breaks.
+    subject: toStorableText(mail.subject ?? '').replace(/[\r\n]+/g, ' '),
     body: toStorableText(body.text),
     unconvertedHtml: body.isComplete ? undefined : html,
     files: mail.attachments.filter(({ contentType }) => !BODY_ALTERNATIVE_TYPES.includes(contentType)).map(toMailFile),

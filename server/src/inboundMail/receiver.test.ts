@@ -37,6 +37,7 @@ describe('the task', () => {
 
   it.each([
     ['decodes the subject', { raw: 'Subject: =?UTF-8?Q?Caf=C3=A9_order?=\r\n\r\n' }, { name: 'Café order' }],
+    ['has a name of one line', { raw: 'Subject: =?UTF-8?Q?Call=0D=0Asupplier?=\r\n\r\n' }, { name: 'Call supplier' }],
     ['has an empty note without a body', { subject: 'Call supplier' }, { note: '' }],
     ['takes the first line without a subject', { text: '\nBuy toner\nTwo boxes' }, { name: 'Buy toner' }],
     ['names the sender without subject or body', { text: '' }, { name: 'E-mail from sam@example.com' }],
