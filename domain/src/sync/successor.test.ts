@@ -67,6 +67,18 @@ it('keeps a successor that has a comment on reopening', () => {
   expect(listOpenTasks()).toMatchObject([{ deadline: '2027-01-11' }, { deadline: '2027-01-18' }]);
 });
 
+it('keeps a successor that has a ticked checklist item on reopening', () => {
+  const { editTask, applyDraft, taskId, listOpenTasks } = setUpWeeklyTask();
+  const itemId = createUuid();
+  applyDraft(draftCreation('checklistItem', itemId, { taskId, name: 'Agenda' }));
+  editTask(COMPLETION);
+  applyDraft(draftEdit('checklistItem', getSuccessorId(itemId), { isChecked: true }));
+
+  editTask(REOPENING);
+
+  expect(listOpenTasks()).toMatchObject([{ deadline: '2027-01-11' }, { deadline: '2027-01-18' }]);
+});
+
 it('restores a successor whose edit arrived after the reopening that deleted it', () => {
   const { editTask, applyDraft, successorId, listOpenTasks } = setUpWeeklyTask();
   editTask(COMPLETION, REOPENING);

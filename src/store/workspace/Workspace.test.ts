@@ -1,4 +1,11 @@
-import { ChangeRejection, draftCreation, draftDeletion, draftEdit } from '@daymark/domain';
+import {
+  ChangeRejection,
+  createReschedulePatch,
+  deviceZoneConverter,
+  draftCreation,
+  draftDeletion,
+  draftEdit,
+} from '@daymark/domain';
 import { buildProject, buildRepeatRule, buildTask, TEST_USER_ID } from '@daymark/domain/testing';
 import { v4 as createUuid } from 'uuid';
 
@@ -77,6 +84,33 @@ describe('undoDrafts', () => {
     device.commit(...undoDrafts);
 
     expect(device.listOpenTaskNames()).toEqual(['Call supplier']);
+  });
+
+  it('restore the first value of a field that one action wrote twice', async () => {
+    const { device } = await openMemoryDevice();
+    const taskId = device.createTask('Original');
+    const drafts = ['Second', 'Third'].map((name) => draftEdit('task', taskId, { name }));
+    const { undoDrafts } = device.workspace.commitChanges(drafts);
+
+    device.commit(...undoDrafts);
+
+    expect(device.listOpenTaskNames()).toEqual(['Original']);
+  });
+
+  it('restore each task’s own deadline, reminder and repeat after a bulk reschedule', async () => {
+    const { device } = await openMemoryDevice();
+    const timedFields = { deadline: '2027-01-11T10:00:00.000Z', reminderAt: '2027-01-11T09:30:00.000Z' };
+    const repeatingFields = { deadline: '2027-01-12', repeat: buildRepeatRule({ weekdays: [2] }) };
+    const taskIds = [device.createTask('Timed', timedFields), device.createTask('Repeating', repeatingFields)];
+    const { undoDrafts } = device.workspace.commitChanges(
+      device.workspace.reader
+        .listOpenTasks()
+        .map((task) => draftEdit('task', task.id, createReschedulePatch(task, '2027-01-20', deviceZoneConverter))),
+    );
+
+    device.commit(...undoDrafts);
+
+    expect(taskIds.map((id) => device.getTask(id))).toMatchObject([timedFields, repeatingFields]);
   });
 
   it('restore the repeat that clearing the deadline removed', async () => {
