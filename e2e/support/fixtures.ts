@@ -21,10 +21,13 @@ interface Fixtures {
   openDevice: (options?: DeviceOptions) => Promise<Page>;
 }
 
-export const test = baseTest.extend<Fixtures, { serverHost: ServerHost }>({
+export const test = baseTest.extend<Fixtures, { serverTimeZone: string; serverHost: ServerHost }>({
+  // The seed dates its tasks in the server's zone, which must be the devices' zone.
+  serverTimeZone: ['Europe/London', { scope: 'worker' }],
+
   serverHost: [
-    async ({}, provide) => {
-      const host = await startServerHost('Europe/London');
+    async ({ serverTimeZone }, provide) => {
+      const host = await startServerHost(serverTimeZone);
       await provide(host);
       host.stop();
     },
