@@ -1,4 +1,4 @@
-import { type ChangeDraft, ChangeRejection, type RejectionCode } from '@daymark/domain';
+import { type ChangeDraft, ChangeRejection, isOverProjectLimit, type RejectionCode } from '@daymark/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useCallback } from 'react';
 
@@ -7,6 +7,7 @@ import { useOverlay } from '../components/overlay/useOverlay';
 import { useServices } from '../services/ServicesContext';
 import { describeFailure } from '../store/failure';
 import { useWorkspace } from '../store/hooks';
+import type { Workspace } from '../store/workspace';
 
 const UPGRADE_REASONS: Partial<Record<RejectionCode, 'project_limit' | 'sharing'>> = {
   project_limit: 'project_limit',
@@ -19,9 +20,19 @@ const REJECTION_MESSAGES: Partial<Record<RejectionCode, string>> = {
   not_found: 'That has been deleted or is no longer shared with you.',
 };
 
-/** Returns a function that tells the user why a change was not saved. A plan limit opens Upgrade. */
+function mustChooseProjects(workspace: Workspace): boolean {
+  const account = workspace.reader.getRecord('account', workspace.accountId);
+  const projects = workspace.reader.listRecords('project');
+  return account !== undefined && isOverProjectLimit(projects, account, workspace.getServerNow());
+}
+
+/**
+ * Returns a function that tells the user why a change was not saved. A plan limit opens Upgrade, or Choose projects
+ * while a downgrade awaits that choice.
+ */
 export function useReportRefusal(): (error: unknown) => void {
   const navigation = useNavigation();
+  const workspace = useWorkspace();
   const { showToast } = useOverlay();
   const { haptics } = useServices();
 
@@ -30,10 +41,11 @@ export function useReportRefusal(): (error: unknown) => void {
       haptics.playFeedback('warning');
       const code = error instanceof ChangeRejection ? error.code : undefined;
       const reason = code && UPGRADE_REASONS[code];
-      if (reason) navigation.navigate('Upgrade', { reason });
+      if (reason === 'project_limit' && mustChooseProjects(workspace)) navigation.navigate('ChooseProjects');
+      else if (reason) navigation.navigate('Upgrade', { reason });
       else showToast((code && REJECTION_MESSAGES[code]) ?? describeFailure(error).message);
     },
-    [haptics, navigation, showToast],
+    [haptics, navigation, showToast, workspace],
   );
 }
 
