@@ -4,13 +4,13 @@ import {
   DEFAULT_USER_PREFERENCES,
   displayNameSchema,
   emailSchema,
+  MILLISECONDS_PER_DAY,
   newPasswordSchema,
   PLAN_LIMITS,
   timeZoneSchema,
   type User,
 } from '@daymark/domain';
 import { buildAccount } from '@daymark/domain/testing';
-import { millisecondsInDay } from 'date-fns/constants';
 import { v4 as createUuid } from 'uuid';
 import { z } from 'zod';
 
@@ -41,7 +41,7 @@ export function createUser(state: ServerState, profile: Profile, accountFields: 
     ...createSyncMetadata(accountId, id, now),
     ownerId: id,
     memberIds: [id],
-    trialEndsAt: new Date(Date.parse(now) + PLAN_LIMITS.trialDays * millisecondsInDay).toISOString(),
+    trialEndsAt: new Date(Date.parse(now) + PLAN_LIMITS.trialDays * MILLISECONDS_PER_DAY).toISOString(),
     ...accountFields,
   });
   state.writeRecords([

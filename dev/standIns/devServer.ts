@@ -1,9 +1,11 @@
+import type { PushMessage } from '@daymark/domain';
+
 import { getAuthorizationHeaders } from '../../src/api/client';
 import { sendRequest } from '../../src/api/request';
 import { createStorelessBilling } from '../../src/api/storelessBilling';
 import type { Billing } from '../../src/services/billing';
 import type { GoogleSignIn } from '../../src/services/googleSignIn';
-import type { Push, PushMessage } from '../../src/services/push';
+import type { Push } from '../../src/services/push';
 import type { Services } from '../../src/services/services';
 import type { DevSettingsStore } from '../settings';
 import { createSwitchedBilling } from './billing';

@@ -1,4 +1,6 @@
-import type { Push, PushMessage } from '../../src/services/push';
+import type { PushMessage } from '@daymark/domain';
+
+import type { Push } from '../../src/services/push';
 
 export interface MemoryPush extends Push {
   receiveMessage(message: PushMessage): void;

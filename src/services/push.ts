@@ -1,11 +1,4 @@
-export interface PushMessage {
-  kind: 'reminder' | 'assignment' | 'comment';
-  taskId: string;
-  /** For a reminder, equal to the id of the locally scheduled notification. */
-  notificationId: string;
-  title: string;
-  body: string;
-}
+import type { PushMessage } from '@daymark/domain';
 
 export interface Push {
   /** Resolves to this device's push token, or to `null` when the build has no push transport. */

@@ -1,6 +1,6 @@
 // A calendar date is `YYYY-MM-DD`. The arithmetic runs in UTC, so the process's time zone never affects it.
 
-const MILLISECONDS_PER_DAY = 86_400_000;
+export const MILLISECONDS_PER_DAY = 86_400_000;
 
 export function addDaysToDate(date: string, dayCount: number): string {
   return new Date(Date.parse(date) + dayCount * MILLISECONDS_PER_DAY).toISOString().slice(0, 10);

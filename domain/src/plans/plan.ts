@@ -1,3 +1,4 @@
+import { MILLISECONDS_PER_DAY } from '../dates/calendarDate';
 import type { Account, Plan } from '../records/account';
 
 export const PLAN_LIMITS = {
@@ -33,7 +34,7 @@ export function getPlanEndsAt(account: PlanState): string | null {
 }
 
 export function getTrialDaysLeft({ trialEndsAt }: PlanState, now: string): number {
-  const dayCount = Math.ceil((Date.parse(trialEndsAt) - Date.parse(now)) / 86_400_000);
+  const dayCount = Math.ceil((Date.parse(trialEndsAt) - Date.parse(now)) / MILLISECONDS_PER_DAY);
   return Math.min(PLAN_LIMITS.trialDays, Math.max(0, dayCount));
 }
 

@@ -219,14 +219,14 @@ it.each([
 
 describe('parseSchedulePhrase', () => {
   it.each([
-    ['4 Jan', '2027-01-04'],
+    ['4 Feb', '2027-02-04'],
     ['Oct 20 2026 9:00 AM', '2026-10-20T09:00:00.000Z'],
     ['2026-10-30 14:00', '2026-10-30T14:00:00.000Z'],
     ['today at 05:30', '2027-01-11T05:30:00.000Z'],
     ['every friday at 4pm', '2027-01-15T16:00:00.000Z'],
     ['every 15th', '2027-01-15'],
   ])('reads "%s"', (phrase, expectedDeadline) => {
-    expect(parseSchedulePhrase(phrase, { ...context, defaultYear: 2027 })?.deadline).toBe(expectedDeadline);
+    expect(parseSchedulePhrase(phrase, context)?.deadline).toBe(expectedDeadline);
   });
 
   it.each(['', 'every 2nd monday', 'every last day', 'every 3 workdays', 'every 2 hours', 'daily until 1 Jan 2020'])(

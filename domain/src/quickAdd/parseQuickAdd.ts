@@ -97,9 +97,9 @@ function listMembers(projects: readonly QuickAddProject[], projectId: string | n
 
 /** Splits a typed or dictated sentence into a task's name and fields. Never throws. */
 export function parseQuickAdd(text: string, context: QuickAddContext): QuickAddResult {
-  const { projects = [], categories = [], rejectedPhrases = [], defaultYear } = context;
+  const { projects = [], categories = [], rejectedPhrases = [] } = context;
   const clock = context.zone.toWallClock(context.now);
-  const phraseContext = { today: clock.date, defaultYear, projects, categories, members: [] };
+  const phraseContext = { today: clock.date, projects, categories, members: [] };
   let candidates = findMatches(text, phraseContext, rejectedPhrases);
 
   // The members that `@name` may choose depend on the project, which the text may name after it.

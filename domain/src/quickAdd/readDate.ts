@@ -12,8 +12,6 @@ import { MONTHS, parseCount, parseDayOfMonth, parseOrdinalDay, PERIOD_UNITS, WEE
 
 export interface DateContext {
   today: string;
-  /** The year of a date that names none. Without it, such a date is the next one from `today` on. */
-  defaultYear?: number;
 }
 
 export const RELATIVE_DAY_OFFSETS = new Map([
@@ -58,8 +56,9 @@ export function readMonthDate(words: readonly string[], index: number, context: 
   if (day === undefined) return null;
 
   const hasYear = /^20\d\d$/.test(getWord(words, secondIndex + 1));
-  const year = hasYear ? Number(getWord(words, secondIndex + 1)) : context.defaultYear;
-  const value = year === undefined ? findUpcomingDate(context.today, month, day) : createDate(year, month, day);
+  const value = hasYear
+    ? createDate(Number(getWord(words, secondIndex + 1)), month, day)
+    : findUpcomingDate(context.today, month, day);
   return value === undefined ? null : { value, endIndex: secondIndex + (hasYear ? 2 : 1) };
 }
 

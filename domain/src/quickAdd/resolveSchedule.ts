@@ -11,8 +11,6 @@ export interface ScheduleContext {
   zone: ZoneConverter;
   /** The IANA name of `zone`, stored in a repeat rule. */
   timeZone: string;
-  /** The year of a date that names none. Without it, such a date is the next one from today on. */
-  defaultYear?: number;
   /** The date of a time or repeat that names none, where that is after today. */
   defaultDate?: string;
 }
@@ -57,6 +55,6 @@ export function resolveSchedule(schedule: Schedule, clock: WallClock, context: S
 export function parseSchedulePhrase(phrase: string, context: ScheduleContext): ScheduleFields | null {
   const words = splitTokens(phrase).map((token) => token.word);
   const clock = context.zone.toWallClock(context.now);
-  const reading = readSchedule(words, 0, { today: clock.date, defaultYear: context.defaultYear });
+  const reading = readSchedule(words, 0, { today: clock.date });
   return reading?.endIndex === words.length ? resolveSchedule(reading.value, clock, context) : null;
 }

@@ -1,1 +1,2 @@
+export * from './pushMessage';
 export * from './reminderRules';

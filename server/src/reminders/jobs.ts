@@ -2,6 +2,7 @@ import {
   getReminderNotificationId,
   getReminderRecipientIds,
   type Project,
+  type PushMessage,
   type Task,
   truncateText,
 } from '@daymark/domain';
@@ -12,7 +13,6 @@ import { sessions } from '../auth/tables';
 import type { Dependencies } from '../dependencies';
 import { defineJob, type Job } from '../jobs/defineJob';
 import { isAnyOf, readRecord } from '../sync/readRecords';
-import type { PushMessage } from './pushSender';
 import { pushTokens } from './tables';
 
 // Each job reads the task when it runs, so it notifies nobody who has lost access since it was queued.

@@ -1,11 +1,4 @@
-export interface PushMessage {
-  kind: 'reminder' | 'assignment' | 'comment';
-  taskId: string;
-  /** A device displays one notification per id, so a repeated job or a local reminder adds no second one. */
-  notificationId: string;
-  title: string;
-  body: string;
-}
+import type { PushMessage } from '@daymark/domain';
 
 export interface PushNotification extends PushMessage {
   pushTokens: string[];

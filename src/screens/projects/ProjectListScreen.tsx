@@ -5,8 +5,6 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../../components/Button';
 import { CardSlice } from '../../components/Card';
-import { Chip } from '../../components/Chip';
-import { ChipRow } from '../../components/ChipRow';
 import { EmptyState } from '../../components/EmptyState';
 import { Icon } from '../../components/Icon';
 import { IconButton } from '../../components/IconButton';
@@ -24,6 +22,7 @@ import { useProjectLabels } from '../../store/projects/projectHooks';
 import { sizes, spacing, useIsLargeText } from '../../theme';
 import { InvitationBanners } from '../sharing/InvitationBanners';
 import { PlanBanner } from '../upgrade/PlanBanner';
+import { LabelFilter } from './LabelFilter';
 import { ProjectRow } from './ProjectRow';
 import type { ProjectTabParamList } from './routes';
 import { useStartProject } from './useStartProject';
@@ -101,26 +100,11 @@ export function ProjectListScreen({ route }: ScreenProps<ProjectTabParamList, 'P
     <>
       {banners}
       {labels.length > 0 && (
-        <View style={styles.labels}>
-          <ChipRow isScrollable inset={sizes.cardMargin}>
-            <Chip
-              label="All"
-              selectedVariant="solid"
-              isSelected={!selectedLabel}
-              onPress={() => navigation.setParams({ labelId: undefined })}
-            />
-            {labels.map((label) => (
-              <Chip
-                key={label.id}
-                label={label.name}
-                dotColor={label.color}
-                selectedVariant="solid"
-                isSelected={label === selectedLabel}
-                onPress={() => navigation.setParams({ labelId: label.id })}
-              />
-            ))}
-          </ChipRow>
-        </View>
+        <LabelFilter
+          labels={labels}
+          selectedId={selectedLabel?.id}
+          onSelect={(labelId) => navigation.setParams({ labelId })}
+        />
       )}
       {activeProjects.length === 0 && (
         <Text color="textSecondary" style={styles.note}>
@@ -184,7 +168,6 @@ export function ProjectListScreen({ route }: ScreenProps<ProjectTabParamList, 'P
 }
 
 const styles = StyleSheet.create({
-  labels: { marginTop: -spacing.xs, paddingBottom: spacing.sm },
   note: { paddingHorizontal: sizes.pageInset, paddingBottom: spacing.lg },
   firstRow: { paddingTop: spacing.xs },
   lastRow: { paddingBottom: spacing.sm },

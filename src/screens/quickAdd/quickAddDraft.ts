@@ -7,7 +7,7 @@ import {
   type TaskFields,
 } from '@daymark/domain';
 
-import { splitTaskLines } from './taskLines';
+import { splitTaskLines } from '../../store/tasks/taskLines';
 
 export type ChipFields = Pick<
   TaskFields,

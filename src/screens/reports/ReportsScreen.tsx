@@ -7,6 +7,7 @@ import { ColorDot } from '../../components/ColorDot';
 import { EmptyState } from '../../components/EmptyState';
 import { IconButton } from '../../components/IconButton';
 import { useOverlay } from '../../components/overlay/useOverlay';
+import { CachedDataBanner, QueryPlaceholder } from '../../components/screen/QueryStatus';
 import { Screen } from '../../components/screen/Screen';
 import { ScreenScrollView } from '../../components/screen/ScreenScrollView';
 import { formatDate } from '../../format';
@@ -16,7 +17,6 @@ import { sortByName } from '../../store/projects/sortByName';
 import { formatReportCsv, type Report } from '../../store/reports/report';
 import { useReport } from '../../store/reports/useReport';
 import { sizes, spacing } from '../../theme';
-import { CachedDataBanner, QueryPlaceholder } from '../team/QueryStatus';
 import { type Team, type TeamOffer, TeamPlanGate } from '../team/TeamPlanGate';
 import { ReportContent } from './ReportContent';
 

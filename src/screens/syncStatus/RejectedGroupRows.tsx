@@ -66,10 +66,10 @@ export function GroupActionsRow({ group, actions, hiddenCount, onExpand }: Group
       )}
       <View style={styles.buttons}>
         {canMoveToInbox(group) && (
-          <Button {...buttonProps} label="Move to Inbox" onPress={() => actions.moveToInbox(group)} />
+          <Button {...buttonProps} label="Move to Inbox" onPress={() => void actions.moveToInbox(group)} />
         )}
-        <Button {...buttonProps} variant="secondary" label="Retry" onPress={() => actions.retryGroup(group)} />
-        <Button {...buttonProps} variant="plain" label="Discard" onPress={() => actions.discardGroup(group)} />
+        <Button {...buttonProps} variant="secondary" label="Retry" onPress={() => void actions.retryGroup(group)} />
+        <Button {...buttonProps} variant="plain" label="Discard" onPress={() => void actions.discardGroup(group)} />
       </View>
     </View>
   );

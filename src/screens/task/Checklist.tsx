@@ -21,8 +21,8 @@ import { useUnsavedText } from '../../hooks/useUnsavedText';
 import { useServices } from '../../services/ServicesContext';
 import { useTaskChildren } from '../../store/hooks';
 import { createSortKeyAfter } from '../../store/tasks/manualOrder';
+import { splitTaskLines } from '../../store/tasks/taskLines';
 import { sizes, spacing } from '../../theme';
-import { splitTaskLines } from '../quickAdd/taskLines';
 import { useAutosavedText } from './useAutosavedText';
 
 interface ChecklistRowProps {

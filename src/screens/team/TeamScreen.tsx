@@ -3,6 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { Card } from '../../components/Card';
 import { useOverlay } from '../../components/overlay/useOverlay';
 import { CardList } from '../../components/screen/CardList';
+import { CachedDataBanner, QueryPlaceholder } from '../../components/screen/QueryStatus';
 import { Screen } from '../../components/screen/Screen';
 import { SettingsRow } from '../../components/SettingsRow';
 import { useWorkspace } from '../../store/hooks';
@@ -10,7 +11,6 @@ import { useTeam } from '../../store/sharing/invitationHooks';
 import { MemberRow } from '../sharing/PersonRow';
 import { createInvitationSection } from '../sharing/SentInvitationRow';
 import { useServerConfirmation } from '../sharing/useServerConfirmation';
-import { CachedDataBanner, QueryPlaceholder } from './QueryStatus';
 import { SeatsCard } from './SeatsCard';
 import { type Team, type TeamOffer, TeamPlanGate } from './TeamPlanGate';
 

@@ -1,5 +1,4 @@
-import type { Comment } from '@daymark/domain';
-import { millisecondsInDay } from 'date-fns/constants';
+import { type Comment, MILLISECONDS_PER_DAY } from '@daymark/domain';
 import { createStore, useStore } from 'zustand';
 
 import { readJson, tryWriteJson } from '../../db/jsonStore';
@@ -8,7 +7,7 @@ import { memoizeByInstance } from '../memoizeByInstance';
 import type { RecordUpdate, Workspace } from '../workspace';
 
 /** Read marks stay on the phone, so without a limit a new phone would mark every old comment. */
-const MAX_UNREAD_AGE_MS = 14 * millisecondsInDay;
+const MAX_UNREAD_AGE_MS = 14 * MILLISECONDS_PER_DAY;
 
 const READ_COMMENTS_KEY = 'readComments';
 

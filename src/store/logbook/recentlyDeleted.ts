@@ -1,5 +1,4 @@
-import { LIMITS, type Project, type SyncMetadata, type Task } from '@daymark/domain';
-import { millisecondsInDay } from 'date-fns/constants';
+import { LIMITS, MILLISECONDS_PER_DAY, type Project, type SyncMetadata, type Task } from '@daymark/domain';
 
 export type DeletedItem = { deletedAt: string; daysLeft: number } & (
   { entity: 'project'; record: Project } | { entity: 'task'; record: Task }
@@ -12,7 +11,7 @@ export type DeletedItem = { deletedAt: string; daysLeft: number } & (
 function getRetention(record: SyncMetadata, now: string): { deletedAt: string; daysLeft: number } | null {
   const deletedAt = record.fieldUpdatedAt.deleted;
   if (!record.deleted || deletedAt === undefined) return null;
-  const elapsedDays = Math.max(0, Math.floor((Date.parse(now) - Date.parse(deletedAt)) / millisecondsInDay));
+  const elapsedDays = Math.max(0, Math.floor((Date.parse(now) - Date.parse(deletedAt)) / MILLISECONDS_PER_DAY));
   const daysLeft = LIMITS.deletedRetentionDays - elapsedDays;
   return daysLeft > 0 ? { deletedAt, daysLeft } : null;
 }

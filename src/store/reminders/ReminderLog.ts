@@ -1,4 +1,4 @@
-import { millisecondsInDay } from 'date-fns/constants';
+import { MILLISECONDS_PER_DAY } from '@daymark/domain';
 
 import { readJson, writeJson } from '../../db/jsonStore';
 import type { KeyValueStore } from '../../services/storage';
@@ -7,7 +7,7 @@ const ALERTS_KEY = 'reminderAlerts';
 const SNOOZES_KEY = 'reminderSnoozes';
 
 /** A push that arrives later than this may repeat its reminder. */
-const RETENTION_MS = 7 * millisecondsInDay;
+const RETENTION_MS = 7 * MILLISECONDS_PER_DAY;
 
 /** Instants by notification id. */
 type Times = Record<string, string>;

@@ -1,8 +1,8 @@
+import type { PushMessage } from '@daymark/domain';
 import { createStore } from 'zustand/vanilla';
 
 import type { Notifications } from '../../services/notifications';
 import type { PermissionStatus } from '../../services/permission';
-import type { PushMessage } from '../../services/push';
 import type { Services } from '../../services/services';
 import { createSerialTask } from '../device/serialTask';
 import type { Workspace } from '../workspace';

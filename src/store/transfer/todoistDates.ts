@@ -1,5 +1,4 @@
-import { isTimedDeadline, parseSchedulePhrase } from '@daymark/domain';
-import { millisecondsInDay } from 'date-fns/constants';
+import { isTimedDeadline, MILLISECONDS_PER_DAY, parseSchedulePhrase } from '@daymark/domain';
 
 import type { CsvRow } from './csvTable';
 import { type ImportedTask, type ImportEnvironment, keepInNote } from './importModel';
@@ -8,7 +7,7 @@ import { visitInSlices } from './slices';
 
 const MONTH_NAME = /\b(jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)/i;
 const REPEAT_WORD = /\b(every|ev|after|daily|weekly|monthly|yearly)\b/i;
-const OVERDUE_WINDOW_MS = 90 * millisecondsInDay;
+const OVERDUE_WINDOW_MS = 90 * MILLISECONDS_PER_DAY;
 
 type Schedule = ReturnType<typeof parseSchedulePhrase>;
 export type ScheduleParser = (phrase: string) => Schedule;

@@ -1,7 +1,7 @@
-import { Banner } from '../../components/Banner';
-import { EmptyState } from '../../components/EmptyState';
-import { ScreenScrollView } from '../../components/screen/ScreenScrollView';
-import { SkeletonRows } from '../../components/SkeletonRows';
+import { Banner } from '../Banner';
+import { EmptyState } from '../EmptyState';
+import { ScreenScrollView } from './ScreenScrollView';
+import { SkeletonRows } from '../SkeletonRows';
 import { formatDeadline } from '../../format';
 import { type ServerQuery, useIsOnline, useToday } from '../../store/hooks';
 
