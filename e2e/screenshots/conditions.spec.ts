@@ -1,6 +1,5 @@
-import { captureScreen, expect, getVisibleText, openMoreEntry, openTab, signIn, test } from '../support';
-import { getButton, openQuickAdd } from '../support/editor';
-import { getTaskRow } from '../support/tasks';
+import { captureScreen, expect, getButton, getVisibleText, openMoreEntry, openTab, signIn, test } from '../support';
+import { openQuickAdd } from '../support/editor';
 
 /** The part of a 390 × 844 phone that an open keyboard leaves visible. */
 const VIEWPORT_ABOVE_KEYBOARD = { width: 390, height: 540 };
@@ -25,7 +24,7 @@ test('first load', async ({ server, openDevice }) => {
 
 test('offline', async ({ server, openDevice }) => {
   const page = await openDevice({ user: await server.getSeededUser('maya') });
-  await expect(getTaskRow(page, 'Call supplier')).toBeVisible();
+  await expect(getButton(page, 'Call supplier')).toBeVisible();
   await page.context().setOffline(true);
   for (const tabName of TAB_NAMES) {
     await openTab(page, tabName);

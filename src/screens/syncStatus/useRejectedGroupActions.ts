@@ -2,7 +2,7 @@ import { useState } from 'react';
 
 import { useOverlay } from '../../components/overlay/useOverlay';
 import { formatCount } from '../../format';
-import { useReportRefusal } from '../../hooks/useCommit';
+import { useReportRefusal } from '../../hooks/useReportRefusal';
 import { useServices } from '../../services/ServicesContext';
 import { useWorkspace } from '../../store/hooks';
 import type { RejectedGroup } from '../../store/rejectedChanges/groupRejectedChanges';
