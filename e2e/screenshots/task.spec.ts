@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { writeFile } from 'node:fs/promises';
 
 import { draftCreation } from '@daymark/domain';
 import type { Page } from '@playwright/test';
@@ -94,7 +95,10 @@ test('task detail states', async ({ server, openDevice }) => {
   await captureScreen(page, 'task/uploads-failed');
 
   await server.callApi('POST', '/dev/plan', { email: user.email, plan: 'free' });
-  for (let index = 0; index < 3; index += 1) await attachFile(page, { ...PDF_FILE, buffer: Buffer.alloc(34_000_000) });
+  // Playwright transfers a buffer as base64, which is too slow at this size.
+  const largeFilePath = test.info().outputPath('scan.pdf');
+  await writeFile(largeFilePath, Buffer.alloc(34_000_000));
+  for (let index = 0; index < 3; index += 1) await attachFile(page, largeFilePath);
   await expect(getVisibleText(page, 'Storage full – upgrade or remove files.')).toBeVisible();
   await captureScreen(page, 'task/storage-full');
   await getButton(page, 'Dismiss').click();

@@ -60,10 +60,6 @@ test('Today with a read-only task and a refused change', async ({ server, openDe
   await pushTasks(user, [{ name: 'Book the venue', deadline: '2027-01-11', timeNeededMin: 30 }]);
   const page = await openDevice({ user });
   await openTab(page, 'Today');
-  await page.getByRole('button', { name: 'Today options' }).click();
-  await page.getByRole('button', { name: 'Include everyone’s tasks' }).click();
-  await expect(page.getByRole('dialog', { includeHidden: true })).toHaveCount(0);
-
   await page.context().setOffline(true);
   await selectByLongPress(page, 'Book the venue');
   await page.getByRole('button', { name: 'Move', exact: true }).click();
@@ -73,6 +69,9 @@ test('Today with a read-only task and a refused change', async ({ server, openDe
   await expect(page.getByRole('button', { name: 'Couldn’t sync 1 change' })).toBeVisible();
   await captureScreen(page, 'today/refused');
 
+  await page.getByRole('button', { name: 'Today options' }).click();
+  await page.getByRole('button', { name: 'Include everyone’s tasks' }).click();
+  await expect(page.getByRole('dialog', { includeHidden: true })).toHaveCount(0);
   await getButton(page, 'Review homepage copy').hover();
   await page.mouse.wheel(0, 450);
   await captureScreen(page, 'today/refused-and-read-only');

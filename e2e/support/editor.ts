@@ -32,8 +32,8 @@ export function dismissSheet(page: Page) {
     .click({ position: { x: 20, y: 20 } });
 }
 
-/** Puts a file into the comment composer of the open task. */
-export async function attachFile(page: Page, file: { name: string; mimeType: string; buffer: Buffer }) {
+/** Puts a file, given by path or by content, into the comment composer of the open task. */
+export async function attachFile(page: Page, file: string | { name: string; mimeType: string; buffer: Buffer }) {
   await getButton(page, 'Attach a file').click();
   const fileChooser = page.waitForEvent('filechooser');
   await getButton(page, 'Choose a file').click();

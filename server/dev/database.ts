@@ -54,6 +54,16 @@ export async function prepareDatabase(databaseUrl: string): Promise<void> {
   await migrateDatabase(databaseUrl);
 }
 
+/** Avoids `WITH (FORCE)`, which fails for a role that is not a superuser while autovacuum is connected. */
+async function dropDatabase(serverUrl: string, databaseName: string): Promise<void> {
+  const maintenanceUrl = replaceDatabaseName(serverUrl, 'postgres');
+  await runStartupStatement(
+    maintenanceUrl,
+    `SELECT pg_terminate_backend(pid) FROM pg_stat_activity WHERE datname = '${databaseName}' AND usename = current_user`,
+  );
+  await runStartupStatement(maintenanceUrl, `DROP DATABASE ${databaseName}`);
+}
+
 export interface TemporaryDatabase {
   databaseUrl: string;
   drop(): Promise<void>;
@@ -64,9 +74,5 @@ export async function createTemporaryDatabase(serverUrl = getDevelopmentDatabase
   const databaseName = `daymark_test_${randomBytes(6).toString('hex')}`;
   const databaseUrl = replaceDatabaseName(serverUrl, databaseName);
   await prepareDatabase(databaseUrl);
-  return {
-    databaseUrl,
-    drop: () =>
-      runStartupStatement(replaceDatabaseName(serverUrl, 'postgres'), `DROP DATABASE ${databaseName} WITH (FORCE)`),
-  };
+  return { databaseUrl, drop: () => dropDatabase(serverUrl, databaseName) };
 }

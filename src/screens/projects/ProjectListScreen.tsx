@@ -119,7 +119,7 @@ export function ProjectListScreen({ route }: ScreenProps<ProjectTabParamList, 'P
   return (
     <Screen
       title="Projects"
-      subtitle={allProjects.length > 0 && activeCountText}
+      subtitle={hasLoaded ? allProjects.length > 0 && activeCountText : 'Loading…'}
       subtitleEnd={<SyncStatusLabel />}
       leading="none"
       layout="list"
