@@ -1,5 +1,5 @@
-import type { Pool } from 'pg';
-
+import { runInTransaction } from '../database/transaction';
+import type { DatabaseDependencies } from '../dependencies';
 import type { ReportFigures } from './schemas';
 import type { ReportPeriod } from './weeks';
 
@@ -36,11 +36,18 @@ const WEEKLY_FIGURES_SQL = `
     sum(estimated_min)::int AS "estimatedMin", sum(completed_min)::int AS "completedMin"
   FROM figure WHERE week >= 0 AND week < $6 GROUP BY 1, 2`;
 
+// At the default `parallel_tuple_cost` of 0.1, the planner overestimates the transfer of these narrow rows from workers
+// and never scans in parallel. `parallel_setup_cost` still keeps the scan of a small team in one process.
+const ALLOW_PARALLEL_SCAN_SQL = 'SET LOCAL parallel_tuple_cost = 0.001';
+
 export async function queryWeeklyFigures(
-  pool: Pool,
+  dependencies: DatabaseDependencies,
   projectIds: string[],
   { weekStarts, boundaryDates, boundaryInstants, today, now }: ReportPeriod,
 ): Promise<WeeklyFigures[]> {
   const parameters = [projectIds, boundaryDates, boundaryInstants, today, now, weekStarts.length];
-  return (await pool.query<WeeklyFigures>(WEEKLY_FIGURES_SQL, parameters)).rows;
+  return runInTransaction(dependencies, async ({ client }) => {
+    await client.query(ALLOW_PARALLEL_SCAN_SQL);
+    return (await client.query<WeeklyFigures>(WEEKLY_FIGURES_SQL, parameters)).rows;
+  });
 }

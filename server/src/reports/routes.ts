@@ -42,7 +42,7 @@ export const reportRoutes: Route[] = [
 
       const period = createReportPeriod(query.weekStart, query.weekCount, now, zone);
       const coveredIds = query.projectId ? [query.projectId] : projects.map(({ id }) => id);
-      const figures = await queryWeeklyFigures(dependencies.pool, coveredIds, period);
+      const figures = await queryWeeklyFigures(dependencies, coveredIds, period);
       const members = teamId === accountId ? await listSeatHolders(dependencies, teamId) : [viewer];
       return {
         generatedAt: now,
