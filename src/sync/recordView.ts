@@ -1,4 +1,4 @@
-import type { EntityName, RecordsByEntity, Task } from '@daymark/domain';
+import { addDaysToDate, type EntityName, type RecordsByEntity, type Task } from '@daymark/domain';
 
 import { GroupIndex } from './groupIndex';
 import { type AnyRecord, RecordTable } from './recordTable';
@@ -20,6 +20,8 @@ export type RecordUpdate = {
 export type WorkspaceReader = Omit<RecordView, 'setRecord' | 'setEntries' | 'takeUpdates'>;
 
 const INBOX_KEY = 'inbox';
+/** Sorts before every date. */
+const STARRED_KEY = '';
 
 function getTaskState(task: Task): TaskState {
   if (task.deleted) return 'deleted';
@@ -28,6 +30,12 @@ function getTaskState(task: Task): TaskState {
 
 function getProjectKey(task: Task): string | undefined {
   return task.deleted ? undefined : (task.projectId ?? INBOX_KEY);
+}
+
+/** A timed deadline is indexed by its UTC date, so that the index survives a change of time zone. */
+function getDueKey(task: Task): string | undefined {
+  if (task.deleted || task.completedAt !== null) return undefined;
+  return task.starred ? STARRED_KEY : task.deadline?.slice(0, 10);
 }
 
 /** What the screens display: the server's records with the pending changes applied, and its indexes. */
@@ -39,6 +47,7 @@ export class RecordView extends RecordTable {
 
   private readonly tasksByState = new GroupIndex<Task>(getTaskState);
   private readonly tasksByProject = new GroupIndex<Task>(getProjectKey);
+  private readonly openTasksByDueKey = new GroupIndex<Task>(getDueKey);
   private readonly tasksByCompletionDate = new GroupIndex<Task>((task) =>
     task.deleted ? undefined : task.completedAt?.slice(0, 10),
   );
@@ -53,6 +62,11 @@ export class RecordView extends RecordTable {
 
   listOpenTasks(): readonly Task[] {
     return this.omitDeletedProjects(this.tasksByState.listItems('open'));
+  }
+
+  /** A superset of Today's tasks in any time zone: the open tasks that are starred or due by the day after `today`. */
+  listTodayCandidates(today: string): readonly Task[] {
+    return this.omitDeletedProjects(this.openTasksByDueKey.listItemsUpTo(addDaysToDate(today, 1)));
   }
 
   listCompletedTasks(): readonly Task[] {
@@ -94,6 +108,7 @@ export class RecordView extends RecordTable {
     if (entity === 'task') {
       this.tasksByState.replaceItem(previous, record);
       this.tasksByProject.replaceItem(previous, record);
+      this.openTasksByDueKey.replaceItem(previous, record);
       this.tasksByCompletionDate.replaceItem(previous, record);
       return;
     }

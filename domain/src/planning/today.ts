@@ -8,7 +8,7 @@ import { sortByDeadline } from './order';
 export interface TodayInput extends AgendaScope {
   /** `YYYY-MM-DD` in the user's time zone. */
   today: string;
-  /** Undeleted and not completed. */
+  /** Undeleted and not completed. May omit unstarred tasks that are not due by `today`. */
   openTasks: readonly Task[];
   /** The tasks completed on `today`, by anyone. */
   completedTasks: readonly Task[];
@@ -37,7 +37,7 @@ export function selectToday(input: TodayInput, zone: ZoneConverter): TodayPlan {
   const todayInstant = zone.toInstant({ date: today, time: '00:00' });
   const tomorrowInstant = zone.toInstant({ date: tomorrow, time: '00:00' });
 
-  // This pass visits every open task, so it calls no other function.
+  // This pass can visit every open task, so it calls no other function.
   const candidates = input.openTasks.filter(
     ({ starred, deadline, hasTime }) =>
       starred || (deadline !== null && deadline < (hasTime ? tomorrowInstant : tomorrow)),

@@ -1,6 +1,7 @@
 import { deviceZoneConverter, getDayLoads, selectAgendaTasks } from '@daymark/domain';
 import { useMemo } from 'react';
 
+import { useOpenTasks } from '../../store/hooks';
 import { useTodayPlan } from '../../store/today/useTodayPlan';
 
 /**
@@ -9,10 +10,11 @@ import { useTodayPlan } from '../../store/today/useTodayPlan';
  */
 export function useDayLoads({ startDate, endDate }: { startDate: string; endDate: string }) {
   const { input, plan } = useTodayPlan();
+  const openTasks = useOpenTasks();
   const dayLoads = useMemo(() => {
-    const { today, openTasks } = input;
+    const { today } = input;
     const loads = getDayLoads(selectAgendaTasks(openTasks, input), { today, startDate, endDate }, deviceZoneConverter);
     return loads.set(today, plan.remainingMin + plan.completedMin);
-  }, [input, plan, startDate, endDate]);
+  }, [input, plan, openTasks, startDate, endDate]);
   return { dayLoads, dailyCapacityMin: input.dailyCapacityMin };
 }

@@ -42,6 +42,11 @@ export function useOpenTasks(): readonly Task[] {
   return useReader((reader) => reader.listOpenTasks());
 }
 
+/** The open tasks that `selectToday` can select on `today`. */
+export function useTodayCandidates(today: string): readonly Task[] {
+  return useReader((reader) => reader.listTodayCandidates(today));
+}
+
 /** Open and completed tasks. `null` is the Inbox. */
 export function useProjectTasks(projectId: string | null): readonly Task[] {
   return useReader((reader) => reader.listProjectTasks(projectId));

@@ -3,19 +3,20 @@ import { useMemo } from 'react';
 
 import {
   useDeviceZone,
-  useOpenTasks,
   useRecords,
   useTasksCompletedOn,
   useToday,
+  useTodayCandidates,
   useUser,
   useWorkspace,
 } from '../hooks';
 
+/** `input.openTasks` holds only the candidates for Today. `useOpenTasks` returns every open task. */
 export function useTodayPlan(): { input: TodayInput; plan: TodayPlan } {
   const { userId } = useWorkspace();
   const today = useToday();
   const zone = useDeviceZone();
-  const openTasks = useOpenTasks();
+  const openTasks = useTodayCandidates(today);
   const completedTasks = useTasksCompletedOn(today);
   const projects = useRecords('project');
   const { dailyCapacityMin } = useUser() ?? DEFAULT_USER_PREFERENCES;
