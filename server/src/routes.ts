@@ -11,7 +11,6 @@ import { syncRoutes } from './sync/routes';
 import { teamRoutes } from './team/routes';
 import { watchRoutes } from './watch/routes';
 
-/** Express matches in order, so the most frequent requests come first. */
 export const routes: Route[] = [
   ...syncRoutes,
   ...healthRoutes,

@@ -8,7 +8,7 @@ import type { Actor } from './changeBatch';
 import { advanceClient, storeRejections } from './clientState';
 import { commitWrites } from './commitWrites';
 import { LockedRecords } from './lockedRecords';
-import { awaitPipeline } from './pipeline';
+import { awaitPipeline, sendInOneWrite } from './pipeline';
 import { IdConflictError } from './recordWrite';
 import { changeSchema, type PushedChange, type PushRequest, type PushResponse, type Rejection } from './schemas';
 
@@ -44,10 +44,12 @@ async function applyPush(transaction: Transaction, actor: Actor, request: PushRe
   const lastChangeId = request.changes.at(-1)?.id ?? 0;
   const stored = new LockedRecords(transaction, userId);
   // The load locks the user's scope, which keeps their other pushes from the client's row.
-  const [, previousState] = await awaitPipeline([
-    stored.load(createInitialRequest(actor, changes)),
-    advanceClient(transaction, userId, request.clientId, lastChangeId),
-  ]);
+  const [, previousState] = await awaitPipeline(
+    sendInOneWrite(transaction.client, () => [
+      stored.load(createInitialRequest(actor, changes)),
+      advanceClient(transaction, userId, request.clientId, lastChangeId),
+    ]),
+  );
   if (!stored.lockedScopeIds.has(userId)) throw new ApiError(401, 'unauthorized', 'The account was deleted');
 
   const pushedIds = new Set(request.changes.map(({ id }) => id));

@@ -1,6 +1,7 @@
 import type { EntityRecord } from '@daymark/domain';
 
-import type { Transaction } from '../database/transaction';
+import { getErrorCode, type Transaction } from '../database/transaction';
+import { awaitPipeline } from './pipeline';
 import { IdConflictError, type RecordWrite } from './recordWrite';
 import { notifyUsersAfterCommit } from './scopes';
 
@@ -14,17 +15,28 @@ const RESULT_SQL = `
   SELECT (SELECT count(*)::int FROM stored) AS "storedCount",
     ARRAY(SELECT DISTINCT user_id FROM scope_members WHERE scope_id = ANY($2)) AS "memberIds"`;
 
+// `$4` has each record's JSON on its own line. Inside `$1`, PostgreSQL would parse it three times instead of once.
+const INSERT_RECORDS_SQL = `
+  INSERT INTO records (id, scope_id, version, entity, task_id, deleted_at, project_id, assignee_id, completed_at,
+    completed_by_id, deadline_date, deadline_at, time_needed_min, data)
+  SELECT id, scope_id, base_version + ordinal, entity, task_id, deleted_at, project_id, assignee_id, completed_at,
+    completed_by_id, deadline_date, deadline_at, time_needed_min, entry.string_to_table::json
+  FROM ROWS FROM (
+    json_to_recordset($1) AS (id uuid, scope_id uuid, ordinal int, entity text, task_id uuid, deleted_at timestamptz,
+      project_id uuid, assignee_id uuid, completed_at timestamptz, completed_by_id uuid, deadline_date date,
+      deadline_at timestamptz, time_needed_min int),
+    string_to_table($4, chr(10))
+  ) AS entry
+  JOIN reserved USING (scope_id)`;
+
+// Without a conflict clause, PostgreSQL skips the second index probe of a speculative insertion.
+const CREATE_RECORDS_SQL = `
+  WITH reserved AS (${RESERVE_VERSIONS_SQL}), stored AS (${INSERT_RECORDS_SQL} RETURNING 1) ${RESULT_SQL}`;
+
 // The condition on the conflict keeps a record that a concurrent transaction created in a scope that is not locked.
 const STORE_RECORDS_SQL = `
   WITH reserved AS (${RESERVE_VERSIONS_SQL}), stored AS (
-    INSERT INTO records (id, scope_id, version, entity, task_id, deleted_at, project_id, assignee_id, completed_at,
-      completed_by_id, deadline_date, deadline_at, time_needed_min, data)
-    SELECT id, scope_id, base_version + ordinal, entity, task_id, deleted_at, project_id, assignee_id, completed_at,
-      completed_by_id, deadline_date, deadline_at, time_needed_min, data
-    FROM json_to_recordset($1) AS entry (id uuid, scope_id uuid, ordinal int, entity text, task_id uuid,
-      deleted_at timestamptz, project_id uuid, assignee_id uuid, completed_at timestamptz, completed_by_id uuid,
-      deadline_date date, deadline_at timestamptz, time_needed_min int, data json)
-    JOIN reserved USING (scope_id)
+    ${INSERT_RECORDS_SQL}
     ON CONFLICT (id) DO UPDATE SET scope_id = excluded.scope_id, version = excluded.version, task_id = excluded.task_id,
       deleted_at = CASE WHEN excluded.deleted_at IS NOT NULL THEN coalesce(records.deleted_at, excluded.deleted_at) END,
       project_id = excluded.project_id, assignee_id = excluded.assignee_id, completed_at = excluded.completed_at,
@@ -46,8 +58,15 @@ const STORE_REMOVALS_SQL = `
     DELETE FROM records WHERE id = ANY(ARRAY(SELECT entity_id FROM stored))
   ) ${RESULT_SQL}`;
 
+const UNIQUE_VIOLATION = '23505';
+
+/** PostgreSQL stores one statement's rows while this process serialises the next statement's. */
+const ROWS_PER_STATEMENT = 100;
+
 interface VersionedRow {
   scope_id: string;
+  /** The row's position among its scope's rows in one statement, from 1. */
+  ordinal: number;
 }
 
 function createRecordRow({ entity, record }: EntityRecord, now: string) {
@@ -55,6 +74,7 @@ function createRecordRow({ entity, record }: EntityRecord, now: string) {
   return {
     id: record.id,
     scope_id: record.scopeId,
+    ordinal: 0,
     entity,
     task_id: 'taskId' in record ? record.taskId : undefined,
     deleted_at: record.deleted ? now : undefined,
@@ -65,23 +85,25 @@ function createRecordRow({ entity, record }: EntityRecord, now: string) {
     deadline_date: task?.hasTime === false ? task.deadline : undefined,
     deadline_at: task?.hasTime ? task.deadline : undefined,
     time_needed_min: task?.timeNeededMin ?? undefined,
-    data: record,
   };
 }
 
-async function storeVersionedRows(transaction: Transaction, name: string, text: string, rows: VersionedRow[]) {
+async function storeVersionedRows(
+  transaction: Transaction,
+  statement: { name: string; text: string },
+  rows: VersionedRow[],
+  ...extraValues: string[]
+) {
   const rowCountsByScope = new Map<string, number>();
-  const numberedRows = rows.map((row) => {
-    const ordinal = (rowCountsByScope.get(row.scope_id) ?? 0) + 1;
-    rowCountsByScope.set(row.scope_id, ordinal);
-    return { ordinal, ...row };
-  });
+  for (const row of rows) {
+    row.ordinal = (rowCountsByScope.get(row.scope_id) ?? 0) + 1;
+    rowCountsByScope.set(row.scope_id, row.ordinal);
+  }
   const {
     rows: [result],
   } = await transaction.client.query<{ storedCount: number; memberIds: string[] }>({
-    name,
-    text,
-    values: [JSON.stringify(numberedRows), [...rowCountsByScope.keys()], [...rowCountsByScope.values()]],
+    ...statement,
+    values: [JSON.stringify(rows), [...rowCountsByScope.keys()], [...rowCountsByScope.values()], ...extraValues],
   });
   if (result?.storedCount !== rows.length) throw new IdConflictError();
   notifyUsersAfterCommit(transaction, result.memberIds);
@@ -95,12 +117,24 @@ async function storeVersionedRows(transaction: Transaction, name: string, text: 
  */
 export async function storeWrites(transaction: Transaction, writes: readonly RecordWrite[]): Promise<void> {
   const removalRows = writes.flatMap(({ entity, id, previous, next }) =>
-    previous && previous.scopeId !== next?.scopeId ? { id, scope_id: previous.scopeId, entity } : [],
+    previous && previous.scopeId !== next?.scopeId ? { id, scope_id: previous.scopeId, ordinal: 0, entity } : [],
   );
-  const recordRows = writes.flatMap(({ entity, next }) =>
-    next ? createRecordRow({ entity, record: next } as EntityRecord, transaction.now) : [],
-  );
-  if (removalRows.length > 0)
-    await storeVersionedRows(transaction, 'sync_store_removals', STORE_REMOVALS_SQL, removalRows);
-  if (recordRows.length > 0) await storeVersionedRows(transaction, 'sync_store_records', STORE_RECORDS_SQL, recordRows);
+  if (removalRows.length > 0) {
+    await storeVersionedRows(transaction, { name: 'sync_store_removals', text: STORE_REMOVALS_SQL }, removalRows);
+  }
+
+  const statement = writes.some(({ previous }) => previous)
+    ? { name: 'sync_store_records', text: STORE_RECORDS_SQL }
+    : { name: 'sync_create_records', text: CREATE_RECORDS_SQL };
+  const entityRecords = writes.flatMap(({ entity, next }) => (next ? ({ entity, record: next } as EntityRecord) : []));
+  const results = [];
+  while (entityRecords.length > 0) {
+    const batch = entityRecords.splice(0, ROWS_PER_STATEMENT);
+    const rows = batch.map((entityRecord) => createRecordRow(entityRecord, transaction.now));
+    const jsonLines = batch.map(({ record }) => JSON.stringify(record)).join('\n');
+    results.push(storeVersionedRows(transaction, statement, rows, jsonLines));
+  }
+  await awaitPipeline(results).catch((error: unknown) => {
+    throw getErrorCode(error) === UNIQUE_VIOLATION ? new IdConflictError() : error;
+  });
 }
