@@ -84,3 +84,49 @@ test('Today updates when the app stays open past midnight', async ({ server, ope
   await expect(getVisibleText(page, 'Due today')).toBeVisible();
   await expect(getButton(page, 'Water the plants')).toBeVisible();
 });
+
+test('a selected task is duplicated', async ({ server, openDevice }) => {
+  const user = await server.registerUser();
+  await pushTasks(user, [{ name: 'Call supplier' }]);
+  const page = await openDevice({ user });
+  await expect(getButton(page, 'Call supplier')).toBeVisible();
+
+  await selectByLongPress(page, 'Call supplier');
+  await getButton(page, 'Other').click();
+  await getVisibleText(page, 'Duplicate').click();
+
+  await expect
+    .poll(async () => (await user.pullRecords()).tasks)
+    .toMatchObject([{ name: 'Call supplier' }, { name: 'Call supplier' }]);
+});
+
+test('Move all to today reschedules the overdue tasks', async ({ server, openDevice }) => {
+  const user = await server.registerUser();
+  await pushTasks(user, [
+    { name: 'Send the invoice', deadline: '2027-01-08' },
+    { name: 'Order paper', deadline: '2027-01-04' },
+  ]);
+  const page = await openDevice({ user });
+  await openTab(page, 'Today');
+
+  await getButton(page, 'Move all to today').click();
+
+  await expect
+    .poll(async () => (await user.pullRecords()).tasks)
+    .toMatchObject([{ deadline: TODAY }, { deadline: TODAY }]);
+});
+
+test('Today narrows to the tasks that fit 15 minutes', async ({ server, openDevice }) => {
+  const user = await server.registerUser();
+  await pushTasks(user, [
+    { name: 'Short', deadline: TODAY, timeNeededMin: 10 },
+    { name: 'Long', deadline: TODAY, timeNeededMin: 60 },
+  ]);
+  const page = await openDevice({ user });
+  await openTab(page, 'Today');
+  await expect.poll(() => listTaskNames(page)).toEqual(['Short', 'Long']);
+
+  await page.getByLabel('I have 15 minutes').click();
+
+  await expect.poll(() => listTaskNames(page)).toEqual(['Short']);
+});
