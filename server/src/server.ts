@@ -1,7 +1,10 @@
 import { once } from 'node:events';
-import { createServer, type RequestListener, type Server } from 'node:http';
+import type { Server } from 'node:http';
+
+import type { Express } from 'express';
 
 import { closeDependencies, type Dependencies } from './dependencies';
+import { createHttpServer } from './http/httpServer';
 import { startMailReceiver } from './inboundMail/receiver';
 import { startJobRunner } from './jobs/runner';
 import { waitUntilListening } from './waitUntilListening';
@@ -13,11 +16,6 @@ export interface RunningServer {
   close(): Promise<void>;
 }
 
-/** Longer than the usual 60 s of load balancers, so that the server never closes a connection that they reuse. */
-const KEEP_ALIVE_TIMEOUT_MS = 65_000;
-/** Allows the largest file on a slow connection. */
-const REQUEST_TIMEOUT_MS = 3_600_000;
-const SOCKET_INACTIVITY_TIMEOUT_MS = 120_000;
 const IDLE_CONNECTION_CHECK_INTERVAL_MS = 50;
 
 async function drainConnections(httpServer: Server, timeoutMs: number): Promise<void> {
@@ -31,14 +29,13 @@ async function drainConnections(httpServer: Server, timeoutMs: number): Promise<
 
 /** Starts HTTP, the SMTP receiver and, unless `shouldRunJobs` is false, the job runner. */
 export async function startServer(
-  app: RequestListener,
+  app: Express,
   dependencies: Dependencies,
   { shouldRunJobs = true } = {},
 ): Promise<RunningServer> {
   const { config, syncNotifier } = dependencies;
   const mailReceiver = await startMailReceiver(dependencies);
-  const httpServer = createServer({ keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS, requestTimeout: REQUEST_TIMEOUT_MS }, app);
-  httpServer.setTimeout(SOCKET_INACTIVITY_TIMEOUT_MS);
+  const httpServer = createHttpServer(app);
   httpServer.listen({ port: config.port, host: config.host, backlog: 4096 });
   const port = await waitUntilListening(httpServer, 'PORT');
   // Last, so that a process that cannot listen exits without having taken a job.
