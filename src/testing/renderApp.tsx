@@ -40,6 +40,11 @@ function createDevice(server: MemoryApiServer, settings?: Partial<DevSettings>):
   return services;
 }
 
+async function renderInbox(services: TestServices): Promise<void> {
+  render(<App services={services} />);
+  await screen.findAllByText('Inbox');
+}
+
 /** Renders the whole app on its sign-in screen, against the in-memory server. */
 export async function renderSignedOutApp({ server = createMemoryApiServer(), settings }: DeviceOptions = {}) {
   const services = createDevice(server, settings);
@@ -66,11 +71,16 @@ export async function renderApp(options: RenderAppOptions = {}) {
   const workspace = await getSessionStore(services).startSession(session);
   await workspace.requestSync();
   services.settings.setState({ ...options.settings });
-  render(<App services={services} />);
-  await screen.findAllByText('Inbox');
+  await renderInbox(services);
 
   /** Pushes and pulls, and renders the result. */
   const syncNow = () => act(() => workspace.requestSync());
   await waitFor(() => expect(workspace.store.getState().phase).not.toBe('syncing'));
-  return { server, services, workspace, user: session.user, syncNow };
+
+  /** Renders the app again without closing its screens first, so that only stored state remains. */
+  async function restartApp() {
+    screen.unmount();
+    await renderInbox(services);
+  }
+  return { server, services, workspace, user: session.user, syncNow, restartApp };
 }

@@ -1,5 +1,5 @@
 import { COLOR_NAMES, type ColorName, draftCreation, projectNameSchema, type Template } from '@daymark/domain';
-import { FormikProvider, useFormik } from 'formik';
+import { FormikProvider } from 'formik';
 import { View } from 'react-native';
 import { z } from 'zod';
 
@@ -16,8 +16,8 @@ import { Separator } from '../../components/Separator';
 import { SettingsRow } from '../../components/SettingsRow';
 import { formatRelativeDate } from '../../format';
 import { useCommit } from '../../hooks/useCommit';
-import { useDiscardConfirmation } from '../../hooks/useDiscardConfirmation';
 import { useOpenProject } from '../../hooks/useOpenProject';
+import { usePersistentForm } from '../../hooks/usePersistentForm';
 import type { ScreenProps } from '../../navigation/routeTable';
 import { useServices } from '../../services/ServicesContext';
 import { useCategories, useRecords, useToday } from '../../store/hooks';
@@ -53,7 +53,9 @@ export function NewProjectScreen({ route }: ScreenProps<ProjectParamList, 'NewPr
   const findTemplate = (templateId: string | null | undefined) => templates.find(({ id }) => id === templateId);
   const initialTemplate = findTemplate(route.params?.templateId);
   const unusedColor = COLOR_NAMES.find((color) => !projects.some((project) => project.color === color));
-  const form = useFormik<NewProjectValues>({
+  const { form, markSaved } = usePersistentForm<NewProjectValues>({
+    formId: `newProject:${initialTemplate?.id ?? 'blank'}`,
+    shouldConfirmDiscard: (changedValues) => 'name' in changedValues,
     initialValues: {
       name: initialTemplate?.name ?? '',
       color: unusedColor ?? 'blue',
@@ -66,7 +68,6 @@ export function NewProjectScreen({ route }: ScreenProps<ProjectParamList, 'NewPr
   });
   const { values } = form;
   const template = findTemplate(values.templateId);
-  const markSaved = useDiscardConfirmation(values.name !== form.initialValues.name);
   const labelNames = labels.filter(({ id }) => values.labelIds.includes(id)).map(({ name }) => name);
 
   function createProject({ name, color, labelIds, startDate }: NewProjectValues): void {

@@ -133,16 +133,53 @@ describe('Project', () => {
 });
 
 describe('Template', () => {
-  async function editTemplateTask() {
-    const { workspace } = await renderApp({ drafts: [draftTemplate('Trip')] });
+  async function openTemplateTask() {
     await openMoreEntry('Templates');
     await pressButton(/^Trip,/);
     await pressButton('Pack');
-    return workspace;
   }
 
+  async function editTemplateTask() {
+    const app = await renderApp({ drafts: [draftTemplate('Trip')] });
+    await openTemplateTask();
+    return app;
+  }
+
+  it('restores a typed note after an app kill', async () => {
+    const { restartApp } = await editTemplateTask();
+    await typeInto('Note', 'Take the small suitcase');
+
+    await restartApp();
+    await openTemplateTask();
+
+    expect(await screen.findByLabelText('Note')).toHaveDisplayValue('Take the small suitcase');
+  });
+
+  it('does not restore a discarded note', async () => {
+    await editTemplateTask();
+    await typeInto('Note', 'Take the small suitcase');
+    await pressButton('Close');
+    await pressButton('Discard');
+
+    await pressButton('Pack');
+
+    expect(await screen.findByLabelText('Note')).toHaveDisplayValue('');
+  });
+
+  it('starts the next task empty after one is saved', async () => {
+    await editTemplateTask();
+    await pressButton('Close');
+    await pressButton('Add a task');
+    await typeInto('Name', 'Book a taxi');
+    await pressButton('Save task');
+
+    await pressButton('Add a task');
+
+    expect(await screen.findByLabelText('Name')).toHaveDisplayValue('');
+  });
+
   it('saves an offset and one checklist item for each line', async () => {
-    const workspace = await editTemplateTask();
+    const { workspace } = await editTemplateTask();
 
     await typeInto('Days after the start', '13');
     await typeInto('Checklist', 'Passport\n\n Charger ');

@@ -23,7 +23,7 @@ export function QuickAddScreen({ route: { params } }: ScreenProps<QuickAddParamL
   const quickAdd = useQuickAdd(params);
   const dictation = useDictation(params?.shouldDictate ?? false, quickAdd.appendTranscript);
 
-  useDiscardConfirmation(quickAdd.text.trim() !== '', quickAdd.forgetText);
+  useDiscardConfirmation(quickAdd.text.trim() !== '', quickAdd.forgetDraft);
 
   function startDictation() {
     quickAdd.clearOutcome();

@@ -1,5 +1,6 @@
+import { draftDeletion } from '@daymark/domain';
 import { buildProject } from '@daymark/domain/testing';
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { pressButton, typeInto } from '../../testing/interactions';
 import { renderApp } from '../../testing/renderApp';
@@ -98,4 +99,57 @@ it.each([
   await pressButton('Dictate');
 
   expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
+});
+
+describe('after an app kill', () => {
+  async function saveAfterRestart(restartApp: () => Promise<void>) {
+    await restartApp();
+    await pressButton('Add task');
+    await pressButton('Save task');
+  }
+
+  it('restores the text, the picked values and the rejected phrases', async () => {
+    const { listTasks, restartApp } = await renderQuickAdd();
+    await typeInto('Task', 'Boil eggs for 7 minutes');
+    await pressButton('Remove 7 min');
+    await pressButton('Star');
+
+    await saveAfterRestart(restartApp);
+
+    expect(listTasks()).toMatchObject([{ name: 'Boil eggs for 7 minutes', timeNeededMin: null, starred: true }]);
+  });
+
+  it('drops a picked project that was deleted since', async () => {
+    const project = buildProject({ name: 'Garden' });
+    const { listTasks, restartApp, workspace } = await renderQuickAdd({ projects: [project] });
+    await typeInto('Task', 'Buy seeds');
+    await pressButton('Project, Inbox');
+    await pressButton('Garden');
+    await act(async () => workspace.commitChanges([draftDeletion('project', project.id)]));
+
+    await saveAfterRestart(restartApp);
+
+    expect(listTasks()).toMatchObject([{ name: 'Buy seeds', projectId: null }]);
+  });
+
+  it('restores a draft that version 1.0 stored as text alone', async () => {
+    const { workspace } = await renderApp();
+    workspace.preferences.setString('unsavedText:newTask:name', 'Half a thought');
+
+    await pressButton('Add task');
+
+    expect(await screen.findByLabelText('Task')).toHaveDisplayValue('Half a thought');
+  });
+});
+
+it('forgets a picked value when it is closed without text', async () => {
+  const { listTasks } = await renderQuickAdd();
+  await pressButton('Star');
+  await pressButton('Close quick add');
+
+  await pressButton('Add task');
+  await typeInto('Task', 'Buy seeds');
+  await pressButton('Save task');
+
+  expect(listTasks()).toMatchObject([{ starred: false }]);
 });

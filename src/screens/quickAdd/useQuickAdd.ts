@@ -6,7 +6,7 @@ import {
   type QuickAddMatch,
   taskNameSchema,
 } from '@daymark/domain';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 
 import { useTargetProjects } from '../../components/pickers/useTargetProjects';
 import { formatCount, formatDeadline } from '../../format';
@@ -15,24 +15,18 @@ import { useServices } from '../../services/ServicesContext';
 import { useCategories, useNow, useToday, useWorkspace } from '../../store/hooks';
 import { createBatchSortKey } from '../../store/tasks/manualOrder';
 import { getReminderDefaults } from '../../store/tasks/reminderDefaults';
-import { NEW_TASK_ID, readUnsavedText, writeUnsavedText } from '../../store/tasks/unsavedText';
 import {
   appendText,
   type ChipFields,
   cutMatches,
-  EMPTY_CHIP_FIELDS,
   MAX_LINE_COUNT,
   parseDraft,
   type QuickAddDraft,
 } from './quickAddDraft';
 import type { QuickAddParams } from './routes';
+import { useQuickAddDraft } from './useQuickAddDraft';
 
 export type QuickAddController = ReturnType<typeof useQuickAdd>;
-
-function createDraft({ projectId, deadline, text = '', source = 'app' }: QuickAddParams = {}): QuickAddDraft {
-  const pickedFields = { ...EMPTY_CHIP_FIELDS, projectId: projectId ?? null, deadline: deadline ?? null };
-  return { text, pickedFields, rejectedPhrases: [], source };
-}
 
 function findError(tasks: readonly NewTaskFields[]): string | undefined {
   if (tasks.length === 0) return 'Enter a name.';
@@ -47,7 +41,6 @@ function findError(tasks: readonly NewTaskFields[]): string | undefined {
 
 export function useQuickAdd(params: QuickAddParams | undefined) {
   const workspace = useWorkspace();
-  const { preferences } = workspace;
   const { createUuid, getLocale, haptics } = useServices();
   const commit = useCommit();
   const projects = useTargetProjects();
@@ -55,21 +48,8 @@ export function useQuickAdd(params: QuickAddParams | undefined) {
   const now = useNow();
   const today = useToday();
   const [timeZone] = useState(() => getLocale().timeZone);
-  const [draft, setDraft] = useState(() => {
-    const restoredText = readUnsavedText(preferences, NEW_TASK_ID, 'name') ?? '';
-    return createDraft({ ...params, text: appendText(restoredText, params?.text ?? '', '\n') });
-  });
+  const { draft, setDraft, resetDraft, forgetDraft } = useQuickAddDraft(params, { projects, categories });
   const [outcome, setOutcome] = useState<{ error?: string; confirmation?: string }>({});
-
-  // The text is there again if the system ends the app while the card is open.
-  useEffect(() => writeUnsavedText(preferences, NEW_TASK_ID, 'name', draft.text), [preferences, draft.text]);
-
-  // A link can arrive while the card is open. Its text joins what was typed.
-  const [appliedParams, setAppliedParams] = useState(params);
-  if (params !== appliedParams) {
-    setAppliedParams(params);
-    setDraft({ ...draft, text: appendText(draft.text, params?.text ?? '', '\n') });
-  }
 
   const lines = parseDraft(draft, { now, zone: deviceZoneConverter, timeZone, projects, categories });
   const singleLine = lines.length === 1 ? lines[0] : undefined;
@@ -124,7 +104,7 @@ export function useQuickAdd(params: QuickAddParams | undefined) {
     if (!commit(drafts)) return;
 
     haptics.playFeedback('success');
-    setDraft(createDraft({ projectId: params?.projectId, deadline: params?.deadline }));
+    resetDraft();
     setOutcome({ confirmation: describeAddition(tasks) });
   }
 
@@ -147,7 +127,7 @@ export function useQuickAdd(params: QuickAddParams | undefined) {
     setText,
     appendTranscript: (transcript: string) =>
       updateDraft({ text: appendText(draft.text, transcript, ' '), source: 'voice' }),
-    forgetText: () => writeUnsavedText(preferences, NEW_TASK_ID, 'name', ''),
+    forgetDraft,
     clearOutcome: () => setOutcome({}),
     findMatches,
     pickFields,

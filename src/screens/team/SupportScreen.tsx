@@ -1,6 +1,6 @@
 import { supportRequestSchema } from '@daymark/domain';
 import { useNavigation } from '@react-navigation/native';
-import { FormikProvider, useFormik } from 'formik';
+import { FormikProvider } from 'formik';
 import { StyleSheet } from 'react-native';
 
 import { Button } from '../../components/Button';
@@ -10,7 +10,7 @@ import { FormField } from '../../components/form/FormField';
 import { useOverlay } from '../../components/overlay/useOverlay';
 import { Screen } from '../../components/screen/Screen';
 import { Text } from '../../components/Text';
-import { useDiscardConfirmation } from '../../hooks/useDiscardConfirmation';
+import { usePersistentForm } from '../../hooks/usePersistentForm';
 import { useServerAction, useUser } from '../../store/hooks';
 
 export function SupportScreen() {
@@ -21,12 +21,12 @@ export function SupportScreen() {
     (api, body: { subject: string; message: string }) => api.POST('/team/support', { body }),
     { support_unavailable: 'This server has no support address. Contact whoever runs it.' },
   );
-  const form = useFormik({
+  const { form, markSaved } = usePersistentForm({
+    formId: 'supportRequest',
     initialValues: { subject: '', message: '' },
     validate: createValidator(supportRequestSchema),
     onSubmit: sendMessage,
   });
-  const markSaved = useDiscardConfirmation(form.dirty);
 
   async function sendMessage(values: { subject: string; message: string }): Promise<void> {
     if (!(await runAction(supportRequestSchema.parse(values))).isSuccess) return;

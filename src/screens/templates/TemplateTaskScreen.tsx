@@ -1,6 +1,6 @@
 import { draftEdit, type TemplateTask } from '@daymark/domain';
 import { useNavigation } from '@react-navigation/native';
-import { FormikProvider, useFormik } from 'formik';
+import { FormikProvider } from 'formik';
 import { useState } from 'react';
 import { Keyboard, View } from 'react-native';
 
@@ -16,13 +16,13 @@ import { usePickers } from '../../components/pickers/usePickers';
 import { Screen } from '../../components/screen/Screen';
 import { SettingsRow } from '../../components/SettingsRow';
 import { useCommit } from '../../hooks/useCommit';
-import { useDiscardConfirmation } from '../../hooks/useDiscardConfirmation';
+import { usePersistentForm } from '../../hooks/usePersistentForm';
 import type { ScreenProps } from '../../navigation/routeTable';
 import { useCategories, useRecord } from '../../store/hooks';
 import { replaceTemplateTask } from '../../store/templates/templateDrafts';
 import { spacing } from '../../theme';
 import type { TemplateParamList } from './routes';
-import { createTemplateTaskValues, templateTaskFormSchema } from './templateTaskForm';
+import { createTemplateTaskValues, getTemplateTaskFormId, templateTaskFormSchema } from './templateTaskForm';
 
 const validate = createValidator(templateTaskFormSchema);
 
@@ -35,14 +35,14 @@ export function TemplateTaskScreen({ route }: ScreenProps<TemplateParamList, 'Te
   const tasks = useRecord('template', templateId)?.tasks ?? [];
   const [originalTask] = useState(taskIndex === undefined ? undefined : tasks[taskIndex]);
 
-  const form = useFormik({
+  const { form, markSaved } = usePersistentForm({
+    formId: getTemplateTaskFormId(templateId, originalTask),
     initialValues: createTemplateTaskValues(originalTask),
     validate,
     onSubmit: (submittedValues) => saveTask(templateTaskFormSchema.parse(submittedValues)),
   });
   const { values, setFieldValue } = form;
   const visibleErrors = form.submitCount > 0 ? form.errors : {};
-  const markSaved = useDiscardConfirmation(form.dirty);
   const categoryNames = categories.filter(({ id }) => values.categoryIds.includes(id)).map(({ name }) => name);
 
   function saveTask(task: TemplateTask | undefined, undoMessage?: string): void {

@@ -41,3 +41,8 @@ export function createTemplateTaskValues(task: TemplateTask | undefined): Templa
     checklist: task?.checklistItemNames.join('\n') ?? '',
   };
 }
+
+/** A template task has no id and a pull can change its index, so its offset and name identify it. */
+export function getTemplateTaskFormId(templateId: string, task: TemplateTask | undefined): string {
+  return `templateTask:${templateId}:${task ? `${task.offsetDays}:${task.name}` : 'new'}`;
+}

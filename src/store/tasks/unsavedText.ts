@@ -1,3 +1,4 @@
+import { readJson } from '../../db/jsonStore';
 import type { LocalFile } from '../../services/files';
 import type { KeyValueStore } from '../../services/storage';
 
@@ -9,7 +10,7 @@ export type UnsavedTextField = (typeof UNSAVED_TEXT_FIELDS)[number];
 /** Takes the place of a record's id for the task that quick add has not saved yet. */
 export const NEW_TASK_ID = 'newTask';
 
-function getKey(recordId: string, field: UnsavedTextField | 'commentFiles'): string {
+function getKey(recordId: string, field: UnsavedTextField | 'commentFiles' | 'values'): string {
   return `unsavedText:${recordId}:${field}`;
 }
 
@@ -37,4 +38,13 @@ export function readUnsavedFiles(preferences: KeyValueStore, taskId: string): Lo
 
 export function writeUnsavedFiles(preferences: KeyValueStore, taskId: string, files: readonly LocalFile[]) {
   writeEntry(preferences, getKey(taskId, 'commentFiles'), files.length === 0 ? undefined : JSON.stringify(files));
+}
+
+export function readUnsavedValues<Values>(preferences: KeyValueStore, formId: string): Values | undefined {
+  return readJson<Values>(preferences, getKey(formId, 'values'));
+}
+
+/** `undefined` removes the entry. */
+export function writeUnsavedValues(preferences: KeyValueStore, formId: string, values: object | undefined) {
+  writeEntry(preferences, getKey(formId, 'values'), values && JSON.stringify(values));
 }
