@@ -1,8 +1,9 @@
 import type { Project } from '../records/project';
-import type { DateContext } from './readDate';
+import { findHourHints } from './hourHints';
 import { readDuration } from './readDuration';
 import { type NamedRecord, readReference } from './readReference';
-import { readSchedule, type Schedule } from './readSchedule';
+import { readSchedule, type Schedule, type SentenceContext } from './readSchedule';
+import { DAY_PART_TIMES } from './readTime';
 import { getWord, type Reading } from './tokens';
 
 export type QuickAddProject = Pick<Project, 'id' | 'name' | 'shared' | 'members'>;
@@ -18,7 +19,7 @@ export interface Phrase extends Reading<PhraseMeaning> {
   startIndex: number;
 }
 
-export interface PhraseContext extends DateContext {
+export interface PhraseContext extends SentenceContext {
   projects: readonly NamedRecord[];
   categories: readonly NamedRecord[];
   members: readonly NamedRecord[];
@@ -41,6 +42,8 @@ function readPhrase(words: readonly string[], index: number, context: PhraseCont
   }
   const duration = readDuration(words, index);
   if (duration) return { endIndex: duration.endIndex, value: { kind: 'timeNeeded', minutes: duration.value } };
+  // A day part follows its date. Before one, it ends a compound noun: "Movie night Friday".
+  if (DAY_PART_TIMES.has(word)) return null;
   const schedule = readSchedule(words, index, context);
   return schedule && { endIndex: schedule.endIndex, value: { kind: 'schedule', schedule: schedule.value } };
 }
@@ -48,9 +51,10 @@ function readPhrase(words: readonly string[], index: number, context: PhraseCont
 /** Every phrase that the grammar accepts, in text order and without overlaps, regardless of the words around it. */
 export function findPhrases(words: readonly string[], context: PhraseContext): Phrase[] {
   const phrases: Phrase[] = [];
+  const sentenceContext = Object.assign({ hourHints: findHourHints(words) }, context);
   let index = 0;
   while (index < words.length) {
-    const reading = readPhrase(words, index, context);
+    const reading = readPhrase(words, index, sentenceContext);
     if (reading) phrases.push({ value: reading.value, startIndex: index, endIndex: reading.endIndex });
     index = reading?.endIndex ?? index + 1;
   }

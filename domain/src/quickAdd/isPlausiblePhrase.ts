@@ -20,12 +20,13 @@ const QUANTITY_CONNECTORS = createWordSet('to and for - –');
 const ADVERBIAL_OPENERS = createWordSet('on by due at in next this every every! each');
 
 /** After one of these, "for 2 hours" is what is bought, not how long the task takes. */
-const PURCHASE_VERBS = createWordSet('pay invoice bill charge book rent reserve hire');
+const PURCHASE_VERBS = createWordSet('pay buy invoice bill charge book rent reserve hire');
 
 /** Two schedules in a row are a range or a rule that the grammar lacks: "Monday to Friday", "every 2nd Monday". */
 function areJoinedSchedules(first: Phrase | undefined, second: Phrase | undefined, tokens: readonly Token[]): boolean {
   if (first?.value.kind !== 'schedule' || second?.value.kind !== 'schedule') return false;
-  if (tokens[first.endIndex - 1]?.hasPunctuation) return false;
+  const isRepeatList = first.value.schedule.pattern !== undefined && second.value.schedule.pattern !== undefined;
+  if (tokens[first.endIndex - 1]?.hasPunctuation && !isRepeatList) return false;
   const hasRangeWord = RANGE_WORDS.has(tokens[first.endIndex]?.word ?? '');
   return second.startIndex === first.endIndex + (hasRangeWord ? 1 : 0);
 }
@@ -74,10 +75,12 @@ export function isPlausiblePhrase(
   tokens: readonly Token[],
 ): boolean {
   const nextPhrase = phrases[phraseIndex + 1];
+  const isQuoted = tokens[phrase.startIndex]?.isQuoted;
   if (phrase.value.kind === 'timeNeeded') {
+    if (isQuoted) return false;
     if (tokens[phrase.startIndex]?.word === 'for' && PURCHASE_VERBS.has(tokens[0]?.word ?? '')) return false;
   } else if (phrase.value.kind === 'schedule') {
-    if (areJoinedSchedules(phrases[phraseIndex - 1], phrase, tokens)) return false;
+    if (isQuoted || areJoinedSchedules(phrases[phraseIndex - 1], phrase, tokens)) return false;
     if (areJoinedSchedules(phrase, nextPhrase, tokens) || isSubjectOfTask(phrase, tokens)) return false;
   } else {
     return true;

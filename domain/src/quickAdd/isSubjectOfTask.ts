@@ -6,32 +6,64 @@ import { createWordSet, parseOrdinalDay, PERIOD_UNITS, WEEKDAYS } from './vocabu
 /** After one of these, a date is the task's subject or part of a longer phrase: "Notes from Friday", "a week today". */
 const SUBJECT_MARKERS = createWordSet(
   'the a an my our your their his her that of for about from since to until till before after between and or than ' +
-    'with not except last first second third fourth every each other week weeks ' +
+    'with not except past last first second third fourth every each other week weeks ' +
     'black cyber good easter palm ash casual taco',
+);
+
+/** Names that look like a person or an object before a date, as in "Call Rosa Monday", so that only a list can tell. */
+const NAMES_ENDING_IN_DATE = new Set(
+  (
+    'blue monday,manic monday,meatless monday,whit monday,ruby tuesday,giving tuesday,shrove tuesday,' +
+    'pancake tuesday,fat tuesday,super tuesday,patch tuesday,throwback thursday,maundy thursday,holy thursday,' +
+    'freaky friday,tgi friday,flashback friday,holy saturday,business saturday,bowl sunday,mothering sunday,' +
+    'remembrance sunday,bloody sunday,selection sunday,psychology today,usa today,india today'
+  ).split(','),
 );
 
 /** "Twice daily" is not a daily repeat. */
 const MULTIPLIERS = createWordSet('once twice times');
 
 /** A date directly after one of these opening verbs is its object: "Plan next week". */
-const SCHEDULING_VERBS = createWordSet('plan reschedule cancel move');
+const SCHEDULING_VERBS = createWordSet('plan reschedule postpone cancel move swap');
 
 /** A date after one of these belongs to a question or a statement: "Ask if the shop opens on Sunday". */
 const STATEMENT_MARKERS = createWordSet("if whether why what when how where is are was were i'm i’m we're we’re");
 const MAX_STATEMENT_WORD_COUNT = 10;
 
+/** After one of these opening verbs, a subject or a finite verb marks a statement too: "Tell Kim we leave on Sunday". */
+const REPORTING_VERBS = createWordSet('tell let ask remind inform warn text email message note confirm check find');
+const REPORTED_STATEMENT_MARKERS = createWordSet(
+  "i we he she they who i'll i’ll we'll we’ll he's he’s she's she’s it's it’s they're they’re " +
+    'opens closes starts begins arrives departs expires',
+);
+
+const IRREGULAR_PARTICIPLES = createWordSet('sent taken bought made written given held sold');
+/** "Get the car fixed Friday" has a participle and a deadline. */
+const CAUSATIVE_VERBS = createWordSet('get have');
+
+/** Before "in 25 minutes", this makes it a target: "Run 5k in 25 minutes". */
+const DISTANCE_PATTERN = /^(?:\d+km?|km|miles?|laps|marathon)$/;
+
 function isInsideStatement(startIndex: number, tokens: readonly Token[]): boolean {
+  const isReported = REPORTING_VERBS.has(tokens[0]?.word ?? '') && tokens[1]?.word !== 'me';
   for (let index = startIndex - 1; index >= startIndex - MAX_STATEMENT_WORD_COUNT; index -= 1) {
     const token = tokens[index];
     if (token === undefined || token.hasPunctuation) return false;
     if (STATEMENT_MARKERS.has(token.word) || (token.word === 'am' && tokens[index - 1]?.word === 'i')) return true;
+    if (isReported && REPORTED_STATEMENT_MARKERS.has(token.word)) return true;
   }
   return false;
 }
 
 /** "The order placed on 4 January". A capital marks a name, such as Ahmed. */
 function isPastParticiple({ word, isCapitalized }: Token): boolean {
-  return word.length > 4 && word.endsWith('ed') && !isCapitalized;
+  return !isCapitalized && (IRREGULAR_PARTICIPLES.has(word) || (word.length > 4 && word.endsWith('ed')));
+}
+
+/** "Super Bowl Sunday", but not "salad bowl Sunday", where only the date has a capital. */
+function isListedName(previous: Token, token: Token | undefined): boolean {
+  if (token === undefined || (token.isCapitalized && !previous.isCapitalized)) return false;
+  return NAMES_ENDING_IN_DATE.has(`${previous.word} ${token.word}`);
 }
 
 /** "USA Today", "Tomorrow Never Dies", "Around the World in 80 Days". */
@@ -56,12 +88,16 @@ export function isSubjectOfTask(phrase: Phrase, tokens: readonly Token[]): boole
   const previous = tokens[startIndex - 1];
   if (previous === undefined || previous.hasPunctuation) return false;
   const isRepeat = value.kind === 'schedule' && value.schedule.pattern !== undefined;
+  const isOffset = value.kind === 'schedule' && value.schedule.offsetMin !== undefined;
+  const isCausative = CAUSATIVE_VERBS.has(tokens[0]?.word ?? '');
   return (
     SUBJECT_MARKERS.has(previous.word) ||
+    isListedName(previous, tokens[startIndex]) ||
+    (isOffset && DISTANCE_PATTERN.test(previous.word)) ||
     (isRepeat && MULTIPLIERS.has(previous.word)) ||
     (startIndex === 1 && SCHEDULING_VERBS.has(previous.word)) ||
     (WEEKDAYS.has(word) && parseOrdinalDay(previous.word) !== undefined) ||
-    (isPastParticiple(previous) && !isRepeat && !RELATIVE_DAY_OFFSETS.has(word)) ||
+    (isPastParticiple(previous) && !isRepeat && !isCausative && !RELATIVE_DAY_OFFSETS.has(word)) ||
     isInsideStatement(startIndex, tokens) ||
     isPartOfTitle(phrase, tokens)
   );

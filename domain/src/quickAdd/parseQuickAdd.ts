@@ -48,6 +48,13 @@ function findMatches(text: string, phraseContext: PhraseContext, rejectedPhrases
     .filter((match) => !rejectedPhrases.includes(match.phrase));
 }
 
+/** In "Tomorrow morning leave at 5:30", the later clock time replaces the day part, and the date still applies. */
+function omitReplacedDayPart(earlier: Schedule, later: Schedule): Schedule {
+  if (!earlier.timeOfDay?.isApproximate || later.timeOfDay === undefined) return earlier;
+  const { timeOfDay, ...otherParts } = earlier;
+  return otherParts;
+}
+
 /** Where two matches set the same field, the later one wins and the earlier one stays in the name. */
 function collectFields(candidates: readonly QuickAddMatch[], clock: WallClock, context: ScheduleContext) {
   const fields: QuickAddFields = {};
@@ -58,7 +65,7 @@ function collectFields(candidates: readonly QuickAddMatch[], clock: WallClock, c
     if (match.kind === 'schedule') {
       // A past date is a reference, as in "Archive logs 2026-03-01".
       if (match.schedule.date !== undefined && match.schedule.date < clock.date) continue;
-      const merged = mergeSchedules(schedule, match.schedule);
+      const merged = mergeSchedules(schedule, omitReplacedDayPart(match.schedule, schedule));
       const scheduleFields = merged && resolveSchedule(merged, clock, context);
       if (merged === null || scheduleFields === null) continue;
       schedule = merged;

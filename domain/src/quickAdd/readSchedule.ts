@@ -1,3 +1,4 @@
+import type { HourHints } from './hourHints';
 import { type DateContext, readDate } from './readDate';
 import { readMinutes } from './readDuration';
 import { readRepeat, type RepeatPattern } from './readRepeat';
@@ -13,6 +14,10 @@ export interface Schedule {
   offsetMin?: number;
   pattern?: RepeatPattern;
   until?: string;
+}
+
+export interface SentenceContext extends DateContext {
+  hourHints?: HourHints;
 }
 
 const DATE_PREPOSITIONS = createWordSet('on by due');
@@ -54,18 +59,22 @@ export function mergeSchedules(first: Schedule, second: Schedule): Schedule | nu
   return isDisjoint && (merged.offsetMin === undefined || partCount === 1) ? merged : null;
 }
 
-function readPart(words: readonly string[], index: number, context: DateContext, schedule: Schedule) {
+function readPart(words: readonly string[], index: number, context: SentenceContext, schedule: Schedule) {
   const offset = getWord(words, index) === 'in' ? readMinutes(words, index + 1) : null;
   return (
     wrapReading(offset, (offsetMin) => ({ offsetMin })) ??
     wrapReading(readRepeat(words, index, context), (pattern) => ({ pattern })) ??
     readDatePart(words, index, context, schedule) ??
-    wrapReading(readTime(words, index), (timeOfDay) => ({ timeOfDay }))
+    wrapReading(readTime(words, index, context.hourHints), (timeOfDay) => ({ timeOfDay }))
   );
 }
 
 /** Reads adjacent date, time and repeat parts in any order. */
-export function readSchedule(words: readonly string[], index: number, context: DateContext): Reading<Schedule> | null {
+export function readSchedule(
+  words: readonly string[],
+  index: number,
+  context: SentenceContext,
+): Reading<Schedule> | null {
   let schedule: Schedule = {};
   let endIndex = index;
   for (;;) {

@@ -1,10 +1,14 @@
+import type { HourHints } from './hourHints';
 import { getWord, type Reading } from './tokens';
+import { createWordSet } from './vocabulary';
 
 export interface TimeOfDay {
   /** `HH:mm` */
   time: string;
   /** True for text that is a time only beside a date: `at 5`, `3:16`, `morning`. */
   requiresDate: boolean;
+  /** True when `time` is only the default of a day part such as `morning`. */
+  isApproximate?: boolean;
 }
 
 export const DAY_PART_TIMES = new Map([
@@ -24,6 +28,15 @@ const AMBIGUOUS_HOUR_TEXTS = ['6', '7', '8'];
 /** "Tonight at 12" falls on the next date. */
 const AFTER_MIDNIGHT_HOUR_TEXTS = ['12', '1', '2', '3', '4'];
 
+/** A time before one of these is not in the user's zone. */
+const TIME_ZONE_NAMES = createWordSet(
+  'utc gmt bst cet cest ist jst aest et est edt ct cst cdt mst mdt pt pst pdt eastern pacific',
+);
+/** After one of these opening verbs, "by 5" is an amount. */
+const ADJUSTMENT_VERBS = createWordSet('increase decrease reduce raise lower multiply divide');
+/** After one of these opening verbs, a bare "2:14" is a chapter and verse. */
+const READING_VERBS = createWordSet('read memorise memorize');
+
 function getDayPartMeridiem(word: string): string | undefined {
   if (word === 'morning') return 'a';
   return word === 'tonight' || DAY_PART_TIMES.has(word) ? 'p' : undefined;
@@ -39,7 +52,17 @@ function readSuffix(words: readonly string[], index: number): Reading<string | u
   return { value, endIndex: value === undefined ? index : index + 3 };
 }
 
-function readClockTime(words: readonly string[], startIndex: number): Reading<TimeOfDay> | null {
+/** The hour of the day for an hour without am or pm, or `null` where it could be either. */
+function inferHour(hourText: string, hourHints: HourHints | undefined): number | null {
+  const hour = Number(hourText);
+  if (hourText.startsWith('0')) return hour;
+  if (AMBIGUOUS_HOUR_TEXTS.includes(hourText)) return null;
+  const hintedHour = hourHints?.[hour];
+  if (hintedHour !== undefined) return hintedHour;
+  return hour <= LAST_ASSUMED_AFTERNOON_HOUR ? hour + 12 : hour;
+}
+
+function readClockTime(words: readonly string[], startIndex: number, hourHints?: HourHints): Reading<TimeOfDay> | null {
   const firstWord = getWord(words, startIndex);
   const hasPreposition = firstWord === 'at' || firstWord === 'by' || firstWord === '@';
   const index = hasPreposition ? startIndex + 1 : startIndex;
@@ -56,34 +79,38 @@ function readClockTime(words: readonly string[], startIndex: number): Reading<Ti
     : readSuffix(words, index + 1);
   const hasMarker = statedMeridiem !== undefined || endIndex > index + 1;
   const hasColon = separator === ':';
-  if (!hasMarker && !hasColon && !hasPreposition) return null;
+  if (!hasMarker && !hasPreposition && (!hasColon || READING_VERBS.has(getWord(words, 0)))) return null;
+  if (!hasMarker && !hasColon && firstWord === 'by' && ADJUSTMENT_VERBS.has(getWord(words, 0))) return null;
+  if (TIME_ZONE_NAMES.has(getWord(words, endIndex))) return null;
 
-  let hour = Number(hourText);
-  const isTwelveHourValue = hour >= 1 && hour <= 12;
-  if (hour > 23 || (statedMeridiem !== undefined && !isTwelveHourValue)) return null;
+  const writtenHour = Number(hourText);
+  const isTwelveHourValue = writtenHour >= 1 && writtenHour <= 12;
+  if (writtenHour > 23 || (statedMeridiem !== undefined && !isTwelveHourValue)) return null;
   const meridiem =
     statedMeridiem ??
     getDayPartMeridiem(getWord(words, startIndex - 1)) ??
     getDayPartMeridiem(getWord(words, endIndex));
-  if (meridiem === undefined && AMBIGUOUS_HOUR_TEXTS.includes(hourText)) return null;
   const isAtNight = [startIndex - 1, endIndex].some((neighborIndex) => getWord(words, neighborIndex).endsWith('night'));
   if (isAtNight && AFTER_MIDNIGHT_HOUR_TEXTS.includes(hourText)) return null;
-  if (meridiem !== undefined && isTwelveHourValue) hour = (hour % 12) + (meridiem === 'p' ? 12 : 0);
-  else if (hour <= LAST_ASSUMED_AFTERNOON_HOUR && !hourText.startsWith('0')) hour += 12;
+  const hour =
+    meridiem !== undefined && isTwelveHourValue
+      ? (writtenHour % 12) + (meridiem === 'p' ? 12 : 0)
+      : inferHour(hourText, hourHints);
+  if (hour === null) return null;
 
   const time = `${String(hour).padStart(2, '0')}:${minuteText}`;
   return { value: { time, requiresDate: !hasMarker && !(hasColon && hasPreposition) }, endIndex };
 }
 
 /** `at 3pm`, `15:30`, `noon`, `evening` or `evening at 7`. */
-export function readTime(words: readonly string[], index: number): Reading<TimeOfDay> | null {
+export function readTime(words: readonly string[], index: number, hourHints?: HourHints): Reading<TimeOfDay> | null {
   const dayPartTime = DAY_PART_TIMES.get(getWord(words, index));
-  if (dayPartTime === undefined) return readClockTime(words, index);
+  if (dayPartTime === undefined) return readClockTime(words, index, hourHints);
   const clockTime = readClockTime(words, index + 1);
   const hasUnreadableHour = getWord(words, index + 1) === 'at' && CLOCK_PATTERN.test(getWord(words, index + 2));
   if (clockTime === null && hasUnreadableHour) return null;
   return {
-    value: { time: clockTime?.value.time ?? dayPartTime, requiresDate: true },
+    value: { time: clockTime?.value.time ?? dayPartTime, requiresDate: true, isApproximate: clockTime === null },
     endIndex: clockTime?.endIndex ?? index + 1,
   };
 }
