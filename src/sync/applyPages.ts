@@ -24,18 +24,24 @@ function* applyRemoval(replica: Replica, { entity, entityId, scopeId }: Removal)
 
 /** Writes `pages` to storage and memory. A reset then removes every record that its pages did not contain. */
 export function* applyPages(replica: Replica, pages: readonly PullResponse[], isReset: boolean): SlicedJob {
-  const pulledRecords = new Set<AnyRecord>();
+  const staleRecords = new Set<AnyRecord>();
+  for (const { record } of isReset ? replica.serverRecords.iterateEntries() : []) {
+    staleRecords.add(record);
+    yield;
+  }
+
   for (const page of pages) {
     for (const removal of page.removals) yield* applyRemoval(replica, removal);
     for (const entity of ENTITY_NAMES) {
       for (const record of page.records[ENTITIES[entity].collection]) {
         replica.writeServerRecord({ entity, record } as EntityRecord);
-        pulledRecords.add(record);
+        // After a failed write the same pages are applied again, so `record` itself may be among the earlier records.
+        staleRecords.delete(record);
         yield;
       }
     }
   }
-  if (isReset) yield* removeRecordsWhere(replica, (record) => !pulledRecords.has(record));
+  if (staleRecords.size > 0) yield* removeRecordsWhere(replica, (record) => staleRecords.has(record));
 }
 
 export function isEmptyPage({ records, removals }: PullResponse): boolean {

@@ -1,11 +1,45 @@
 const NO_ITEMS: readonly never[] = [];
 
-interface Group<Item> {
-  itemsById: Map<string, Item>;
-  list: readonly Item[] | undefined;
+/** Hashes its items only when one is replaced or removed, because most groups never change after they load. */
+class Group<Item extends { id: string }> {
+  private readonly itemsById = new Map<string, Item>();
+  private unhashedItems: Item[] = [];
+  private list: readonly Item[] | undefined;
+
+  isEmpty(): boolean {
+    return this.itemsById.size + this.unhashedItems.length === 0;
+  }
+
+  listItems(): readonly Item[] {
+    this.list ??= Array.from(this.itemsById.values()).concat(this.unhashedItems);
+    return this.list;
+  }
+
+  /** No item of the group may have the id of `item`. */
+  addItem(item: Item): void {
+    this.unhashedItems.push(item);
+    this.list = undefined;
+  }
+
+  replaceItem(item: Item): void {
+    this.hashItems();
+    this.itemsById.set(item.id, item);
+    this.list = undefined;
+  }
+
+  removeItem(id: string): void {
+    this.hashItems();
+    this.itemsById.delete(id);
+    this.list = undefined;
+  }
+
+  private hashItems(): void {
+    for (const item of this.unhashedItems) this.itemsById.set(item.id, item);
+    this.unhashedItems = [];
+  }
 }
 
-/** Groups items by a key. An update costs O(1), and a group's list keeps its identity until the group changes. */
+/** Groups items by a key. An update costs amortised O(1), and a group's list keeps its identity until it changes. */
 export class GroupIndex<Item extends { id: string }> {
   private readonly groups = new Map<string, Group<Item>>();
   private readonly listsByMaxKey = new Map<string, readonly Item[]>();
@@ -14,50 +48,44 @@ export class GroupIndex<Item extends { id: string }> {
   constructor(private readonly getGroupKey: (item: Item) => string | undefined) {}
 
   listItems(groupKey: string): readonly Item[] {
-    const group = this.groups.get(groupKey);
-    if (!group) return NO_ITEMS;
-    group.list ??= Array.from(group.itemsById.values());
-    return group.list;
+    return this.groups.get(groupKey)?.listItems() ?? NO_ITEMS;
   }
 
   /** The items of every group whose key is at most `maxKey`. The list keeps its identity until any group changes. */
   listItemsUpTo(maxKey: string): readonly Item[] {
-    const items =
-      this.listsByMaxKey.get(maxKey) ??
-      Array.from(this.groups.keys())
-        .filter((groupKey) => groupKey <= maxKey)
-        .flatMap((groupKey) => this.listItems(groupKey));
+    const cachedItems = this.listsByMaxKey.get(maxKey);
+    if (cachedItems) return cachedItems;
+    const items: Item[] = [];
+    for (const [groupKey, group] of this.groups) {
+      if (groupKey <= maxKey) for (const item of group.listItems()) items.push(item);
+    }
     this.listsByMaxKey.set(maxKey, items);
     return items;
   }
 
+  /** `previous` is the `next` of the last call for the same id, or `undefined` for the first. */
   replaceItem(previous: Item | undefined, next: Item | undefined): void {
     const previousKey = previous && this.getGroupKey(previous);
     const nextKey = next && this.getGroupKey(next);
-    if (previous && previousKey !== undefined && previousKey !== nextKey) this.removeItem(previousKey, previous);
-    if (next && nextKey !== undefined) this.setItem(nextKey, next);
+    if (previous && previousKey !== undefined && previousKey !== nextKey) {
+      const group = this.getGroupForUpdate(previousKey);
+      group.removeItem(previous.id);
+      if (group.isEmpty()) this.groups.delete(previousKey);
+    }
+    if (next && nextKey !== undefined) {
+      const group = this.getGroupForUpdate(nextKey);
+      if (previousKey === nextKey) group.replaceItem(next);
+      else group.addItem(next);
+    }
   }
 
-  private setItem(groupKey: string, item: Item): void {
+  private getGroupForUpdate(groupKey: string): Group<Item> {
+    if (this.listsByMaxKey.size > 0) this.listsByMaxKey.clear();
     let group = this.groups.get(groupKey);
     if (!group) {
-      group = { itemsById: new Map(), list: undefined };
+      group = new Group();
       this.groups.set(groupKey, group);
     }
-    group.itemsById.set(item.id, item);
-    this.invalidateLists(group);
-  }
-
-  private removeItem(groupKey: string, item: Item): void {
-    const group = this.groups.get(groupKey);
-    if (!group) return;
-    group.itemsById.delete(item.id);
-    this.invalidateLists(group);
-    if (group.itemsById.size === 0) this.groups.delete(groupKey);
-  }
-
-  private invalidateLists(group: Group<Item>): void {
-    group.list = undefined;
-    if (this.listsByMaxKey.size > 0) this.listsByMaxKey.clear();
+    return group;
   }
 }

@@ -4,7 +4,6 @@ import { GroupIndex } from './groupIndex';
 import { type AnyRecord, RecordTable } from './recordTable';
 
 export type ListedEntity = 'project' | 'category' | 'label' | 'template';
-type TaskState = 'open' | 'completed' | 'deleted';
 
 /** `previous` is `undefined` for a record that appeared, and `record` for one that left this phone. */
 export type RecordUpdate = {
@@ -22,10 +21,13 @@ export type WorkspaceReader = Omit<RecordView, 'setRecord' | 'setEntries' | 'tak
 const INBOX_KEY = 'inbox';
 /** Sorts before every date. */
 const STARRED_KEY = '';
+/** Sorts after every date. */
+const MAX_DATE_KEY = '~';
 
-function getTaskState(task: Task): TaskState {
+/** Omits completed tasks, which are most of a workspace: their index by date has small groups to hash and copy. */
+function getStateKey(task: Task): 'open' | 'deleted' | undefined {
   if (task.deleted) return 'deleted';
-  return task.completedAt === null ? 'open' : 'completed';
+  return task.completedAt === null ? 'open' : undefined;
 }
 
 function getProjectKey(task: Task): string | undefined {
@@ -45,7 +47,7 @@ export class RecordView extends RecordTable {
   private deletedProjectIds: ReadonlySet<string | null> = new Set();
   private visibleTasksByList = new WeakMap<readonly Task[], readonly Task[]>();
 
-  private readonly tasksByState = new GroupIndex<Task>(getTaskState);
+  private readonly tasksByState = new GroupIndex<Task>(getStateKey);
   private readonly tasksByProject = new GroupIndex<Task>(getProjectKey);
   private readonly openTasksByDueKey = new GroupIndex<Task>(getDueKey);
   private readonly tasksByCompletionDate = new GroupIndex<Task>((task) =>
@@ -70,7 +72,7 @@ export class RecordView extends RecordTable {
   }
 
   listCompletedTasks(): readonly Task[] {
-    return this.omitDeletedProjects(this.tasksByState.listItems('completed'));
+    return this.omitDeletedProjects(this.tasksByCompletionDate.listItemsUpTo(MAX_DATE_KEY));
   }
 
   /** The tasks that were deleted themselves, not through their project. */

@@ -34,6 +34,16 @@ export function sortByDeadline(tasks: readonly Task[], zone: ZoneConverter): Tas
   return sortByUniqueKey(tasks, (task) => getDeadlineKey(task, zone));
 }
 
+/** The first task in the order of `sortByDeadline`, in linear time. */
+export function findFirstByDeadline(tasks: readonly Task[], zone: ZoneConverter): Task | undefined {
+  let first: { task: Task; key: string } | undefined;
+  for (const task of tasks) {
+    const key = getDeadlineKey(task, zone);
+    if (!first || key < first.key) first = { task, key };
+  }
+  return first?.task;
+}
+
 export interface ManuallyOrdered {
   id: string;
   sortKey: string;

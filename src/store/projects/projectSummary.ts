@@ -1,4 +1,4 @@
-import { isTaskOverdue, sortByDeadline, sumTimeNeeded, type Task, type ZoneConverter } from '@daymark/domain';
+import { findFirstByDeadline, isTaskOverdue, sumTimeNeeded, type Task, type ZoneConverter } from '@daymark/domain';
 
 export interface ProjectSummary {
   openCount: number;
@@ -20,6 +20,6 @@ export function summarizeProject(tasks: readonly Task[], today: string, zone: Zo
     overdueCount: openTasks.filter((task) => isTaskOverdue(task, today, zone)).length,
     progress: tasks.length === 0 ? 0 : completedCount / tasks.length,
     remainingMin: sumTimeNeeded(openTasks),
-    nextTask: sortByDeadline(openTasks, zone)[0],
+    nextTask: findFirstByDeadline(openTasks, zone),
   };
 }
