@@ -1,7 +1,7 @@
 import type { Files, FileSource, LocalFile, UploadRequest } from '../../src/services/files';
 import type { Services } from '../../src/services/services';
 import { createPermission, type DevSettingsStore } from '../settings';
-import { createUploadForm } from '../standIns/files';
+import { createUploadForm, joinChunks } from '../standIns/files';
 import { openBlobStore } from './blobStore';
 
 function showFileInput(source: FileSource): Promise<LocalFile[]> {
@@ -81,7 +81,7 @@ export function createBrowserFiles(settings: DevSettingsStore, switchedFetch: Se
     readText: async (file) => (await readBlob(file)).text(),
     openFile: async ({ uri, fileName }) => saveAsDownload(uri, fileName),
     shareFile: async ({ uri, fileName }) => saveAsDownload(uri, fileName),
-    shareTextAsFile: async ({ fileName, mime, text }) =>
-      saveAsDownload(URL.createObjectURL(new Blob([text], { type: mime })), fileName),
+    shareTextAsFile: async ({ fileName, mime, chunks }) =>
+      saveAsDownload(URL.createObjectURL(new Blob([await joinChunks(chunks)], { type: mime })), fileName),
   };
 }

@@ -1,6 +1,6 @@
 import { v4 as createUuid } from 'uuid';
 
-import type { Files, LocalFile, UploadRequest } from '../../src/services/files';
+import type { Files, LocalFile, TextChunks, UploadRequest } from '../../src/services/files';
 import type { Services } from '../../src/services/services';
 import type { DevSettingsStore } from '../settings';
 
@@ -16,6 +16,12 @@ export function createUploadForm({ fields, file }: UploadRequest, content: Blob)
   for (const [name, value] of Object.entries(fields)) form.append(name, value);
   form.append('file', new Blob([content], { type: file.mime }), file.fileName);
   return form;
+}
+
+export async function joinChunks(chunks: TextChunks): Promise<string> {
+  let text = '';
+  for await (const chunk of chunks) text += chunk;
+  return text;
 }
 
 export function createMemoryFiles(settings: DevSettingsStore, fetch: Services['fetch']): MemoryFiles {
@@ -68,6 +74,7 @@ export function createMemoryFiles(settings: DevSettingsStore, fetch: Services['f
     },
     openFile: async (file) => void openedFiles.push(file),
     shareFile: async (file) => void sharedFiles.push({ fileName: file.fileName, text: await readText(file) }),
-    shareTextAsFile: async ({ fileName, text }) => void sharedFiles.push({ fileName, text }),
+    shareTextAsFile: async ({ fileName, chunks }) =>
+      void sharedFiles.push({ fileName, text: await joinChunks(chunks) }),
   };
 }

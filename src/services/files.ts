@@ -23,6 +23,9 @@ export interface DownloadRequest {
   onProgress: () => void;
 }
 
+/** No chunk ends inside a surrogate pair. */
+export type TextChunks = Iterable<string> | AsyncIterable<string>;
+
 export type FileSource = 'documents' | 'photos' | 'camera';
 
 export interface Files {
@@ -39,6 +42,6 @@ export interface Files {
   readText(file: LocalFile): Promise<string>;
   openFile(file: LocalFile): Promise<void>;
   shareFile(file: LocalFile): Promise<void>;
-  /** Writes `text` to a temporary file and opens the share sheet. */
-  shareTextAsFile(request: { fileName: string; mime: string; text: string }): Promise<void>;
+  /** Writes `chunks` to a temporary file, one at a time, and opens the share sheet. */
+  shareTextAsFile(request: { fileName: string; mime: string; chunks: TextChunks }): Promise<void>;
 }

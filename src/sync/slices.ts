@@ -1,5 +1,5 @@
 /** Short, because a garbage collection or the parsing of a page can fall into the same turn of the event loop. */
-const SLICE_DURATION_MS = 5;
+export const SLICE_DURATION_MS = 5;
 
 /** Long synchronous work. It may be interrupted at each `yield`. */
 export type SlicedJob = Generator<void, void, void>;

@@ -73,7 +73,7 @@ function TeamReport({ team }: { team: Team }) {
     if (!report) return;
     const fileName = `daymark-report-${report.weeks.at(-1)?.weekStart}.csv`;
     files
-      .shareTextAsFile({ fileName, mime: 'text/csv', text: formatReportCsv(report) })
+      .shareTextAsFile({ fileName, mime: 'text/csv', chunks: [formatReportCsv(report)] })
       .catch(() => showToast('The report couldn’t be exported. Try again.'));
   }
 

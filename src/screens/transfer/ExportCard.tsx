@@ -6,6 +6,7 @@ import { SettingsRow, type SettingsRowProps } from '../../components/SettingsRow
 import { formatRepeatRule } from '../../format/repeats';
 import { useServices } from '../../services/ServicesContext';
 import { useAsyncAction, useHasLoaded, useToday, useWorkspace } from '../../store/hooks';
+import { formatJsonChunks } from '../../store/transfer/chunkedJson';
 import { createExportDocument } from '../../store/transfer/exportDocument';
 import type { ExportDocument } from '../../store/transfer/exportFormat';
 import { formatTasksCsv } from '../../store/transfer/exportTasksCsv';
@@ -14,7 +15,7 @@ import { createTransferSnapshot } from '../../store/transfer/transferSnapshot';
 interface ExportRowProps extends Pick<SettingsRowProps, 'label' | 'description' | 'icon'> {
   extension: string;
   mime: string;
-  formatDocument: (document: ExportDocument) => string | Promise<string>;
+  formatDocument: (document: ExportDocument) => AsyncIterable<string>;
 }
 
 function ExportRow({ extension, mime, formatDocument, ...rowProps }: ExportRowProps) {
@@ -25,7 +26,7 @@ function ExportRow({ extension, mime, formatDocument, ...rowProps }: ExportRowPr
   const fileName = `daymark-${useToday()}.${extension}`;
   const { runAction, isRunning } = useAsyncAction(async () => {
     const document = await createExportDocument(await createTransferSnapshot(workspace), workspace.getServerNow());
-    await files.shareTextAsFile({ fileName, mime, text: await formatDocument(document) });
+    await files.shareTextAsFile({ fileName, mime, chunks: formatDocument(document) });
   });
 
   async function exportFile() {
@@ -43,7 +44,7 @@ export function ExportCard() {
         icon="archive-outline"
         extension="json"
         mime="application/json"
-        formatDocument={(document) => JSON.stringify(document)}
+        formatDocument={formatJsonChunks}
       />
       <ExportRow
         label="Tasks, as CSV"

@@ -4,6 +4,7 @@ import { listQueuedCaptures, removeQueuedCapture } from './captureQueue';
 import { files } from './files';
 
 jest.mock('expo-intent-launcher', () => ({}));
+jest.mock('expo-sharing', () => ({ shareAsync: async () => {} }));
 
 function writeFile(file: File, text: string): File {
   file.create({ intermediates: true, overwrite: true });
@@ -52,6 +53,16 @@ describe('stored files', () => {
       .catch(() => {});
 
     expect(await files.findStoredFileUri('file-4')).toBeUndefined();
+  });
+});
+
+describe('shared text', () => {
+  it('replaces an earlier file with all of its chunks', async () => {
+    const file = writeFile(new File(Paths.cache, 'tasks.csv'), 'Earlier export');
+
+    await files.shareTextAsFile({ fileName: 'tasks.csv', mime: 'text/csv', chunks: ['Task', '\r\nCafé'] });
+
+    expect(await file.text()).toBe('Task\r\nCafé');
   });
 });
 

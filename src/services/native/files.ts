@@ -68,10 +68,10 @@ export const files: Files = {
       flags: FLAG_GRANT_READ_URI_PERMISSION,
     }).catch(() => shareFile(file));
   },
-  async shareTextAsFile({ fileName, mime, text }) {
+  async shareTextAsFile({ fileName, mime, chunks }) {
     const file = new File(Paths.cache, toSafeFileName(fileName));
     file.create({ overwrite: true });
-    file.write(text);
+    for await (const chunk of chunks) file.write(chunk, { append: true });
     await shareFile({ uri: file.uri, mime });
   },
 };

@@ -1,11 +1,10 @@
 import Papa from 'papaparse';
 
-import { ImportError } from './importModel';
-import { visitInSlices } from './slices';
+import { ImportError, TaskLimitError } from './importModel';
 
 const DELIMITERS = [',', ';', '\t', '|'];
 const HEADER_SEARCH_LENGTH = 20_000;
-const CHUNK_LENGTH = 50_000;
+const CHUNK_LENGTH = 20_000;
 const GROUPED_INTEGER = /^[1-9]\d{0,2}([,. '’]\d{3})+$/;
 
 export interface CsvLayout {
@@ -39,32 +38,54 @@ export function findCsvLayout(text: string, columnNames: readonly string[]): Csv
   return undefined;
 }
 
-function parseInChunks(text: string, delimiter: string): Promise<string[][]> {
+/** Rejects, and reads no further, when `visitRow` throws. */
+function parseInChunks(
+  text: string,
+  delimiter: string,
+  visitRow: (cells: string[], rowIndex: number) => void,
+): Promise<void> {
+  let rowCount = 0;
+  function visitChunk({ data, errors }: Papa.ParseResult<string[]>): void {
+    const unclosedQuote = errors.find((error) => error.code === 'MissingQuotes');
+    if (unclosedQuote) {
+      const rowNumber = rowCount + (unclosedQuote.row ?? 0) + 1;
+      throw new ImportError(`Row ${rowNumber} opens a quote that never closes. The file may be cut short.`);
+    }
+    for (const cells of data) visitRow(cells, rowCount++);
+  }
+
   return new Promise((resolve, reject) => {
-    const rows: string[][] = [];
     const config = {
       delimiter,
       newline: '\n' as const,
       chunkSize: CHUNK_LENGTH,
-      chunk: ({ data, errors }: Papa.ParseResult<string[]>, parser: Papa.Parser) => {
-        const unclosedQuote = errors.find((error) => error.code === 'MissingQuotes');
-        if (unclosedQuote) {
-          const rowNumber = rows.length + (unclosedQuote.row ?? 0) + 1;
-          reject(new ImportError(`Row ${rowNumber} opens a quote that never closes. The file may be cut short.`));
+      chunk: (result: Papa.ParseResult<string[]>, parser: Papa.Parser) => {
+        try {
+          visitChunk(result);
+        } catch (error) {
+          reject(error);
           return parser.abort();
         }
-        for (const cells of data) rows.push(cells);
         parser.pause();
         setTimeout(() => parser.resume(), 0);
       },
-      complete: () => resolve(rows),
+      complete: () => resolve(),
     };
     Papa.parse<string[]>(text, config);
   });
 }
 
-/** The rows after the header that have any content. `text` has `\n` line endings. */
-export async function readCsvRows(text: string, layout: CsvLayout): Promise<CsvRow[]> {
+/**
+ * The rows after the header that have any content. `text` has `\n` line endings.
+ *
+ * @throws TaskLimitError as soon as `isTaskRow` has accepted more than `maxTaskCount` rows.
+ */
+export async function readCsvRows(
+  text: string,
+  layout: CsvLayout,
+  isTaskRow: (row: CsvRow) => boolean,
+  maxTaskCount: number,
+): Promise<CsvRow[]> {
   const indexesByColumnName = new Map<string, number>();
   function getColumnIndex(columnName: string): number {
     const index =
@@ -74,9 +95,13 @@ export async function readCsvRows(text: string, layout: CsvLayout): Promise<CsvR
   }
 
   const rows: CsvRow[] = [];
-  await visitInSlices(await parseInChunks(text, layout.delimiter), (cells, index) => {
+  let taskCount = 0;
+  await parseInChunks(text, layout.delimiter, (cells, index) => {
     if (index <= layout.headerRowIndex || cells.every((cell) => cell.trim() === '')) return;
-    rows.push({ rowNumber: index + 1, cells, getCell: (name) => cells[getColumnIndex(name)]?.trim() ?? '' });
+    const row: CsvRow = { rowNumber: index + 1, cells, getCell: (name) => cells[getColumnIndex(name)]?.trim() ?? '' };
+    rows.push(row);
+    if (isTaskRow(row)) taskCount += 1;
+    if (taskCount > maxTaskCount) throw new TaskLimitError();
   });
   return rows;
 }

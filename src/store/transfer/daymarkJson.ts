@@ -1,5 +1,6 @@
 import type { z } from 'zod';
 
+import { parseJsonChunks } from './chunkedJson';
 import {
   EXPORT_VERSION,
   type ExportedTask,
@@ -7,17 +8,16 @@ import {
   exportEnvelopeSchema,
   exportHeaderSchema,
 } from './exportFormat';
-import { createImportedTask, type ImportedFile, type ImportedTask, ImportError, keepInNote } from './importModel';
+import {
+  createImportedTask,
+  type ImportedFile,
+  type ImportedTask,
+  ImportError,
+  keepInNote,
+  TaskLimitError,
+} from './importModel';
 import { visitInSlices } from './slices';
 import { removeUnstorableCharacters } from './textLimits';
-
-function parseJson(text: string): unknown {
-  try {
-    return JSON.parse(text);
-  } catch {
-    throw new ImportError('This file is damaged or cut short. Export it again.');
-  }
-}
 
 function parseSection<Value>(schema: z.ZodType<Value>, value: unknown, sectionName: string): Value {
   const result = schema.safeParse(value);
@@ -50,8 +50,10 @@ function convertTask(source: ExportedTask, categoryNames: string[]): ImportedTas
   return task;
 }
 
-export async function readDaymarkJson(text: string): Promise<ImportedFile> {
-  const json = parseJson(text);
+export async function readDaymarkJson(chunks: readonly string[], maxTaskCount: number): Promise<ImportedFile> {
+  const json = await parseJsonChunks(chunks).catch(() => {
+    throw new ImportError('This file is damaged or cut short. Export it again.');
+  });
   const header = exportHeaderSchema.safeParse(json);
   if (!header.success) throw new ImportError('This JSON file isn’t a Daymark export.');
   if (header.data.version > EXPORT_VERSION) {
@@ -59,6 +61,7 @@ export async function readDaymarkJson(text: string): Promise<ImportedFile> {
   }
 
   const document = parseSection(exportEnvelopeSchema, json, 'This export');
+  if (document.tasks.length > maxTaskCount) throw new TaskLimitError();
   const getCategoryNames = createTagNameResolver(document.categories);
   const getLabelNames = createTagNameResolver(document.labels);
   const tasks: ImportedTask[] = [];

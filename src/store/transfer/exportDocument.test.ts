@@ -4,8 +4,10 @@ import fc from 'fast-check';
 import Papa from 'papaparse';
 import { v4 as createUuid } from 'uuid';
 
+import { joinChunks } from '../../../dev/standIns/files';
 import { formatCsv } from '../../format/csv';
 import { createTransferFixture, importFile, UTC_ZONE } from '../../testing/transferFixture';
+import { formatJsonChunks } from './chunkedJson';
 import type { ExportDocument } from './exportFormat';
 import { formatTasksCsv } from './exportTasksCsv';
 
@@ -102,7 +104,7 @@ describe('JSON export', () => {
         source.commitChanges(drafts);
         const sourceDocument = await source.exportDocument();
 
-        await target.importFiles({ 'export.json': JSON.stringify(sourceDocument) });
+        await target.importFiles({ 'export.json': await joinChunks(formatJsonChunks(sourceDocument)) });
 
         const targetDocument = await target.exportDocument();
         const targetJson = JSON.stringify(targetDocument);
@@ -110,6 +112,35 @@ describe('JSON export', () => {
         expect(drafts.filter((draft) => targetJson.includes(draft.entityId))).toEqual([]);
       }),
     );
+  });
+
+  it.each<[string, (document: ExportDocument) => string]>([
+    ['a BOM', (document) => `\uFEFF${JSON.stringify(document)}`],
+    ['tabs and CRLF', (document) => JSON.stringify(document, null, '\t').replaceAll('\n', '\r\n')],
+    ['the tasks first', ({ tasks, ...envelope }) => JSON.stringify({ tasks, ...envelope })],
+    ['a chunk of leading blank lines', (document) => '\n'.repeat(30_000) + JSON.stringify(document)],
+  ])('imports every task of a long export with %s', async (_variant, formatVariant) => {
+    const source = await importFile(`TYPE,CONTENT\n${'task,"Café 🌱 ""]},\\"\nnote,Done\n'.repeat(150)}`);
+
+    const { tasks } = await importFile(formatVariant(await source.exportDocument()), 'export.json');
+
+    expect(tasks).toMatchObject(Array(150).fill({ name: 'Café 🌱 "]},\\', commentBodies: ['Done'] }));
+  });
+
+  it.each([undefined, null, {}])('names the field of an export whose tasks are %j', async (tasks) => {
+    const document = await createTransferFixture().exportDocument();
+
+    const result = importFile(JSON.stringify({ ...document, tasks }), 'export.json');
+
+    await expect(result).rejects.toThrow('This export is damaged at “tasks”.');
+  });
+
+  it('names the task limit before it validates a task', async () => {
+    const document = await createTransferFixture().exportDocument();
+
+    const result = importFile(JSON.stringify({ ...document, tasks: Array(200_001).fill(0) }), 'export.json');
+
+    await expect(result).rejects.toThrow(/^An import can have up to 200,000 tasks/);
   });
 
   it('leaves out a deleted comment', async () => {
@@ -146,11 +177,19 @@ describe('CSV export', () => {
     const { commitChanges, exportDocument } = createTransferFixture();
     commitChanges([draftCreation('task', createUuid(), { name: '=SUM(A1:A9)', deadline: '2027-01-15T16:00:00Z' })]);
 
-    const csv = await formatTasksCsv(await exportDocument(), UTC_ZONE, (repeat) => repeat.freq);
+    const csv = await joinChunks(formatTasksCsv(await exportDocument(), UTC_ZONE, (repeat) => repeat.freq));
 
     expect(Papa.parse(csv, { header: true }).data).toMatchObject([
       { Task: "'=SUM(A1:A9)", Project: 'Inbox', Deadline: '2027-01-15 16:00' },
     ]);
+  });
+
+  it('writes one row for each task when the rows span chunks', async () => {
+    const { exportDocument } = await importFile(`TYPE,CONTENT\n${'task,A\n'.repeat(250)}`);
+
+    const csv = await joinChunks(formatTasksCsv(await exportDocument(), UTC_ZONE, (repeat) => repeat.freq));
+
+    expect(csv.split('\r\n').slice(1)).toEqual(Array(250).fill('A,Garden,,,,,,,,,,'));
   });
 
   it.each(['+1', '-1', '@A1', '\t=A1', ' =A1', '=A1\nsecond line'])('escapes the cell %j', (cell) => {

@@ -3,6 +3,7 @@ import { compareBySortKey, type Project, type TagSummary, type Task } from '@day
 import { compareByCreationTime } from '../comments/creationOrder';
 import { EXPORT_FORMAT, EXPORT_VERSION, type ExportDocument, type ExportedTask } from './exportFormat';
 import { visitInSlices } from './slices';
+import { sortInSlices } from './sortInSlices';
 import type { TransferSnapshot } from './transferSnapshot';
 
 /** The user's own tags, and other members' tags that shared projects embed. */
@@ -53,7 +54,8 @@ function exportTask(task: Task, { reader, user }: TransferSnapshot): ExportedTas
 export async function createExportDocument(snapshot: TransferSnapshot, now: string): Promise<ExportDocument> {
   const { user, account, projects } = snapshot;
   const tasks: ExportedTask[] = [];
-  await visitInSlices([...snapshot.tasks].sort(compareBySortKey), (task) => tasks.push(exportTask(task, snapshot)));
+  const sortedTasks = await sortInSlices(snapshot.tasks, compareBySortKey);
+  await visitInSlices(sortedTasks, (task) => tasks.push(exportTask(task, snapshot)));
   return {
     format: EXPORT_FORMAT,
     version: EXPORT_VERSION,

@@ -50,7 +50,7 @@ export const exportEnvelopeSchema = exportHeaderSchema.extend({
       .extend({ id: idSchema, labelIds: tagIdsSchema }),
   ),
   templates: z.array(templateFieldsSchema.pick({ name: true, tasks: true }).extend({ id: idSchema })),
-  tasks: z.array(z.unknown()),
+  tasks: z.custom<unknown[]>(Array.isArray),
 });
 
 export type ExportDocument = Omit<z.infer<typeof exportEnvelopeSchema>, 'tasks'> & { tasks: ExportedTask[] };

@@ -90,6 +90,14 @@ export class ImportError extends Error {
   override name = 'ImportError';
 }
 
+/** Concerns the whole selection, so its message names no file. */
+export class TaskLimitError extends ImportError {
+  constructor() {
+    const limitText = IMPORT_LIMITS.taskCount.toLocaleString('en');
+    super(`An import can have up to ${limitText} tasks. Choose fewer or smaller files.`);
+  }
+}
+
 export function createImportedTask(key: string, projectKey: string | null, name: string): ImportedTask {
   return {
     key,

@@ -1,4 +1,4 @@
-import { type ChangeDraft, compareBySortKey, draftCreation } from '@daymark/domain';
+import { type ChangeDraft, compareBySortKey, draftCreation, type Task } from '@daymark/domain';
 import { generateKeyBetween, generateNKeysBetween } from 'fractional-indexing';
 
 import { createSortKeyAfter } from '../tasks/manualOrder';
@@ -24,9 +24,13 @@ export interface ImportPlan {
 }
 
 /** Imported tasks follow the Inbox's manually ordered ones. */
-function createFirstSortKey({ tasks }: TransferSnapshot): string {
-  const orderedTasks = tasks.filter((task) => task.projectId === null && task.sortKey !== '');
-  return createSortKeyAfter(orderedTasks.sort(compareBySortKey));
+async function createFirstSortKey({ tasks }: TransferSnapshot): Promise<string> {
+  let lastTask: Task | undefined;
+  await visitInSlices(tasks, (task) => {
+    if (task.projectId !== null || task.sortKey === '') return;
+    if (!lastTask || compareBySortKey(task, lastTask) > 0) lastTask = task;
+  });
+  return createSortKeyAfter(lastTask ? [lastTask] : []);
 }
 
 /** Decides what `files` add to the workspace. It writes nothing. */
@@ -46,7 +50,7 @@ export async function planImport(
   const omissions = files.flatMap((file) => file.omissions);
   const counts = { task: 0, checklistItem: 0, comment: 0, template: 0 };
   let duplicateTaskCount = 0;
-  let sortKey = createFirstSortKey(snapshot);
+  let sortKey = await createFirstSortKey(snapshot);
 
   function claimId(entity: 'task' | 'template', id: string): boolean {
     if (plannedIds.has(id) || reader.getRecord(entity, id)) return false;

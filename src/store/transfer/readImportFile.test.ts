@@ -1,6 +1,8 @@
+import fc from 'fast-check';
 import Papa from 'papaparse';
 
 import { createTransferFixture, IMPORT_ENVIRONMENT, importFile } from '../../testing/transferFixture';
+import { ImportError } from './importModel';
 import { readImportFiles } from './readImportFile';
 
 const TABLES = {
@@ -85,11 +87,38 @@ describe('readImportFiles', () => {
     await expect(readImportFiles([input], IMPORT_ENVIRONMENT)).rejects.toThrow('up to 100 MB');
   });
 
-  it('names the task limit', async () => {
-    const text = `TYPE,CONTENT\n${'task,A\n'.repeat(200_001)}`;
+  it.each([
+    ['TYPE,CONTENT', 'task,A'],
+    ['List Name,Title', 'Inbox,A'],
+  ])('names the task limit before it reads the rest of a file with the header %s', async (header, row) => {
+    const text = `${header}\n${`${row}\n`.repeat(210_000)}"An unclosed quote`;
     const input = { fileName: 'Big.csv', sizeBytes: text.length, readText: async () => text };
 
     await expect(readImportFiles([input], IMPORT_ENVIRONMENT)).rejects.toThrow('up to 200,000 tasks');
+  });
+
+  it('either reads arbitrary text or names the cause', async () => {
+    const headers = [...Object.values(TABLES).map((rows) => formatTable(rows.slice(0, 1))), '{"format":', ''];
+    const fragment = fc.oneof(
+      fc.string({ unit: 'binary' }),
+      fc.constantFrom(',', ',', '"', '\n', '\r', '\ntask,', '\nnote,', '\uD83C', '{', ']', '-1', '31/02/2027', 'every'),
+    );
+
+    await fc.assert(
+      fc.asyncProperty(
+        fc.constantFrom(...headers),
+        fc.array(fragment, { size: 'medium' }),
+        async (header, fragments) => {
+          const text = `${header}\n${fragments.join('')}`;
+          const input = { fileName: 'Random.csv', sizeBytes: text.length, readText: async () => text };
+
+          const result = await readImportFiles([input], IMPORT_ENVIRONMENT).catch((error: unknown) => error);
+
+          expect(result).toBeInstanceOf(Array.isArray(result) ? Array : ImportError);
+        },
+      ),
+      { seed: 1, numRuns: 200 },
+    );
   });
 
   it('reports characters that were not valid UTF-8', async () => {

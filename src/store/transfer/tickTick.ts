@@ -106,6 +106,17 @@ function readProject(row: CsvRow): ImportedProject | undefined {
   return { key: `${folderName}/${name}`, name, isArchived: false, labelNames: folderName ? [folderName] : [] };
 }
 
+function isTaskRow(row: CsvRow): boolean {
+  const title = row.getCell('Title');
+  const isRepeatedHeader = title === 'Title' && row.getCell('List Name') === 'List Name';
+  return !isRepeatedHeader && (title !== '' || row.getCell('Content') !== '');
+}
+
+/** True for a row that becomes a task, not a checklist item. */
+export function isTopLevelTickTickRow(row: CsvRow): boolean {
+  return isTaskRow(row) && row.getCell('parentId') === '';
+}
+
 export async function readTickTickRows(rows: readonly CsvRow[], environment: ImportEnvironment): Promise<ImportedFile> {
   const projectsByKey = new Map<string, ImportedProject>();
   const nodesBySourceId = new Map<string, TaskNode>();
@@ -113,9 +124,8 @@ export async function readTickTickRows(rows: readonly CsvRow[], environment: Imp
   const generateKey = createKeyGenerator();
 
   await visitInSlices(rows, (row) => {
+    if (!isTaskRow(row)) return;
     const title = collapseWhitespace(row.getCell('Title'));
-    const isRepeatedHeader = title === 'Title' && row.getCell('List Name') === 'List Name';
-    if (isRepeatedHeader || (title === '' && row.getCell('Content') === '')) return;
     const project = readProject(row);
     if (project) projectsByKey.set(project.key, project);
 

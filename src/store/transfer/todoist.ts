@@ -77,6 +77,19 @@ function formatCells(row: CsvRow): string {
   return row.cells.filter((cell) => cell.trim() !== '').join(',');
 }
 
+function getRowType(row: CsvRow): string {
+  return row.getCell('TYPE').normalize('NFKC').toLowerCase().replace(/\.$/, '');
+}
+
+function getIndent(row: CsvRow): number {
+  return parseNumberCell(row.getCell('INDENT')) || 1;
+}
+
+/** True for a row that becomes a task, not a checklist item. */
+export function isTopLevelTodoistRow(row: CsvRow): boolean {
+  return getRowType(row) === 'task' && getIndent(row) === 1;
+}
+
 /** Reads the export of one project, which is named after `fileName`. */
 export async function readTodoistRows(
   rows: readonly CsvRow[],
@@ -114,13 +127,13 @@ export async function readTodoistRows(
       return;
     }
     const hasDate = Object.values(getDatePhrases(row)).some(Boolean);
-    const task = addTask(row.getCell('CONTENT'), parseNumberCell(row.getCell('INDENT')) || 1, hasDate);
+    const task = addTask(row.getCell('CONTENT'), getIndent(row), hasDate);
     readTaskFields(task, row);
     readTodoistDates(task, row, parseSchedule, environment.timeZone);
   }
 
   await visitInSlices(rows, (row) => {
-    const rowType = row.getCell('TYPE').normalize('NFKC').toLowerCase().replace(/\.$/, '');
+    const rowType = getRowType(row);
     const content = row.getCell('CONTENT');
     if (rowType === 'task') {
       readTaskRow(row);
