@@ -1,3 +1,5 @@
+import { fileURLToPath } from 'node:url';
+
 import type { Logger } from 'pino';
 
 import { loadConfig, type Environment } from '../src/config';
@@ -23,6 +25,11 @@ const DEFAULT_ENVIRONMENT: Environment = {
   AUTH_REQUESTS_PER_MINUTE: '1000000',
 };
 
+const MAIL_WORKER_SOURCE_ENTRY = {
+  path: fileURLToPath(new URL('../src/mailWorker.ts', import.meta.url)),
+  execArgv: ['--preserve-symlinks', '--import', 'tsx'],
+};
+
 interface StandInOptions {
   environment: Environment;
   clock: SettableClock;
@@ -43,6 +50,7 @@ export async function openStandInDependencies({ environment, clock, fileDirector
     mailer: mailbox,
     fileStorage: createDirectoryFileStorage(fileDirectory),
     googleKeySet: google.keySet,
+    mailWorkerEntry: MAIL_WORKER_SOURCE_ENTRY,
     receiptVerifier: store,
     pushSender: pushRecorder,
   });

@@ -4,7 +4,7 @@ import { build } from 'esbuild';
 
 await build({
   absWorkingDir: fileURLToPath(new URL('..', import.meta.url)),
-  entryPoints: ['src/main.ts', 'src/migrate.ts', 'src/setPlan.ts'],
+  entryPoints: ['src/main.ts', 'src/mailWorker.ts', 'src/migrate.ts', 'src/setPlan.ts'],
   outdir: process.argv[2] ?? 'dist',
   bundle: true,
   packages: 'external',

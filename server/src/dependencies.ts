@@ -7,6 +7,7 @@ import type { Clock } from './clock';
 import type { Config } from './config';
 import { createDatabase, createPool, type Database } from './database/connection';
 import type { FileStorage } from './files/fileStorage';
+import type { MailWorkerEntry } from './inboundMail/workerPool';
 import type { Mailer } from './mail/mailer';
 import type { PushSender } from './reminders/pushSender';
 import { createSyncNotifier, type SyncNotifier } from './sync/notifier';
@@ -18,6 +19,7 @@ export interface Adapters {
   mailer: Mailer;
   fileStorage: FileStorage;
   googleKeySet: JWTVerifyGetKey;
+  mailWorkerEntry: MailWorkerEntry;
   /** Without one, no receipt is accepted. */
   receiptVerifier?: ReceiptVerifier;
   /** Without one, devices learn of reminders only by sync. */

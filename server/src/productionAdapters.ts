@@ -1,3 +1,5 @@
+import { fileURLToPath } from 'node:url';
+
 import { createRemoteJWKSet } from 'jose';
 import { z } from 'zod';
 
@@ -45,5 +47,7 @@ export function createProductionAdapters(config: Config, environment: Environmen
     mailer: createSmtpMailer(SMTP_URL, MAIL_FROM),
     fileStorage: createFileStorage(environment),
     googleKeySet: createRemoteJWKSet(GOOGLE_KEY_SET_URL),
+    // The build writes the worker's bundle beside the one that contains this module.
+    mailWorkerEntry: { path: fileURLToPath(new URL('mailWorker.js', import.meta.url)), execArgv: [] },
   };
 }

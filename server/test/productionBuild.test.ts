@@ -44,12 +44,15 @@ function runEntryPoint(name: string, ...commandArguments: string[]) {
   return promisify(execFile)(process.execPath, [`dist/${name}.js`, ...commandArguments], { env });
 }
 
-it.each(['main', 'migrate', 'setPlan'])('bundles no stand-in, test login or test code into %s', async (name) => {
-  const { sources } = JSON.parse(await readFile(`dist/${name}.js.map`, 'utf8')) as { sources: string[] };
+it.each(['main', 'mailWorker', 'migrate', 'setPlan'])(
+  'bundles no stand-in, test login or test code into %s',
+  async (name) => {
+    const { sources } = JSON.parse(await readFile(`dist/${name}.js.map`, 'utf8')) as { sources: string[] };
 
-  expect(sources).toContain(`../src/${name}.ts`);
-  expect(sources.filter((path) => /\/(dev|test|testing)\/|\.test\./.test(path))).toEqual([]);
-});
+    expect(sources).toContain(`../src/${name}.ts`);
+    expect(sources.filter((path) => /\/(dev|test|testing)\/|\.test\./.test(path))).toEqual([]);
+  },
+);
 
 it('has no dev route', async () => {
   const response = await supertest(url).post('/dev/clock').send({ now: '2030-01-01T00:00:00Z' });

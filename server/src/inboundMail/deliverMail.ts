@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { Readable } from 'node:stream';
 
-import { draftCreation } from '@daymark/domain';
+import { draftCreation, LIMITS, truncateText } from '@daymark/domain';
 import { eq } from 'drizzle-orm';
 import { v5 as createUuidV5 } from 'uuid';
 
@@ -9,13 +9,11 @@ import { accounts, users } from '../auth/tables';
 import { runInTransaction, type Transaction } from '../database/transaction';
 import type { Dependencies } from '../dependencies';
 import { attachFile, measureAvailableBytes } from '../files/attachFile';
-import { sanitizeFileName } from '../files/fileName';
 import { discardStagedFile, type StagedFile, stageFile } from '../files/stagedFile';
 import { applyChangesAsUser } from '../sync/applyChanges';
 import { readRecord } from '../sync/readRecords';
 import { lockScopes } from '../sync/scopes';
-import type { InboundMail } from './parseMail';
-import { getTaskName, getTaskNote, listTaskFiles } from './taskText';
+import type { MailTask } from './mailTask';
 
 export interface Recipient {
   userId: string;
@@ -40,9 +38,17 @@ export async function findRecipient({ db, config }: Dependencies, address: strin
   return recipient;
 }
 
-/** A retried message gets the same id. The subject is included because some senders reuse one Message-ID. */
-function createTaskId({ userId }: Recipient, { messageId, subject }: InboundMail): string {
-  return messageId ? createUuidV5(Buffer.from(`${messageId}\n${subject}`), userId) : randomUUID();
+function createTaskId({ userId }: Recipient, { deduplicationKey }: MailTask): string {
+  return deduplicationKey ? createUuidV5(Buffer.from(deduplicationKey), userId) : randomUUID();
+}
+
+/** Names `omittedFiles` at the end of the note, or in the comment when that would displace the mail's own text. */
+function addOmissionNotice(note: string, omittedFiles: StagedMailFile[]): { note: string; commentBody: string } {
+  if (omittedFiles.length === 0) return { note, commentBody: '' };
+  const notice = `Not attached because your storage is full: ${omittedFiles.map((file) => file.fileName).join(', ')}`;
+  const extendedNote = `${note}\n\n${notice}`.trimStart();
+  if (extendedNote.length <= LIMITS.noteLength) return { note: extendedNote, commentBody: '' };
+  return { note, commentBody: truncateText(notice, LIMITS.commentLength) };
 }
 
 async function selectFilesWithinQuota(transaction: Transaction, { accountId }: Recipient, files: StagedMailFile[]) {
@@ -58,18 +64,14 @@ async function selectFilesWithinQuota(transaction: Transaction, { accountId }: R
 }
 
 /** Creates the Inbox task and its attachments in one transaction. After a failure, the staged files expire. */
-export async function deliverMail(dependencies: Dependencies, recipient: Recipient, mail: InboundMail): Promise<void> {
+export async function deliverMail(dependencies: Dependencies, recipient: Recipient, task: MailTask): Promise<void> {
   const { userId } = recipient;
-  const taskId = createTaskId(recipient, mail);
+  const taskId = createTaskId(recipient, task);
   if (await readRecord(dependencies, 'task', taskId)) return;
 
   const files: StagedMailFile[] = [];
-  for (const { fileName, mime, content } of listTaskFiles(mail)) {
-    files.push({
-      fileName: sanitizeFileName(fileName),
-      mime,
-      stagedFile: await stageFile(dependencies, Readable.from(content)),
-    });
+  for (const { fileName, mime, content } of task.files) {
+    files.push({ fileName, mime, stagedFile: await stageFile(dependencies, Readable.from([content])) });
   }
 
   const unusedFiles = await runInTransaction(dependencies, async (transaction) => {
@@ -79,15 +81,12 @@ export async function deliverMail(dependencies: Dependencies, recipient: Recipie
 
     const attachedFiles = await selectFilesWithinQuota(transaction, recipient, files);
     const omittedFiles = files.filter((file) => !attachedFiles.includes(file));
-    const omittedFileNames = omittedFiles.map((file) => file.fileName);
+    const { note, commentBody } = addOmissionNotice(task.note, omittedFiles);
+    const hasComment = attachedFiles.length > 0 || commentBody !== '';
     const commentId = randomUUID();
     await applyChangesAsUser(transaction, recipient, [
-      draftCreation('task', taskId, {
-        name: getTaskName(mail),
-        note: getTaskNote(mail, omittedFileNames),
-        source: 'email',
-      }),
-      ...(attachedFiles.length > 0 ? [draftCreation('comment', commentId, { taskId, body: '' })] : []),
+      draftCreation('task', taskId, { name: task.name, note, source: 'email' }),
+      ...(hasComment ? [draftCreation('comment', commentId, { taskId, body: commentBody })] : []),
     ]);
     for (const file of attachedFiles) {
       await attachFile(transaction, { ...file, userId, commentId, attachmentId: randomUUID() });

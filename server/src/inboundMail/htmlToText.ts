@@ -1,6 +1,6 @@
 import { convert, type FormatCallback } from 'html-to-text';
 
-// The conversion is synchronous, and quadratic in the nesting depth, so these bound how long it blocks the process.
+// The conversion is quadratic in the nesting depth, so these bound how long it occupies a worker.
 const MAX_HTML_LENGTH = 500_000;
 const MAX_TAG_AND_LINE_COUNT = 15_000;
 const MAX_DEPTH = 200;

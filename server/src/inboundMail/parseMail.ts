@@ -1,11 +1,17 @@
-import { type Attachment, simpleParser } from 'mailparser';
+import { once } from 'node:events';
+import { Readable } from 'node:stream';
+import { buffer } from 'node:stream/consumers';
 
+import { type AttachmentStream, MailParser, type MessageText } from 'mailparser';
+
+import { sanitizeFileName, sanitizeMime } from '../files/fileName';
 import { convertHtmlToText } from './htmlToText';
+import { SmtpError } from './smtpError';
 
 export interface MailFile {
   fileName: string;
   mime: string;
-  content: Buffer;
+  content: Uint8Array;
 }
 
 export interface InboundMail {
@@ -18,35 +24,81 @@ export interface InboundMail {
   files: MailFile[];
 }
 
+const MAX_FILE_COUNT = 50;
+const CHUNK_BYTES = 65_536;
+
 /** Other renderings of the body, which mailparser reports as attachments. */
 const BODY_ALTERNATIVE_TYPES = ['text/watch-html', 'text/x-amp-html'];
+
+const PARSER_OPTIONS = {
+  // The parser converts no HTML, and sets `textConversionError` for an HTML part that has no plain-text alternative.
+  maxHtmlLengthToParse: 0,
+  skipTextToHtml: true,
+  checksumAlgo: false as const,
+};
 
 /** Removes NUL and lone surrogates, which PostgreSQL cannot store. */
 function toStorableText(text: string): string {
   return text.replace(/[\0\p{Cs}]/gu, '').trim();
 }
 
-function toMailFile({ filename, contentType, content }: Attachment): MailFile {
-  const defaultFileName = contentType === 'message/rfc822' ? 'Message.eml' : 'Attachment';
-  return { fileName: filename ?? defaultFileName, mime: contentType, content };
+/** In chunks, backpressure keeps the parser from running ahead of the file limit. */
+function* splitIntoChunks(source: Uint8Array): Iterable<Uint8Array> {
+  for (let offset = 0; offset < source.length; offset += CHUNK_BYTES) {
+    yield source.subarray(offset, offset + CHUNK_BYTES);
+  }
 }
 
-export async function parseMail(source: Buffer, envelopeSender: string): Promise<InboundMail> {
-  const mail = await simpleParser(source, {
-    skipHtmlToText: true,
-    skipTextToHtml: true,
-    skipImageLinks: true,
-    keepCidLinks: true,
-  });
-  const html = mail.html || '';
-  const body = mail.text?.trim() ? { text: mail.text, isComplete: true } : convertHtmlToText(html);
+async function readFile({ filename, contentType, content, release }: AttachmentStream): Promise<MailFile> {
+  const defaultFileName = contentType === 'message/rfc822' ? 'Message.eml' : 'Attachment';
   return {
-    messageId: mail.messageId,
-    sender: toStorableText(mail.from?.value[0]?.address || envelopeSender),
+    fileName: sanitizeFileName(filename ?? defaultFileName),
+    mime: sanitizeMime(contentType),
+    content: await buffer(content).finally(release),
+  };
+}
+
+function getBody({ text = '', html = '', textConversionError }: MessageText) {
+  const isTextWholeBody = text.trim() !== '' && !textConversionError;
+  if (isTextWholeBody) return { body: toStorableText(text), unconvertedHtml: undefined };
+  // Both can be present: a mailing list adds its plain-text footer to an HTML message.
+  const conversion = convertHtmlToText(html);
+  return {
+    body: toStorableText(`${conversion.text.trimEnd()}\n\n${text.trim()}`),
+    unconvertedHtml: conversion.isComplete ? undefined : html,
+  };
+}
+
+async function readParts(parser: MailParser) {
+  const files: MailFile[] = [];
+  let messageText: MessageText = { type: 'text' };
+  const parts: AsyncIterable<AttachmentStream | MessageText> = parser.iterator({ destroyOnReturn: false });
+  for await (const part of parts) {
+    if (part.type === 'text') {
+      messageText = part;
+    } else if (BODY_ALTERNATIVE_TYPES.includes(part.contentType)) {
+      part.content.resume();
+      part.release?.();
+    } else if (files.length < MAX_FILE_COUNT) {
+      files.push(await readFile(part));
+    } else {
+      throw new SmtpError(552, `The message has more than ${MAX_FILE_COUNT} files`);
+    }
+  }
+  return { files, messageText };
+}
+
+/** @throws SmtpError as soon as it reaches a file beyond the limit, or the parser's error for unreadable MIME. */
+export async function parseMail(source: Uint8Array, envelopeSender: string): Promise<InboundMail> {
+  const parser = Readable.from(splitIntoChunks(source), { objectMode: false }).pipe(new MailParser(PARSER_OPTIONS));
+  // `once` rejects on the parser's error, after which the file that `readParts` is reading would never end.
+  const [{ files, messageText }] = await Promise.all([readParts(parser), once(parser, 'end')]);
+  return {
+    messageId: parser.messageId,
+    sender: toStorableText(parser.from?.value[0]?.address || envelopeSender),
     // An encoded word can hold line breaks.
-    subject: toStorableText(mail.subject ?? '').replace(/[\r\n]+/g, ' '),
-    body: toStorableText(body.text),
-    unconvertedHtml: body.isComplete ? undefined : html,
-    files: mail.attachments.filter(({ contentType }) => !BODY_ALTERNATIVE_TYPES.includes(contentType)).map(toMailFile),
+    subject: toStorableText(parser.subject ?? '').replace(/[\r\n]+/g, ' '),
+    ...getBody(messageText),
+    files,
   };
 }

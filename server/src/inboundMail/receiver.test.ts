@@ -1,16 +1,14 @@
-import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
-import { connect } from 'node:net';
-import { createInterface } from 'node:readline';
 
-import { describe, expect, it, onTestFinished } from 'vitest';
+import { beforeAll, describe, expect, it, onTestFinished } from 'vitest';
 
-import { countStoredFiles } from '../../test/support/files';
+import { countStoredFiles, createComment, uploadFile } from '../../test/support/files';
+import { formatEntity, formatFiles, formatMultipart } from '../../test/support/mailSources';
 import { setUserPlan } from '../../test/support/plans';
-import { sendInboundMail } from '../../test/support/smtp';
-import { createRecord, createTask, pullRecords } from '../../test/support/sync';
+import { openMailTransaction, sendInboundMail, sendRawMail } from '../../test/support/smtp';
+import { pullRecords } from '../../test/support/sync';
 import { setUpTestServer } from '../../test/support/testServer';
-import { registerUser } from '../../test/support/users';
+import { registerUser, type TestUser } from '../../test/support/users';
 import { createDatabase, createPool } from '../database/connection';
 import { startMailReceiver } from './receiver';
 
@@ -57,6 +55,14 @@ describe('the task', () => {
       { note: 'Order [https://a.example] https://b.example' },
     ],
     [
+      'keeps an HTML part that precedes a plain-text footer',
+      {
+        raw: formatMultipart([formatEntity(['Content-Type: text/html'], '<p>Agenda</p>'), formatEntity([], 'Footer')]),
+      },
+      { note: 'Agenda\n\nFooter' },
+    ],
+    ['prefers the plain-text alternative', { text: 'Plain', html: '<p>Rich</p>' }, { note: 'Plain' }],
+    [
       'keeps a long subject whole in the note',
       { subject: 'é'.repeat(501) },
       { name: 'é'.repeat(500), note: 'é'.repeat(501) },
@@ -77,13 +83,7 @@ describe('the task', () => {
   it('is not created when the sender disconnects before the end of the message', async () => {
     const user = await registerUser(server);
     const receiver = await startMailReceiver(server.dependencies);
-    const socket = connect(receiver.port, '127.0.0.1');
-    const replies = createInterface(socket)[Symbol.asyncIterator]();
-    await replies.next();
-    for (const command of ['HELO test', 'MAIL FROM:<sam@example.com>', `RCPT TO:<${user.emailInAddress}>`, 'DATA']) {
-      socket.write(`${command}\r\n`);
-      await replies.next();
-    }
+    const { socket } = await openMailTransaction(receiver.port, user.emailInAddress);
 
     await once(socket.end('Subject: Call supplier\r\n\r\nHalf a mes'), 'close');
     await receiver.close();
@@ -138,28 +138,61 @@ describe('files', () => {
     expect(await countStoredFiles(server)).toBe(fileCount);
   });
 
-  it('are named in the note when they would pass the storage limit', async () => {
-    const user = await registerUser(server);
-    const { emailInAddress: to } = user;
-    await setUserPlan(server, user, 'free');
-    const commentId = await createRecord(user, 'comment', { taskId: await createTask(user), body: '' });
-    await user.api
-      .post('/files')
-      .field({ attachmentId: randomUUID(), commentId })
-      .attach('file', Buffer.alloc(99_000_000), 'archive.zip')
-      .expect(201);
-    const attachments = [
-      { filename: 'large.bin', content: Buffer.alloc(2_000_000) },
-      { filename: 'small.txt', content: 'hello' },
-    ];
+  it('include the whole of a subject that the note cannot hold, beside an unconverted HTML body', async () => {
+    const { attachments } = await deliverToNewUser({
+      subject: 'word '.repeat(4_001),
+      html: '<div>'.repeat(300) + 'End',
+    });
 
-    await sendMail({ to, subject: 'Scans', attachments });
+    expect(attachments.map(({ fileName }) => fileName).sort()).toEqual(['Full message.html', 'Full message.txt']);
+  });
+
+  it('omit another rendering of the body', async () => {
+    const { attachments } = await deliverToNewUser({ ...htmlMail, watchHtml: '<p>Quote</p>'.repeat(10_000) });
+
+    expect(attachments).toMatchObject([{ fileName: 'résumé.txt' }]);
+  });
+
+  it('include the original of a message that exhausts the parser’s heap', async () => {
+    const user = await registerUser(server);
+    const source = formatEntity(['Subject: Log'], 'a\r\n'.repeat(8_000_000));
+
+    await sendRawMail(server.inboundSmtpPort, user.emailInAddress, source);
+
+    expect(await pullRecords(user)).toMatchObject({
+      tasks: [{ name: 'Log', note: 'a\n'.repeat(10_000) }],
+      attachments: [{ fileName: 'Full message.eml', sizeBytes: 24_000_018 }],
+    });
+  });
+});
+
+describe('files past the storage limit', () => {
+  const largeFile = { filename: 'large.bin', content: Buffer.alloc(2_000_000) };
+  let user: TestUser;
+  beforeAll(async () => {
+    user = await registerUser(server);
+    await setUserPlan(server, user, 'free');
+    await uploadFile(user, await createComment(user), { content: Buffer.alloc(99_000_000) }).expect(201);
+  });
+
+  it('are named in the note', async () => {
+    const attachments = [largeFile, { filename: 'small.txt', content: 'hello' }];
+
+    await sendMail({ to: user.emailInAddress, subject: 'Scans', attachments });
 
     const records = await pullRecords(user);
     expect(records.tasks.find(({ name }) => name === 'Scans').note).toBe(
       'Not attached because your storage is full: large.bin',
     );
     expect(records.attachments.map(({ fileName }) => fileName)).toContain('small.txt');
+  });
+
+  it('are named in a comment when the body fills the note', async () => {
+    await sendMail({ to: user.emailInAddress, subject: 'Log', text: 'a'.repeat(20_000), attachments: [largeFile] });
+
+    const { tasks, comments } = await pullRecords(user);
+    expect(tasks.find(({ name }) => name === 'Log').note).toHaveLength(20_000);
+    expect(comments.map(({ body }) => body)).toContain('Not attached because your storage is full: large.bin');
   });
 });
 
@@ -197,6 +230,16 @@ describe('the reply', () => {
     const raw = `Subject: Large\r\n\r\n${`${'a'.repeat(998)}\r\n`.repeat(25_001)}`;
 
     expect(await deliverToNewUser({ raw })).toMatchObject({ replyCode: 552, tasks: [] });
+  });
+
+  it('is 250 for 50 files', async () => {
+    expect(await deliverToNewUser({ raw: formatFiles(50, 'AAAA') })).toMatchObject({ replyCode: 250 });
+  });
+
+  it('is 554 for more than 1,000 parts', async () => {
+    const raw = formatMultipart(Array<string>(1_001).fill(formatEntity([], 'Text')));
+
+    expect(await deliverToNewUser({ raw })).toMatchObject({ replyCode: 554, tasks: [] });
   });
 
   it('is 552 for more than 50 files', async () => {

@@ -5,7 +5,8 @@ import { ApiError } from '../http/errors';
 import { consumeRateLimit } from '../http/rateLimit';
 import { waitUntilListening } from '../waitUntilListening';
 import { deliverMail, findRecipient } from './deliverMail';
-import { parseMail } from './parseMail';
+import { SmtpError } from './smtpError';
+import { createMailWorkerPool, type MailWorkerPool } from './workerPool';
 
 export interface MailReceiver {
   port: number;
@@ -13,20 +14,9 @@ export interface MailReceiver {
 }
 
 const MAX_MAIL_BYTES = 25_000_000;
-const MAX_FILE_COUNT = 50;
 /** Each connection may hold one whole message in memory. */
 const MAX_CONNECTION_COUNT = 50;
 const MAIL_RATE_LIMIT = { name: 'inbound_mail', maxCount: 100, windowSeconds: 3600 };
-
-/** smtp-server replies with `responseCode` and `message`. A sender retries a 4xx code and bounces a 5xx code. */
-class SmtpError extends Error {
-  constructor(
-    readonly responseCode: number,
-    message: string,
-  ) {
-    super(message);
-  }
-}
 
 async function acceptRecipient(dependencies: Dependencies, address: string): Promise<void> {
   if (!(await findRecipient(dependencies, address))) throw new SmtpError(550, 'No such address');
@@ -34,40 +24,42 @@ async function acceptRecipient(dependencies: Dependencies, address: string): Pro
 }
 
 /** SMTP allows a reply only after the whole message, so an oversized one is read to its end and discarded. */
-async function readMessage(stream: SMTPServerDataStream): Promise<Buffer> {
-  const chunks: Buffer[] = [];
+async function readMessage(stream: SMTPServerDataStream): Promise<Uint8Array> {
+  // Only the pages that are written take memory, whereas a list of chunks would cost more the smaller they arrive.
+  const source = new Uint8Array(MAX_MAIL_BYTES);
+  let byteCount = 0;
   try {
-    for await (const chunk of stream) {
-      if (stream.byteLength <= MAX_MAIL_BYTES) chunks.push(chunk as Buffer);
+    for await (const chunk of stream as AsyncIterable<Buffer>) {
+      if (byteCount + chunk.length <= MAX_MAIL_BYTES) source.set(chunk, byteCount);
+      byteCount += chunk.length;
     }
   } catch {
     // The sender disconnected, which is no failure of this server.
     throw new SmtpError(451, 'The message is incomplete');
   }
-  if (stream.byteLength > MAX_MAIL_BYTES) throw new SmtpError(552, `The message exceeds ${MAX_MAIL_BYTES} bytes`);
-  return Buffer.concat(chunks);
+  if (byteCount > MAX_MAIL_BYTES) throw new SmtpError(552, `The message exceeds ${MAX_MAIL_BYTES} bytes`);
+  return source.subarray(0, byteCount);
 }
 
 async function receiveMessage(
   dependencies: Dependencies,
+  workerPool: MailWorkerPool,
   stream: SMTPServerDataStream,
   { envelope }: SMTPServerSession,
 ) {
   const source = await readMessage(stream);
-  const mail = await parseMail(source, envelope.mailFrom ? envelope.mailFrom.address : '').catch(() => {
-    throw new SmtpError(554, 'The message is not readable MIME');
-  });
-  if (mail.files.length > MAX_FILE_COUNT) throw new SmtpError(552, `The message has more than ${MAX_FILE_COUNT} files`);
+  const task = await workerPool.readMailTask(source, envelope.mailFrom ? envelope.mailFrom.address : '');
 
   for (const { address } of envelope.rcptTo) {
     const recipient = await findRecipient(dependencies, address);
-    if (recipient) await deliverMail(dependencies, recipient, mail);
+    if (recipient) await deliverMail(dependencies, recipient, task);
   }
 }
 
 /** Accepts mail only for users' e-mail-in addresses, relays nothing, and answers 250 only after the commit. */
 export async function startMailReceiver(dependencies: Dependencies): Promise<MailReceiver> {
   const { config, logger } = dependencies;
+  const workerPool = createMailWorkerPool(dependencies.mailWorkerEntry, logger);
 
   function toSmtpError(error: unknown): SmtpError {
     if (error instanceof SmtpError) return error;
@@ -92,13 +84,17 @@ export async function startMailReceiver(dependencies: Dependencies): Promise<Mai
     disableReverseLookup: true,
     closeTimeout: config.shutdownTimeoutMs,
     onRcptTo: ({ address }, _session, reply) => replyWhenSettled(acceptRecipient(dependencies, address), reply),
-    onData: (stream, session, reply) => replyWhenSettled(receiveMessage(dependencies, stream, session), reply),
+    onData: (stream, session, reply) =>
+      replyWhenSettled(receiveMessage(dependencies, workerPool, stream, session), reply),
   });
   smtpServer.on('error', (error) => logger.warn({ err: error }, 'SMTP connection failed'));
   const tcpServer = smtpServer.listen(config.inboundSmtpPort, config.host);
 
   return {
     port: await waitUntilListening(tcpServer, 'INBOUND_SMTP_PORT'),
-    close: () => new Promise((resolve) => smtpServer.close(resolve)),
+    async close() {
+      await new Promise<void>((resolve) => smtpServer.close(resolve));
+      await workerPool.close();
+    },
   };
 }
