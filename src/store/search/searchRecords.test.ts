@@ -133,6 +133,13 @@ describe('order', () => {
     ]);
   });
 
+  it('counts the completed matches that follow a full page of open ones', () => {
+    expect(setUpSearch([...tasks].reverse()).search('invoice', 1)).toMatchObject({
+      tasks: [{ name: 'Due invoice' }],
+      completedTaskCount: 2,
+    });
+  });
+
   it('keeps the best matches within the limit and counts all', () => {
     expect(setUpSearch(tasks).search('invoice', 1)).toMatchObject({
       tasks: [{ name: 'Due invoice' }],

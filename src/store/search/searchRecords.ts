@@ -62,13 +62,16 @@ function listSpellings(term: string, { tasks, groups }: SearchSources): string[]
 }
 
 /** A task needs one word in its own text; the other words may match its project or a category. */
-function listCandidateIds(matches: TermMatches[]): ReadonlySet<string> {
+function listCandidateIds(matches: TermMatches[]): string[] {
   const countIds = ({ nameIds, detailIds }: TermMatches) => nameIds.size + detailIds.size;
   const [rarestRequiredTerm] = matches
     .filter((match) => match.groupIds.size === 0)
     .sort((first, second) => countIds(first) - countIds(second));
   const terms = rarestRequiredTerm ? [rarestRequiredTerm] : matches;
-  return mergeIdSets(terms.flatMap(({ nameIds, detailIds }) => [nameIds, detailIds]));
+  const nameIds = mergeIdSets(terms.map((term) => term.nameIds));
+  const detailIds = mergeIdSets(terms.map((term) => term.detailIds));
+  // A union of the two sets would hash every id again.
+  return Array.from(nameIds).concat(Array.from(detailIds).filter((id) => !nameIds.has(id)));
 }
 
 /** `null` unless every term matches `task`. */
@@ -85,18 +88,24 @@ function getTaskRank(task: Task, matches: TermMatches[]): number | null {
 }
 
 /** Within a rank, open tasks order by deadline and completed ones by latest completion. */
-function isBetterMatch({ task, rank }: TaskMatch, other: TaskMatch): boolean {
+function isBetterMatch(task: Task, rank: number, other: TaskMatch): boolean {
   if (rank !== other.rank) return rank < other.rank;
   if (task.completedAt !== null) return task.completedAt > (other.task.completedAt ?? '');
   return task.deadline !== null && (other.task.deadline === null || task.deadline < other.task.deadline);
 }
 
 /** Keeps the best `limit` matches in order. Most matches cost one comparison, where a full sort costs many. */
-function insertMatch(bestMatches: TaskMatch[], match: TaskMatch, limit: number): void {
+function insertMatch(bestMatches: TaskMatch[], task: Task, rank: number, limit: number): void {
   const lastMatch = bestMatches[limit - 1];
-  if (lastMatch && !isBetterMatch(match, lastMatch)) return;
-  const index = bestMatches.findIndex((other) => isBetterMatch(match, other));
-  bestMatches.splice(index === -1 ? bestMatches.length : index, 0, match);
+  if (lastMatch && !isBetterMatch(task, rank, lastMatch)) return;
+  let lowIndex = 0;
+  let highIndex = bestMatches.length;
+  while (lowIndex < highIndex) {
+    const middleIndex = (lowIndex + highIndex) >>> 1;
+    if (isBetterMatch(task, rank, bestMatches[middleIndex] as TaskMatch)) highIndex = middleIndex;
+    else lowIndex = middleIndex + 1;
+  }
+  bestMatches.splice(lowIndex, 0, { task, rank });
   if (bestMatches.length > limit) bestMatches.pop();
 }
 
@@ -114,11 +123,16 @@ function findRecords(prefixesByTerm: string[][], sources: SearchSources, taskLim
   for (const taskId of listCandidateIds(matches)) {
     const task = reader.getRecord('task', taskId);
     if (!task || task.deleted || (task.projectId !== null && !groups.projectIds.has(task.projectId))) continue;
+    // With one term every candidate matches, and a completed one needs no rank once open tasks fill the results.
+    if (matches.length === 1 && openTaskCount >= taskLimit && task.completedAt !== null) {
+      completedTaskCount += 1;
+      continue;
+    }
     const rank = getTaskRank(task, matches);
     if (rank === null) continue;
     if (task.completedAt === null) openTaskCount += 1;
     else completedTaskCount += 1;
-    insertMatch(bestMatches, { task, rank }, taskLimit);
+    insertMatch(bestMatches, task, rank, taskLimit);
   }
 
   const isGroupMatch = ({ id }: { id: string }) =>
