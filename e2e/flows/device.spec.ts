@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { draftCreation } from '@daymark/domain';
 
 import { expect, getButton, getTextbox, getVisibleText, openMoreEntry, openTab, signIn, test } from '../support';
-import { getNotification, listScheduledTitles, openSettingsRow, pairWatch } from '../support/device';
+import { dictateAndUnpair, getNotification, listScheduledTitles, openSettingsRow, pairWatch } from '../support/device';
 import { openTask } from '../support/editor';
 
 const WEEKLY = { freq: 'weekly' as const, interval: 1, weekdays: null, until: null, timeZone: 'Europe/London' };
@@ -50,6 +50,25 @@ test('an unpaired watch returns to its pairing code', async ({ server, openDevic
   await watch.reload();
 
   await expect(watch.getByLabel(/^Pairing code/)).toBeVisible();
+});
+
+test('a dictation that was unsent at an unpairing arrives after the watch is paired again', async ({
+  server,
+  openDevice,
+}) => {
+  const phone = await openDevice({ user: await server.registerUser() });
+  const watch = await openDevice({ settings: { dictationTranscript: 'Call the bank' } });
+  await watch.goto('/?watch=round');
+  await openSettingsRow(phone, /^Watch/);
+  await pairWatch(phone, watch);
+  await expect(watch.getByText('All clear')).toBeVisible();
+  await dictateAndUnpair(phone, watch);
+  await getButton(watch, 'OK').click();
+
+  await pairWatch(phone, watch);
+
+  await phone.goto('/');
+  await expect(getButton(phone, 'Call the bank')).toBeVisible();
 });
 
 test('a tap on a reminder opens its task', async ({ server, openDevice }) => {

@@ -10,7 +10,7 @@ import {
   test,
   updateDevSettings,
 } from '../support';
-import { openSettingsRow, pairWatch } from '../support/device';
+import { dictateAndUnpair, openSettingsRow, pairWatch } from '../support/device';
 
 const WATCH_VIEWPORT = { width: 250, height: 260 };
 
@@ -66,6 +66,9 @@ for (const shape of ['round', 'square']) {
     await getButton(watch, 'OK').click();
     await expect(watch.getByText('Offline · 1 to send')).toBeVisible();
     await captureWatch('offline');
+
+    await dictateAndUnpair(phone, watch);
+    await captureWatch('unsent');
   });
 }
 

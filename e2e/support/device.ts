@@ -26,3 +26,15 @@ export async function pairWatch(phone: Page, watch: Page) {
   await getButton(phone, 'Pair watch').click();
   await expect(watch.getByRole('heading', { name: 'Today' })).toBeVisible();
 }
+
+/** Unpairs `watch` while a dictation waits in its queue, and leaves it on the message about that. */
+export async function dictateAndUnpair(phone: Page, watch: Page) {
+  await watch.context().setOffline(true);
+  await getButton(watch, 'Dictate a task').click();
+  await getButton(watch, 'OK').click();
+  await getButton(phone, 'Unpair').click();
+  await getButton(phone, 'Unpair watch').click();
+  await expect(phone.getByText('Your watches')).toBeHidden();
+  await watch.context().setOffline(false);
+  await expect(watch.getByText('Pair again to add this')).toBeVisible();
+}

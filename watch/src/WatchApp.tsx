@@ -15,6 +15,7 @@ import { WatchStore } from './WatchStore';
 function CurrentScreen({ services, watchStore }: { services: WatchServices; watchStore: WatchStore }) {
   const isPaired = useStore(watchStore.store, (state) => state.status === 'paired');
   const refusedAction = useStore(watchStore.store, (state) => state.refusedActions.at(0));
+  const suspensionNotice = useStore(watchStore.store, (state) => state.suspensionNotices.at(0));
 
   if (refusedAction) {
     return (
@@ -23,6 +24,16 @@ function CurrentScreen({ services, watchStore }: { services: WatchServices; watc
         title={refusedAction.kind === 'create' ? 'Couldn’t add this task' : 'Couldn’t complete this task'}
         detail={refusedAction.text}
         onDismiss={() => watchStore.dismissRefusal()}
+      />
+    );
+  }
+  if (suspensionNotice !== undefined) {
+    return (
+      <MessageScreen
+        icon="time-outline"
+        title="Pair again to add this"
+        detail={suspensionNotice}
+        onDismiss={() => watchStore.dismissSuspensionNotice()}
       />
     );
   }

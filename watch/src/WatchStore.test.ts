@@ -12,10 +12,16 @@ const TASK: WatchTask = {
 };
 
 async function startPairedWatch() {
-  const server = { postStatus: 200, getStatus: 200, posts: [] as { path: string; body: Record<string, string> }[] };
+  const server = {
+    userId: 'ada',
+    postStatus: 200,
+    getStatus: 200,
+    posts: [] as { path: string; body: Record<string, string> }[],
+  };
   const phoneServices = createTestServices({
     async fetch(request) {
-      if (request.method === 'GET') return Response.json({ tasks: [TASK] }, { status: server.getStatus });
+      if (request.method === 'GET')
+        return Response.json({ userId: server.userId, tasks: [TASK] }, { status: server.getStatus });
       server.posts.push({ path: new URL(request.url).pathname, body: await request.json() });
       return Response.json({}, { status: server.postStatus });
     },
@@ -33,6 +39,7 @@ async function startPairedWatch() {
 
   return {
     server,
+    services,
     watch,
     restartWatch,
     setOnline: (isOnline: boolean) => phoneServices.settings.setState({ isOnline }),
@@ -92,12 +99,104 @@ it('forgets the list and the token when the watch is unpaired', async () => {
   expect((await restartWatch()).store.getState()).toMatchObject({ status: 'unpaired', tasks: null });
 });
 
-it('keeps the text of an unsent dictation, and no queue, when the watch is unpaired', async () => {
-  const { server, watch, restartWatch } = await startPairedWatch();
-  server.postStatus = 401;
-  watch.createTask('Buy milk');
+describe('with unsent actions at an unpairing', () => {
+  async function startUnpairedWatch(queueActions = (watch: WatchStore) => watch.createTask('Buy milk')) {
+    const { server, watch, restartWatch } = await startPairedWatch();
 
-  await watch.synchronize();
+    async function unpairWatch(pairedWatch: WatchStore) {
+      Object.assign(server, { postStatus: 401, getStatus: 401 });
+      await pairedWatch.synchronize();
+    }
 
-  expect((await restartWatch()).store.getState()).toMatchObject({ queue: [], refusedActions: [{ text: 'Buy milk' }] });
+    /** `server.posts` then holds only the requests of the new session. */
+    async function pairWatch(userId: string) {
+      Object.assign(server, { userId, postStatus: 200, getStatus: 200, posts: [] });
+      const pairedWatch = await restartWatch();
+      await pairedWatch.startSession('new-token');
+      await pairedWatch.synchronize();
+      return pairedWatch;
+    }
+
+    server.postStatus = 401;
+    queueActions(watch);
+    await unpairWatch(watch);
+    return { server, watch, restartWatch, pairWatch, unpairWatch };
+  }
+
+  it('keeps the text of a dictation to show it', async () => {
+    const { restartWatch } = await startUnpairedWatch();
+
+    expect((await restartWatch()).store.getState()).toMatchObject({ queue: [], suspensionNotices: ['Buy milk'] });
+  });
+
+  it('sends them once, in order, when the same user pairs it', async () => {
+    const { server, pairWatch } = await startUnpairedWatch((watch) => {
+      watch.completeTask(TASK);
+      watch.createTask('Buy milk');
+    });
+
+    await (await pairWatch('ada')).synchronize();
+
+    expect(server.posts).toMatchObject([{ path: '/watch/tasks/task-1/complete' }, { body: { text: 'Buy milk' } }]);
+  });
+
+  it('sends nothing when another user pairs it', async () => {
+    const { server, pairWatch } = await startUnpairedWatch();
+
+    await pairWatch('ben');
+
+    expect(server.posts).toEqual([]);
+  });
+
+  it('sends them when their user pairs it after another user', async () => {
+    const { server, pairWatch, unpairWatch } = await startUnpairedWatch();
+    await unpairWatch(await pairWatch('ben'));
+
+    await pairWatch('ada');
+
+    expect(server.posts).toMatchObject([{ body: { text: 'Buy milk' } }]);
+  });
+
+  it('does not send another user a dictation that ends after the unpairing', async () => {
+    const { server, watch, pairWatch } = await startUnpairedWatch();
+    watch.createTask('Call the clinic');
+
+    await pairWatch('ben');
+
+    expect(server.posts).toEqual([]);
+  });
+});
+
+describe('with a queue that version 1.0 stored', () => {
+  async function startUpgradedWatch() {
+    const { server, services, restartWatch } = await startPairedWatch();
+    const action = {
+      kind: 'create',
+      id: 'task-2',
+      text: 'Buy milk',
+      createdAt: '2027-01-11T10:00:00.000Z',
+      timeZone: 'UTC',
+    };
+    services.storage
+      .openStore('watch')
+      .setString('data', JSON.stringify({ tasks: [], queue: [action], refusedActions: [] }));
+    return { server, watch: await restartWatch() };
+  }
+
+  it('sends it', async () => {
+    const { server, watch } = await startUpgradedWatch();
+
+    await watch.synchronize();
+
+    expect(server.posts).toMatchObject([{ body: { text: 'Buy milk' } }]);
+  });
+
+  it('shows a dictation as refused when it is unpaired before it learns its user', async () => {
+    const { server, watch } = await startUpgradedWatch();
+    server.postStatus = 401;
+
+    await watch.synchronize();
+
+    expect(watch.store.getState()).toMatchObject({ suspendedActions: [], refusedActions: [{ text: 'Buy milk' }] });
+  });
 });

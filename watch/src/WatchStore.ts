@@ -25,6 +25,12 @@ interface WatchData {
   queue: QueuedAction[];
   /** The actions that the server refused, until the user has seen them. */
   refusedActions: QueuedAction[];
+  /** The user of `tasks` and `queue`. `null` from pairing until the first download. */
+  userId: string | null;
+  /** The actions that were unsent at an unpairing. Each is queued again when its user pairs this watch. */
+  suspendedActions: { userId: string; action: QueuedAction }[];
+  /** The text of each suspended dictation, until the user has seen it. */
+  suspensionNotices: string[];
 }
 
 export interface WatchState extends WatchData {
@@ -32,7 +38,18 @@ export interface WatchState extends WatchData {
   hasSyncFailed: boolean;
 }
 
-const EMPTY_DATA: WatchData = { tasks: null, queue: [], refusedActions: [] };
+const EMPTY_DATA: WatchData = {
+  tasks: null,
+  queue: [],
+  refusedActions: [],
+  userId: null,
+  suspendedActions: [],
+  suspensionNotices: [],
+};
+
+function isDictation({ kind }: QueuedAction): boolean {
+  return kind === 'create';
+}
 
 function sendAction(api: ApiClient, action: QueuedAction): Promise<unknown> {
   if (action.kind === 'create') {
@@ -63,7 +80,9 @@ export class WatchStore {
     else this.openSession(token);
   }
 
+  /** @throws StorageError */
   async startSession(token: string): Promise<void> {
+    this.saveData({ ...this.readData(), userId: null });
     await this.services.secureStorage.setString(TOKEN_KEY, token);
     this.openSession(token);
   }
@@ -82,18 +101,28 @@ export class WatchStore {
   createTask(text: string): void {
     const { createUuid, getLocale } = this.services;
     const action = { id: createUuid(), text, createdAt: new Date().toISOString(), timeZone: getLocale().timeZone };
-    this.saveData({ queue: [...this.store.getState().queue, { kind: 'create', ...action }] });
+    const queue = [...this.store.getState().queue, { kind: 'create' as const, ...action }];
+    // The session can end while the system's dictation screen is open.
+    if (this.api) this.saveData({ queue });
+    else this.suspendActions(queue);
     void this.synchronize();
   }
 
-  /** A full storage does not keep the refusal on screen; it is displayed again after a restart. */
   dismissRefusal(): void {
-    const refusedActions = this.store.getState().refusedActions.slice(1);
+    this.saveDismissal({ refusedActions: this.store.getState().refusedActions.slice(1) });
+  }
+
+  dismissSuspensionNotice(): void {
+    this.saveDismissal({ suspensionNotices: this.store.getState().suspensionNotices.slice(1) });
+  }
+
+  /** A full storage does not keep the message on screen; it is displayed again after a restart. */
+  private saveDismissal(patch: Partial<WatchData>): void {
     try {
-      this.saveData({ refusedActions });
+      this.saveData(patch);
     } catch (error) {
       if (!(error instanceof StorageError)) throw error;
-      this.store.setState({ refusedActions });
+      this.store.setState(patch);
     }
   }
 
@@ -103,26 +132,53 @@ export class WatchStore {
     this.store.setState({ ...this.readData(), status: 'paired' });
   }
 
-  /**
-   * The next user to pair this watch must not see the previous one's list or send their queue. An unsent dictation has
-   * no other copy, so it becomes a refusal, which is displayed before the next pairing code.
-   */
   private async endSession(): Promise<void> {
-    const { queue, refusedActions } = this.store.getState();
-    const unsentDictations = [...refusedActions, ...queue].filter(({ kind }) => kind === 'create');
-    this.saveData({ ...EMPTY_DATA, refusedActions: unsentDictations });
+    this.suspendActions(this.store.getState().queue);
     this.api = undefined;
     await this.services.secureStorage.removeKey(TOKEN_KEY);
     this.store.setState({ status: 'unpaired', hasSyncFailed: false });
   }
 
+  /**
+   * The next user to pair this watch must not see the previous one's list or send their `queue`. Without a `userId`,
+   * no session may send it, so each dictation becomes a refusal, which displays its text.
+   */
+  private suspendActions(queue: readonly QueuedAction[]): void {
+    const { userId, refusedActions, suspendedActions, suspensionNotices } = this.store.getState();
+    if (userId === null) {
+      this.saveData({ tasks: null, queue: [], refusedActions: [...refusedActions, ...queue].filter(isDictation) });
+      return;
+    }
+    this.saveData({
+      tasks: null,
+      queue: [],
+      refusedActions: refusedActions.filter(isDictation),
+      suspendedActions: [...suspendedActions, ...queue.map((action) => ({ userId, action }))],
+      suspensionNotices: [...suspensionNotices, ...queue.filter(isDictation).map(({ text }) => text)],
+    });
+  }
+
+  /** Queues the suspended actions of `userId`, and returns whether there were any. */
+  private resumeActions(userId: string): boolean {
+    const { queue, suspendedActions } = this.store.getState();
+    const resumedActions = suspendedActions.filter((entry) => entry.userId === userId).map(({ action }) => action);
+    if (resumedActions.length === 0) return false;
+    this.saveData({
+      userId,
+      queue: [...resumedActions, ...queue],
+      suspendedActions: suspendedActions.filter((entry) => entry.userId !== userId),
+    });
+    return true;
+  }
+
+  /** Version 1.0 stored only `tasks`, `queue` and `refusedActions`. */
   private readData(): WatchData {
-    return readJson<WatchData>(this.storage, DATA_KEY) ?? EMPTY_DATA;
+    return { ...EMPTY_DATA, ...readJson<Partial<WatchData>>(this.storage, DATA_KEY) };
   }
 
   private saveData(patch: Partial<WatchData>): void {
-    const { tasks, queue, refusedActions } = { ...this.store.getState(), ...patch };
-    writeJson(this.storage, DATA_KEY, { tasks, queue, refusedActions } satisfies WatchData);
+    const { status, hasSyncFailed, ...data } = { ...this.store.getState(), ...patch };
+    writeJson(this.storage, DATA_KEY, data satisfies WatchData);
     this.store.setState(patch);
   }
 
@@ -132,10 +188,11 @@ export class WatchStore {
     try {
       for (const action of this.store.getState().queue) await this.deliverAction(api, action);
       const params = { query: { timeZone: this.services.getLocale().timeZone } };
-      const { tasks } = await sendRequest((signal) => api.GET('/watch/today', { params, signal }));
+      const { tasks, userId } = await sendRequest((signal) => api.GET('/watch/today', { params, signal }));
+      if (this.resumeActions(userId)) return await this.runSync();
       // A task ticked during the download must not reappear.
       const queuedIds = new Set(this.store.getState().queue.map(({ id }) => id));
-      this.saveData({ tasks: tasks.filter(({ id }) => !queuedIds.has(id)) });
+      this.saveData({ userId, tasks: tasks.filter(({ id }) => !queuedIds.has(id)) });
       this.store.setState({ hasSyncFailed: false });
     } catch (error) {
       if (error instanceof ResponseError && error.status === 401) await this.endSession();

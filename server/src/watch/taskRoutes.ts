@@ -45,7 +45,7 @@ const getTodayRoute = defineRoute({
   summary: 'List the tasks of Today, in the phone’s order',
   auth: 'watch',
   query: z.object({ timeZone: timeZoneSchema.optional() }),
-  response: z.object({ date: z.string(), totalMin: z.int(), tasks: z.array(watchTaskSchema) }),
+  response: z.object({ userId: z.string(), date: z.string(), totalMin: z.int(), tasks: z.array(watchTaskSchema) }),
   async handle({ query, session: { userId } }, dependencies) {
     const { user, zone } = await readUserWithZone(dependencies, userId, query.timeZone);
     const isOpen = and(isVisibleTo(dependencies, userId), isNull(records.completedAt), isNull(records.deletedAt));
@@ -62,7 +62,7 @@ const getTodayRoute = defineRoute({
       const { id, name, deadline, hasTime, timeNeededMin } = task;
       return { id, name, deadline, hasTime, timeNeededMin, isOverdue: overdueTasks.has(task) };
     });
-    return { date: today, totalMin: plan.remainingMin, tasks };
+    return { userId, date: today, totalMin: plan.remainingMin, tasks };
   },
 });
 

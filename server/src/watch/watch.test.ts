@@ -91,6 +91,12 @@ describe('GET /watch/today', () => {
     });
   });
 
+  it('names the user that paired the watch', async () => {
+    const { user, watchApi } = await pairWatch();
+
+    expect((await watchApi.get('/watch/today')).body.userId).toBe(user.id);
+  });
+
   it('takes the date from the watch’s time zone', async () => {
     const { watchApi } = await pairWatch();
 
