@@ -7,6 +7,8 @@ import { OverlayHost } from '../components/overlay/OverlayHost';
 import { createOverlayStore } from '../components/overlay/overlayStore';
 import { OverlayContext } from '../components/overlay/useOverlay';
 import { authRoutes } from '../screens/auth/routes';
+import type { Accessibility } from '../services/accessibility';
+import { useServices } from '../services/ServicesContext';
 import { useSession } from '../store/hooks';
 import { sizes, useTheme } from '../theme';
 import { workspaceRoutes } from './routes';
@@ -21,17 +23,18 @@ function useNavigationTheme() {
   }, [isDark, colors]);
 }
 
-function createRootState() {
+function createRootState(accessibility: Accessibility) {
   const navigationRef = createNavigationContainerRef();
   const getTopRouteKey = () => navigationRef.current?.getRootState()?.routes.at(-1)?.key;
-  return { navigationRef, overlayStore: createOverlayStore(getTopRouteKey) };
+  return { navigationRef, overlayStore: createOverlayStore(getTopRouteKey, accessibility) };
 }
 
 export function RootNavigator({ onReady }: { onReady: () => void }) {
   const { status } = useSession();
   const theme = useNavigationTheme();
   const isMotionReduced = useReducedMotion();
-  const [{ navigationRef, overlayStore }] = useState(createRootState);
+  const { accessibility } = useServices();
+  const [{ navigationRef, overlayStore }] = useState(() => createRootState(accessibility));
 
   useEffect(() => {
     // An undo belongs to the session that made the change.

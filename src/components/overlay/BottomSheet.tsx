@@ -30,6 +30,7 @@ export function BottomSheet({ sheet, isActive, onClose }: BottomSheetProps) {
   const { accessibility } = useServices();
   const titleRef = useRef<View>(null);
   const backdropRef = useRef<View>(null);
+  const hasTakenFocusRef = useRef(false);
 
   useEffect(() => {
     const duration = isClosing ? durationsMs.fast : durationsMs.normal;
@@ -37,9 +38,11 @@ export function BottomSheet({ sheet, isActive, onClose }: BottomSheetProps) {
   }, [isClosing, progress]);
 
   // The sheet is no native modal, so the screen reader's focus would stay on the hidden control that opened it.
+  // When a sheet above this one closes, its opener takes the focus instead.
   useEffect(() => {
-    if (!isActive) return;
+    if (!isActive || hasTakenFocusRef.current) return;
     const timer = setTimeout(() => {
+      hasTakenFocusRef.current = true;
       const element = titleRef.current ?? backdropRef.current;
       if (element) accessibility.focusElement(element);
     }, durationsMs.normal);

@@ -2,7 +2,9 @@ import type { ReactNode } from 'react';
 import { Keyboard } from 'react-native';
 import { createStore } from 'zustand';
 
+import type { Accessibility } from '../../services/accessibility';
 import { durationsMs } from '../../theme';
+import { type ControlRef, getActivatedControl, setActivatedControl } from '../activatedControl';
 
 export interface SheetOptions {
   title?: string;
@@ -31,6 +33,8 @@ export interface Sheet extends SheetOptions {
   id: number;
   /** The root route that was on top when the sheet opened. The sheet is drawn inside it. */
   routeKey: string | undefined;
+  /** Takes the screen reader's focus when the sheet closes. */
+  opener: ControlRef | undefined;
   isClosing: boolean;
 }
 
@@ -53,8 +57,24 @@ interface OverlayState {
 
 export type OverlayStore = ReturnType<typeof createOverlayStore>;
 
-export function createOverlayStore(getTopRouteKey: () => string | undefined) {
+/** The sheet above `closedSheet` was opened from it, as by a menu item, and so inherits its opener. */
+function markClosing(sheets: readonly Sheet[], closedSheet: Sheet): Sheet[] {
+  return sheets.map((sheet, index) => {
+    if (sheet === closedSheet) return { ...sheet, isClosing: true };
+    return sheets[index - 1] === closedSheet ? { ...sheet, opener: closedSheet.opener } : sheet;
+  });
+}
+
+export function createOverlayStore(getTopRouteKey: () => string | undefined, accessibility: Accessibility) {
   let lastId = 0;
+
+  /** The focus stays in a sheet or a route that has opened since `closedSheet` did. */
+  function restoreFocus(closedSheet: Sheet, sheets: readonly Sheet[]): void {
+    const element = closedSheet.opener?.current;
+    const isReplaced = sheets.some((sheet) => sheet.id > closedSheet.id) || closedSheet.routeKey !== getTopRouteKey();
+    if (element && !isReplaced) accessibility.focusElement(element);
+  }
+
   return createStore<OverlayState>((set, get) => ({
     sheets: [],
     toast: null,
@@ -62,15 +82,19 @@ export function createOverlayStore(getTopRouteKey: () => string | undefined) {
     showSheet(options) {
       const id = ++lastId;
       Keyboard.dismiss();
-      const sheet = { ...options, id, routeKey: getTopRouteKey(), isClosing: false };
+      const sheet = { ...options, id, routeKey: getTopRouteKey(), opener: getActivatedControl(), isClosing: false };
       set({ sheets: [...get().sheets, sheet], toast: null });
       return () => get().closeSheet(id);
     },
     closeSheet(sheetId) {
       const closedSheet = get().sheets.find((sheet) => sheet.id === sheetId && !sheet.isClosing);
       if (!closedSheet) return;
-      set({ sheets: get().sheets.map((sheet) => (sheet === closedSheet ? { ...sheet, isClosing: true } : sheet)) });
-      setTimeout(() => set({ sheets: get().sheets.filter((sheet) => sheet.id !== sheetId) }), durationsMs.fast);
+      set({ sheets: markClosing(get().sheets, closedSheet) });
+      setActivatedControl(closedSheet.opener);
+      setTimeout(() => {
+        set({ sheets: get().sheets.filter((sheet) => sheet.id !== sheetId) });
+        restoreFocus(closedSheet, get().sheets);
+      }, durationsMs.fast);
       closedSheet.onClose?.();
     },
     closeRouteSheets(routeKey) {
