@@ -17,7 +17,7 @@ function createPlatformProject(platform) {
     preset: `jest-expo/${platform}`,
     resolver: 'react-native-worklets/jest/resolver.js',
     setupFiles: ['react-native-gesture-handler/jestSetup.js'],
-    setupFilesAfterEnv: ['<rootDir>/src/testing/setupNativeModules.ts'],
+    setupFilesAfterEnv: ['<rootDir>/src/testing/setupNativeModules.ts', '<rootDir>/src/testing/setupCleanup.ts'],
     testMatch: ['<rootDir>/{src,dev,watch}/**/*.test.tsx', '<rootDir>/{src,watch}/**/native/**/*.test.ts'],
   };
 }

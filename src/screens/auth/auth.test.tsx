@@ -5,10 +5,8 @@ import { pressButton, typeInto } from '../../testing/interactions';
 import { renderApp, renderSignedOutApp } from '../../testing/renderApp';
 
 async function submitSignIn(password = MEMORY_PASSWORD) {
-  await act(async () => {
-    await typeInto('E-mail', 'Ada@Example.com');
-    await typeInto('Password', password);
-  });
+  await typeInto('E-mail', 'Ada@Example.com');
+  await typeInto('Password', password);
   await pressButton('Sign in');
 }
 
@@ -20,23 +18,19 @@ async function renderWithAccount() {
 
 async function submitRegistration(email: string, password: string) {
   await pressButton('Create an account');
-  await act(async () => {
-    await typeInto('Your name', 'Grace Hopper');
-    await typeInto('E-mail', email);
-    await typeInto('Password', password);
-  });
+  await typeInto('Your name', 'Grace Hopper');
+  await typeInto('E-mail', email);
+  await typeInto('Password', password);
   await pressButton('Create account');
 }
 
 async function submitPasswordReset(getCode: () => string | undefined) {
-  await act(async () => await typeInto('E-mail', 'ada@example.com'));
+  await typeInto('E-mail', 'ada@example.com');
   await pressButton('Forgot password?');
   await pressButton('Send code');
   await screen.findByLabelText('Code');
-  await act(async () => {
-    await typeInto('Code', getCode() ?? '');
-    await typeInto('New password', 'a new passphrase');
-  });
+  await typeInto('Code', getCode() ?? '');
+  await typeInto('New password', 'a new passphrase');
   await pressButton('Save and sign in');
 }
 
