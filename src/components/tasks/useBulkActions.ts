@@ -1,12 +1,11 @@
 import { draftEdit, type Task } from '@daymark/domain';
 
 import { useCommit } from '../../hooks/useCommit';
-import { useServices } from '../../services/ServicesContext';
 import { useWorkspace } from '../../store/hooks';
 import { getProjectName } from '../../store/projects/projectName';
-import { draftTaskDuplicate } from '../../store/tasks/taskDuplication';
 import { usePickers } from '../pickers/usePickers';
 import { describeTasks, draftTaskEdits } from './useTaskActions';
+import { useTaskDuplication } from './useTaskDuplication';
 
 /** The value that `getValue` gives for every task, or `undefined` when they differ. */
 function findCommonValue<Value>(tasks: readonly Task[], getValue: (task: Task) => Value): Value | undefined {
@@ -19,7 +18,7 @@ export function useBulkActions(tasks: readonly Task[]) {
   const commit = useCommit();
   const pickers = usePickers();
   const { reader } = useWorkspace();
-  const { createUuid } = useServices();
+  const createCopies = useTaskDuplication();
   const commonProjectId = findCommonValue(tasks, (task) => task.projectId);
   const commonProject = commonProjectId ? reader.getRecord('project', commonProjectId) : undefined;
 
@@ -51,10 +50,7 @@ export function useBulkActions(tasks: readonly Task[]) {
   }
 
   function duplicateTasks(): boolean {
-    const drafts = tasks.flatMap((task) =>
-      draftTaskDuplicate(task, reader.listTaskChildren('checklistItem', task.id), createUuid),
-    );
-    return commit(drafts, { undoMessage: `Duplicated ${describeTasks(tasks)}` });
+    return createCopies(tasks, `Duplicated ${describeTasks(tasks)}`) !== undefined;
   }
 
   return { moveTasks, categorizeTasks, assignTasks, duplicateTasks, canAssign: commonProject?.shared === true };

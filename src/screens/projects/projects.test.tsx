@@ -5,6 +5,7 @@ import { v4 as createUuid } from 'uuid';
 
 import { openMoreEntry, pressButton, pressTab, typeInto } from '../../testing/interactions';
 import { renderApp } from '../../testing/renderApp';
+import { renderTaskDetail } from '../../testing/renderTaskDetail';
 
 const FREE_ACCOUNT = { plan: 'free', trialEndsAt: '2020-01-01T00:00:00.000Z' } as const;
 const LIMIT_MESSAGE = /You’re using all 3 projects on the free plan/;
@@ -36,6 +37,16 @@ describe('the free plan’s project limit', () => {
 
     expect(await screen.findByText(LIMIT_MESSAGE)).toBeOnTheScreen();
     expect(countActiveProjects()).toBe(3);
+  });
+
+  it('opens Upgrade instead of duplicating a task in a project that an import archived', async () => {
+    const project = buildProject({ status: 'archived', isArchivedByPlanLimit: true });
+    await renderTaskDetail({ projectId: project.id }, { account: FREE_ACCOUNT, projects: [project] });
+
+    await pressButton('More actions');
+    await pressButton('Duplicate');
+
+    expect(await screen.findByText(LIMIT_MESSAGE)).toBeOnTheScreen();
   });
 
   it('opens Upgrade instead of unarchiving', async () => {

@@ -3,27 +3,24 @@ import { useNavigation } from '@react-navigation/native';
 import { IconButton } from '../../components/IconButton';
 import { useOverlay } from '../../components/overlay/useOverlay';
 import { useTaskActions } from '../../components/tasks/useTaskActions';
-import { useCommit } from '../../hooks/useCommit';
+import { useTaskDuplication } from '../../components/tasks/useTaskDuplication';
 import { useOpenProject } from '../../hooks/useOpenProject';
 import { useServices } from '../../services/ServicesContext';
-import { useWorkspace } from '../../store/hooks';
-import { draftTaskDuplicate } from '../../store/tasks/taskDuplication';
 import type { TaskEditor } from './useTaskEditor';
 
 export function TaskHeaderActions({ editor }: { editor: TaskEditor }) {
   const { task, project, canEdit, canMove, flushInputs } = editor;
   const navigation = useNavigation();
-  const { reader } = useWorkspace();
-  const { createUuid, clipboard } = useServices();
+  const { clipboard } = useServices();
   const { showMenu, showToast } = useOverlay();
   const { deleteTasks } = useTaskActions();
   const openProject = useOpenProject();
-  const commit = useCommit();
+  const createCopies = useTaskDuplication();
 
   function duplicateTask() {
-    const drafts = draftTaskDuplicate(flushInputs(), reader.listTaskChildren('checklistItem', task.id), createUuid);
-    if (!commit(drafts)) return;
-    navigation.navigate('TaskDetail', { taskId: drafts[0].entityId });
+    const taskId = createCopies([flushInputs()]);
+    if (taskId === undefined) return;
+    navigation.navigate('TaskDetail', { taskId });
     showToast('Duplicated. This is the copy.');
   }
 
