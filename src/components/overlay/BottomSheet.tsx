@@ -94,7 +94,7 @@ export function BottomSheet({ sheet, isActive, onClose }: BottomSheetProps) {
             {layout === 'fill' ? (
               <View style={styles.fill}>{content}</View>
             ) : (
-              <ScrollView keyboardShouldPersistTaps="handled" bounces={false} contentContainerStyle={styles[layout]}>
+              <ScrollView keyboardShouldPersistTaps="handled" bounces={false} contentContainerStyle={styles.form}>
                 {content}
               </ScrollView>
             )}
@@ -126,5 +126,4 @@ const useStyles = createThemedStyles(({ colors }) => ({
     backgroundColor: colors.separator,
   },
   form: { paddingHorizontal: sizes.pageInset, paddingTop: spacing.sm, paddingBottom: spacing.lg, gap: spacing.md },
-  rows: { paddingBottom: spacing.md },
 }));

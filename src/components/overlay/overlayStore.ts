@@ -12,8 +12,8 @@ export interface SheetOptions {
   message?: string;
   /** Return a component for content that has state or reads the store: the closure keeps its first values. */
   render: (closeSheet: () => void) => ReactNode;
-  /** `form` insets and spaces the content, `rows` leaves it full width, and `fill` gives a list a tall, unscrolled area. */
-  layout?: 'form' | 'rows' | 'fill';
+  /** `form` insets and spaces the content, and `fill` gives a list a tall, unscrolled area. */
+  layout?: 'form' | 'fill';
   /** Called once, however the sheet closes. */
   onClose?: () => void;
 }

@@ -1,8 +1,8 @@
 import { createContext, use, useMemo } from 'react';
 
 import { Button } from '../Button';
-import { SettingsRow, type SettingsRowProps } from '../SettingsRow';
-import { sizes } from '../../theme';
+import { OptionList } from '../pickers/OptionList';
+import type { SettingsRowProps } from '../SettingsRow';
 import type { OverlayStore } from './overlayStore';
 
 export interface MenuItem extends Omit<SettingsRowProps, 'onPress' | 'inset'> {
@@ -38,25 +38,19 @@ function createOverlay(store: OverlayStore) {
   const { showSheet, showToast } = store.getState();
 
   function showMenu({ items, ...options }: MenuOptions): void {
-    showSheet({
-      ...options,
-      layout: 'rows',
-      render: (closeSheet) =>
-        items
-          .filter((item) => item !== false)
-          .map((item, index) => (
-            <SettingsRow
-              key={index}
-              hasChevron={false}
-              inset={sizes.pageInset}
-              {...item}
-              onPress={() => {
-                item.onPress();
-                closeSheet();
-              }}
-            />
-          )),
-    });
+    const listOptions = (closeSheet: () => void) =>
+      items
+        .filter((item) => item !== false)
+        .map((item, index) => ({
+          id: String(index),
+          hasChevron: false,
+          ...item,
+          onPress: () => {
+            item.onPress();
+            closeSheet();
+          },
+        }));
+    showSheet({ ...options, render: (closeSheet) => <OptionList options={listOptions(closeSheet)} /> });
   }
 
   /** Resolves to false when the user cancels or dismisses the sheet. */

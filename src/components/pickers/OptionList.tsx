@@ -10,7 +10,7 @@ export interface Option extends SettingsRowProps {
 
 const MAX_UNVIRTUALIZED_COUNT = 12;
 
-/** The rows of a picker. A short list takes only the height that it needs; a long one is virtualised. */
+/** The rows of a picker or a menu. A short list takes only the height that it needs; a long one is virtualised. */
 export function OptionList({ options }: { options: Option[] }) {
   const { height } = useWindowDimensions();
   const renderOption = ({ id, ...option }: Option) => <SettingsRow key={id} inset={sizes.pageInset} {...option} />;

@@ -78,7 +78,7 @@ export function TaskList({
     if (item.type !== 'task') {
       return (
         <CardSlice isFirst={item.isFirst} isLast={item.isLast}>
-          {item.type === 'header' ? <SectionHeader {...item.header} /> : item.section.footer}
+          {item.type === 'header' ? <SectionHeader {...item.header} /> : item.element}
         </CardSlice>
       );
     }

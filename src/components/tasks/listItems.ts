@@ -1,5 +1,5 @@
 import { type ColorName, sumTimeNeeded, type Task } from '@daymark/domain';
-import type { ReactNode } from 'react';
+import type { ReactElement } from 'react';
 
 import { formatDuration } from '../../format';
 import type { SectionHeaderProps } from '../SectionHeader';
@@ -13,14 +13,16 @@ export interface TaskSection {
   /** Defaults to the total time needed. */
   detail?: string;
   action?: SectionHeaderProps['action'];
-  /** Closes the card, and keeps a section without tasks visible. */
-  footer?: ReactNode;
+  /** They follow the tasks, and keep a section without tasks visible. Each needs a `key`. */
+  footerRows?: readonly ReactElement[];
   /** Overrides the list's row option. */
   hidesDate?: boolean;
 }
 
 export type TaskListItem = { key: string; section: TaskSection; isFirst: boolean; isLast: boolean } & (
-  { type: 'header'; header: SectionHeaderProps } | { type: 'task'; task: Task } | { type: 'footer' }
+  | { type: 'header'; header: SectionHeaderProps }
+  | { type: 'task'; task: Task }
+  | { type: 'footer'; element: ReactElement }
 );
 
 function describeHeader({ title = '', color, detail, action, tasks }: TaskSection): SectionHeaderProps {
@@ -32,15 +34,15 @@ function describeHeader({ title = '', color, detail, action, tasks }: TaskSectio
 export function createListItems(sections: readonly TaskSection[]): TaskListItem[] {
   const items: TaskListItem[] = [];
   for (const section of sections) {
-    const { key, tasks, footer } = section;
-    if (tasks.length === 0 && !footer) continue;
+    const { key, tasks, footerRows = [] } = section;
+    if (tasks.length === 0 && footerRows.length === 0) continue;
     const startIndex = items.length;
     if (section.title !== undefined) {
       const header = describeHeader(section);
       items.push({ type: 'header', key: `${key}/header`, section, header, isFirst: true, isLast: false });
     }
     tasks.forEach((task, index) => {
-      const isLast = index === tasks.length - 1 && !footer;
+      const isLast = index === tasks.length - 1 && footerRows.length === 0;
       items.push({
         type: 'task',
         key: `${key}/${task.id}`,
@@ -50,8 +52,11 @@ export function createListItems(sections: readonly TaskSection[]): TaskListItem[
         isLast,
       });
     });
-    if (footer)
-      items.push({ type: 'footer', key: `${key}/footer`, section, isFirst: items.length === startIndex, isLast: true });
+    footerRows.forEach((element, index) => {
+      const isFirst = items.length === startIndex;
+      const isLast = index === footerRows.length - 1;
+      items.push({ type: 'footer', key: `${key}/footer/${element.key}`, section, element, isFirst, isLast });
+    });
   }
   return items;
 }

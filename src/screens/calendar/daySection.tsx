@@ -20,11 +20,10 @@ function AddTaskRow({ date }: { date: string }) {
 /** The tasks among `entries`, followed by the previews. Without entries, the section offers to add a task on `date`. */
 export function createDaySection(date: string, entries: CalendarEntry[]): TaskSection {
   const previews = entries.filter((entry) => entry.isPreview);
-  const previewRows =
-    previews.length > 0 ? previews.map((entry) => <PreviewRow key={entry.task.id} entry={entry} />) : undefined;
+  const previewRows = previews.map((entry) => <PreviewRow key={entry.task.id} entry={entry} />);
   return {
     key: date,
     tasks: entries.filter((entry) => !entry.isPreview).map((entry) => entry.task),
-    footer: entries.length === 0 ? <AddTaskRow date={date} /> : previewRows,
+    footerRows: entries.length === 0 ? [<AddTaskRow key="add" date={date} />] : previewRows,
   };
 }
