@@ -2,6 +2,7 @@ import type { JWTVerifyGetKey } from 'jose';
 import type { Pool } from 'pg';
 import type { Logger } from 'pino';
 
+import { createSessionCache, type SessionCache } from './auth/sessions';
 import type { ReceiptVerifier } from './billing/receiptVerifier';
 import type { Clock } from './clock';
 import type { Config } from './config';
@@ -11,6 +12,7 @@ import type { MailWorkerEntry } from './inboundMail/workerPool';
 import type { Mailer } from './mail/mailer';
 import type { PushSender } from './reminders/pushSender';
 import { createSyncNotifier, type SyncNotifier } from './sync/notifier';
+import { PushQueue } from './sync/pushQueue';
 
 /** What differs between production, development and tests. An entry point passes these in. */
 export interface Adapters {
@@ -30,7 +32,9 @@ export interface Dependencies extends Adapters {
   config: Config;
   pool: Pool;
   db: Database;
+  sessionCache: SessionCache;
   syncNotifier: SyncNotifier;
+  pushQueue: PushQueue;
 }
 
 /** What writing records needs. An operator's command has only these, so that it needs only `DATABASE_URL`. */
@@ -39,7 +43,9 @@ export type DatabaseDependencies = Pick<Dependencies, 'pool' | 'clock' | 'syncNo
 export async function openDependencies(config: Config, adapters: Adapters): Promise<Dependencies> {
   const pool = createPool(config, adapters.logger);
   const syncNotifier = await createSyncNotifier({ config, logger: adapters.logger });
-  return { ...adapters, config, pool, db: createDatabase(pool), syncNotifier };
+  const pushQueue = new PushQueue({ ...adapters, pool, syncNotifier });
+  const sessionCache = createSessionCache();
+  return { ...adapters, config, pool, db: createDatabase(pool), sessionCache, syncNotifier, pushQueue };
 }
 
 export async function closeDependencies({ syncNotifier, pool }: DatabaseDependencies): Promise<void> {

@@ -1,7 +1,10 @@
 import type { Request } from 'express';
+import { LRUCache } from 'lru-cache';
 
+import { MINUTE_MS } from '../clock';
 import type { Transaction } from '../database/transaction';
 import type { Dependencies } from '../dependencies';
+import type { Route } from '../http/defineRoute';
 import { ApiError } from '../http/errors';
 import { createToken, hashSecret } from './secrets';
 import { sessions } from './tables';
@@ -23,27 +26,45 @@ export async function createSession(
   return token;
 }
 
-/** Every request runs this, so it is one prepared statement. It is not cached: a revocation applies at once. */
-async function findSession({ pool }: Dependencies, token: string): Promise<Session | undefined> {
+export type SessionCache = LRUCache<string, Session>;
+
+/** From a token's hash to its session, whose fields never change. An entry can outlive the session's revocation. */
+export function createSessionCache(): SessionCache {
+  return new LRUCache({ max: 20_000, ttl: 10 * MINUTE_MS });
+}
+
+export function createUnauthorizedError(): ApiError {
+  return new ApiError(401, 'unauthorized', 'The bearer token is missing or revoked', { 'WWW-Authenticate': 'Bearer' });
+}
+
+async function findSession({ pool }: Dependencies, tokenHash: string): Promise<Session | undefined> {
   const { rows } = await pool.query<Session>({
     name: 'find_session',
     text: 'SELECT id, kind, user_id AS "userId", account_id AS "accountId" FROM sessions WHERE token_hash = $1',
-    values: [hashSecret(token)],
+    values: [tokenHash],
   });
   return rows[0];
 }
 
+async function findCachedSession(dependencies: Dependencies, tokenHash: string): Promise<Session | undefined> {
+  const cachedSession = dependencies.sessionCache.get(tokenHash);
+  if (cachedSession) return cachedSession;
+  const session = await findSession(dependencies, tokenHash);
+  if (session) dependencies.sessionCache.set(tokenHash, session);
+  return session;
+}
+
+/** A revocation applies at once: either this function or the route's handler reads the session's row. */
 export async function authenticateRequest(
   dependencies: Dependencies,
   request: Request,
-  authLevel: 'user' | 'watch',
+  { auth, isSessionVerifiedByHandler }: Route,
 ): Promise<Session> {
   const token = request.headers.authorization?.match(/^Bearer (\S+)$/i)?.[1];
-  const session = token && (await findSession(dependencies, token));
-  if (!session) {
-    throw new ApiError(401, 'unauthorized', 'The bearer token is missing or revoked', { 'WWW-Authenticate': 'Bearer' });
-  }
-  if (session.kind === 'watch' && authLevel === 'user') {
+  const lookUpSession = isSessionVerifiedByHandler ? findCachedSession : findSession;
+  const session = token && (await lookUpSession(dependencies, hashSecret(token)));
+  if (!session) throw createUnauthorizedError();
+  if (session.kind === 'watch' && auth === 'user') {
     throw new ApiError(403, 'forbidden', 'A watch session may call only the watch routes');
   }
   return session;

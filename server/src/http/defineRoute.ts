@@ -9,7 +9,7 @@ export type AuthLevel = 'none' | 'user' | 'watch';
 
 /** A response body that is already JSON text, for results that are too large to parse and serialise again. */
 export class SerializedJson {
-  constructor(readonly text: string) {}
+  constructor(readonly parts: readonly string[]) {}
 }
 
 export interface RouteInput<Auth extends AuthLevel = AuthLevel, Params = unknown, Query = unknown, Body = unknown> {
@@ -27,6 +27,11 @@ interface RouteDefinition<Auth extends AuthLevel, Params, Query, Body, Result> {
   path: string;
   summary: string;
   auth: Auth;
+  /**
+   * The handler checks, in the statement that reads its data, that the session has not ended. The token's session may
+   * then come from a cache.
+   */
+  isSessionVerifiedByHandler?: boolean;
   /** Counts each request against its IP address's limit for sign-in, reset and pairing attempts. */
   isRateLimited?: boolean;
   params?: z.ZodType<Params, Record<string, unknown>>;

@@ -1,6 +1,6 @@
 import { promisify } from 'node:util';
 
-import { json, type IRouter } from 'express';
+import { json, type IRouter, type Response } from 'express';
 
 import { authenticateRequest } from '../auth/sessions';
 import type { Dependencies } from '../dependencies';
@@ -9,6 +9,21 @@ import { parseInput } from './errors';
 import { consumeAddressRateLimit } from './rateLimit';
 
 const DEFAULT_MAX_BODY_BYTES = 100_000;
+/** V8 maps new memory for each string over 128 kB, which costs more than sending it. */
+const RESPONSE_CHUNK_LENGTH = 50_000;
+
+function sendJson(response: Response, parts: readonly string[]): void {
+  response.setHeader('content-type', 'application/json; charset=utf-8');
+  let chunk = '';
+  for (const part of parts) {
+    if (chunk.length >= RESPONSE_CHUNK_LENGTH) {
+      response.write(chunk);
+      chunk = '';
+    }
+    chunk += part;
+  }
+  response.end(chunk);
+}
 
 export function mountRoute(router: IRouter, route: Route, dependencies: Dependencies): void {
   const readJsonBody = promisify(json({ limit: route.maxBodyBytes ?? DEFAULT_MAX_BODY_BYTES }));
@@ -17,7 +32,7 @@ export function mountRoute(router: IRouter, route: Route, dependencies: Dependen
   router[route.method](route.path, async (request, response) => {
     // Both checks precede the body, so a refused request is never buffered.
     if (route.isRateLimited) await consumeAddressRateLimit(dependencies, request);
-    const session = route.auth === 'none' ? undefined : await authenticateRequest(dependencies, request, route.auth);
+    const session = route.auth === 'none' ? undefined : await authenticateRequest(dependencies, request, route);
     response.locals.userId = session?.userId;
     if (route.body) await readJsonBody(request, response);
 
@@ -40,8 +55,6 @@ export function mountRoute(router: IRouter, route: Route, dependencies: Dependen
       response.end();
       return;
     }
-    const text = result instanceof SerializedJson ? result.text : JSON.stringify(result);
-    response.setHeader('content-type', 'application/json; charset=utf-8');
-    response.end(text);
+    sendJson(response, result instanceof SerializedJson ? result.parts : [JSON.stringify(result)]);
   });
 }

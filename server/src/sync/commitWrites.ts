@@ -27,18 +27,31 @@ export async function refreshProjects(transaction: Transaction, projectIds: read
   await runRecordHooks(transaction, writes, null);
 }
 
-/** Stores `writes`, whose scopes the caller has locked, with everything that follows from them. */
-export async function commitWrites(
-  transaction: Transaction,
-  writes: readonly RecordWrite[],
-  actorId: string | null,
-): Promise<void> {
-  for (const { entity, id, previous, next } of writes) {
+export interface ActorWrites {
+  /** `null` for the server's own writes. */
+  actorId: string | null;
+  writes: readonly RecordWrite[];
+}
+
+/** Stores the writes, whose scopes the caller has locked, with everything that follows from them. */
+export async function commitActorWrites(transaction: Transaction, actorWrites: readonly ActorWrites[]): Promise<void> {
+  const allWrites = actorWrites.flatMap(({ writes }) => writes);
+  for (const { entity, id, previous, next } of allWrites) {
     if (entity === 'project' && !previous && next) {
       await createScope(transaction, { id, kind: 'project', ownerId: next.ownerId });
     }
   }
-  await storeWrites(transaction, writes);
-  await refreshProjects(transaction, await findStaleProjectIds(transaction, writes, actorId));
-  await runRecordHooks(transaction, writes, actorId);
+  await storeWrites(transaction, allWrites);
+  for (const { actorId, writes } of actorWrites) {
+    await refreshProjects(transaction, await findStaleProjectIds(transaction, writes, actorId));
+    await runRecordHooks(transaction, writes, actorId);
+  }
+}
+
+export function commitWrites(
+  transaction: Transaction,
+  writes: readonly RecordWrite[],
+  actorId: string | null,
+): Promise<void> {
+  return commitActorWrites(transaction, [{ actorId, writes }]);
 }

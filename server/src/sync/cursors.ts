@@ -1,29 +1,38 @@
-import { randomUUID } from 'node:crypto';
-
 import type { Pool } from 'pg';
 
-import type { Page, ScopeVersions } from './readPage';
+import type { Page, PageRequest } from './readPage';
 
 const MAX_UNUSED_CURSOR_COUNT = 20;
 
-/** The versions that a session holds once it has applied `page`. */
-export function getNextVersions({ cursorVersions, currentVersions, sections, hasMore }: Page): ScopeVersions {
-  if (!hasMore) return currentVersions;
-  const versions = Object.fromEntries(Object.entries(cursorVersions ?? {}).filter(([id]) => id in currentVersions));
-  for (const { scopeId, lastVersion } of sections) versions[scopeId] = Math.max(versions[scopeId] ?? 0, lastVersion);
-  return versions;
-}
+// A session's cursors are deleted with it, so a row in the result also proves that the session has not ended.
+const REDEEM_CURSOR_SQL = `
+  WITH stored_cursor AS (
+    SELECT versions::jsonb FROM sync_cursors WHERE session_id = $2 AND id = $4
+  ), deleted_cursors AS (
+    DELETE FROM sync_cursors WHERE session_id = $2 AND id <> $4 AND EXISTS (SELECT FROM stored_cursor)
+    RETURNING set_config('synchronous_commit', 'off', true)
+  )
+  SELECT (SELECT last_change_id FROM sync_clients WHERE user_id = $1 AND client_id = $3) AS "lastChangeId"
+  FROM stored_cursor WHERE versions = (
+    SELECT jsonb_object_agg(scope_id, (SELECT version FROM scopes WHERE id = scope_id))
+    FROM scope_members WHERE user_id = $1
+  )`;
 
-/** The commit does not wait for the disk, because a cursor that a crash loses causes only a reset. */
-export async function storeCursor(pool: Pool, sessionId: string, versions: ScopeVersions): Promise<string> {
-  const cursorId = randomUUID();
-  await pool.query({
-    name: 'sync_store_cursor',
-    text: `INSERT INTO sync_cursors (session_id, id, versions) SELECT id, $2, $3 FROM sessions WHERE id = $1 FOR KEY SHARE
-      RETURNING set_config('synchronous_commit', 'off', true)`,
-    values: [sessionId, cursorId, JSON.stringify(versions)],
+/**
+ * Deletes the session's other cursors, which a phone that sends a known one no longer needs. Returns the empty page
+ * when the cursor is up to date, for a fraction of the cost of `readPage`.
+ */
+export async function redeemCursor(pool: Pool, request: PageRequest): Promise<Page | undefined> {
+  const { userId, sessionId, clientId, cursorId } = request;
+  if (cursorId === null) return undefined;
+  const {
+    rows: [row],
+  } = await pool.query<{ lastChangeId: string | null }>({
+    name: 'sync_redeem_cursor',
+    text: REDEEM_CURSOR_SQL,
+    values: [userId, sessionId, clientId, cursorId],
   });
-  return cursorId;
+  return row && { cursor: cursorId, hasMore: false, isReset: false, lastChangeId: Number(row.lastChangeId), entries: [] };
 }
 
 /** Using a cursor deletes the session's others. This bounds a session that keeps resetting and uses none. */

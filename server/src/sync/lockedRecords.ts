@@ -12,33 +12,48 @@ export interface RecordRequest {
   needsProjectList: boolean;
 }
 
+interface RecordLoad {
+  stored: LockedRecords;
+  request: RecordRequest;
+}
+
+// The planner cannot see into JSON, so it keeps one plan instead of making one for each length of an array.
+const REQUESTS_SQL = 'json_to_recordset($1) AS request (index int, "userId" uuid, ids uuid[], "parentTaskIds" uuid[])';
+
 /** The user's own scope is always locked. That serialises their pushes, and so their count of active projects. */
 const LOCK_SQL = `
-  SELECT id FROM scopes WHERE id = ANY(ARRAY(
-    SELECT scope_id FROM scope_members WHERE user_id = $1
-      AND scope_id = ANY($1 || $2::uuid[] || ARRAY(SELECT scope_id FROM records WHERE id = ANY($2)))
+  SELECT index, id FROM ${REQUESTS_SQL} JOIN scopes ON id = ANY(ARRAY(
+    SELECT scope_id FROM scope_members WHERE user_id = "userId"
+      AND scope_id = ANY("userId" || ids || ARRAY(SELECT scope_id FROM records WHERE id = ANY(ids)))
   )) ${SCOPE_LOCK_CLAUSE}`;
 
-// Reads each record's project and parent task with it. `data` is null where the user is not a member of the scope.
-// The planner cannot see the length of an array in a subquery, so it keeps one plan instead of making one per call.
+/** Reads each record's project and parent task with it. */
 const READ_SQL = `
-  WITH named AS (SELECT id, entity, scope_id, task_id, data FROM records WHERE id = ANY((SELECT $2::uuid[])::uuid[]))
-  SELECT id, entity, (SELECT data FROM scope_members WHERE user_id = $1 AND scope_id = found.scope_id) AS data
-  FROM (
-    SELECT id, entity, scope_id, data FROM named
+  SELECT index, found.* FROM ${REQUESTS_SQL} CROSS JOIN LATERAL (
+    WITH named AS (SELECT id, entity, scope_id, task_id, data FROM records WHERE id = ANY(ids))
+    SELECT id, entity, (SELECT data FROM scope_members WHERE user_id = "userId" AND scope_id = record.scope_id) AS data
+    FROM (
+      SELECT id, entity, scope_id, data FROM named
+      UNION ALL
+      SELECT id, entity, scope_id, data FROM records
+      WHERE id = ANY(ARRAY(SELECT unnest(ARRAY[nullif(scope_id, "userId"), task_id]) FROM named))
+      UNION ALL
+      SELECT id, entity, scope_id, data FROM records WHERE task_id = ANY("parentTaskIds")
+    ) AS record
     UNION ALL
-    SELECT id, entity, scope_id, data FROM records
-    WHERE id = ANY(ARRAY(SELECT unnest(ARRAY[nullif(scope_id, $1), task_id]) FROM named))
-    UNION ALL
-    SELECT id, entity, scope_id, data FROM records WHERE task_id = ANY((SELECT $3::uuid[])::uuid[])
-  ) AS found
-  UNION ALL
-  SELECT id, null, null FROM scopes WHERE id = ANY((SELECT $2)::uuid[])`;
+    SELECT id, null, null FROM scopes WHERE id = ANY(ids)
+  ) AS found`;
 
-interface ReadRow {
+interface LockRow {
+  /** The load that asked for the row. */
+  index: number;
   id: string;
+}
+
+interface ReadRow extends LockRow {
   /** `null` for a scope's own row. */
   entity: EntityName | null;
+  /** `null` where the user is not a member of the record's scope. */
   data: EntityRecord['record'] | null;
 }
 
@@ -58,27 +73,30 @@ export class LockedRecords {
     private readonly userId: string,
   ) {}
 
-  /** Sends its first two statements before it yields, so a statement that the caller sends next runs under the locks. */
-  async load({ ids, parentTaskIds, needsProjectList }: RecordRequest): Promise<void> {
-    const { transaction, userId } = this;
-    const idList = [...ids];
+  /**
+   * Serves all of `loads` with one lock and one read. It sends both statements before it yields, so a statement that
+   * the caller sends next runs under the locks.
+   */
+  static async loadAll(transaction: Transaction, loads: readonly RecordLoad[]): Promise<void> {
+    const requests = loads.map(({ stored: { userId }, request }, index) => {
+      return { index, userId, ids: [...request.ids], parentTaskIds: [...request.parentTaskIds] };
+    });
+    const values = [JSON.stringify(requests)];
     const [lockResult, readResult] = await awaitPipeline([
-      transaction.client.query<{ id: string }>({
-        name: 'sync_lock_user_scopes',
-        text: LOCK_SQL,
-        values: [userId, idList],
-      }),
-      transaction.client.query<ReadRow>({
-        name: 'sync_read_locked_records',
-        text: READ_SQL,
-        values: [userId, idList, [...parentTaskIds]],
-      }),
+      transaction.client.query<LockRow>({ name: 'sync_lock_user_scopes', text: LOCK_SQL, values }),
+      transaction.client.query<ReadRow>({ name: 'sync_read_locked_records', text: READ_SQL, values }),
     ]);
-    for (const { id } of lockResult.rows) this.lockedScopeIds.add(id);
-    for (const id of ids) this.loadedIds.add(id);
-    for (const taskId of parentTaskIds) this.childIdsByTask.set(taskId, new Set());
-    for (const row of readResult.rows) this.addRow(row, parentTaskIds);
-    if (needsProjectList) this.projectList = await listVisibleRecords(transaction, userId, 'project');
+    for (const [index, { stored, request }] of loads.entries()) {
+      for (const row of lockResult.rows) if (row.index === index) stored.lockedScopeIds.add(row.id);
+      for (const id of request.ids) stored.loadedIds.add(id);
+      for (const taskId of request.parentTaskIds) stored.childIdsByTask.set(taskId, new Set());
+      for (const row of readResult.rows) if (row.index === index) stored.addRow(row, request.parentTaskIds);
+      if (request.needsProjectList) stored.projectList = await listVisibleRecords(transaction, stored.userId, 'project');
+    }
+  }
+
+  load(request: RecordRequest): Promise<void> {
+    return LockedRecords.loadAll(this.transaction, [{ stored: this, request }]);
   }
 
   private addRow({ id, entity, data }: ReadRow, parentTaskIds: Set<string>): void {

@@ -41,7 +41,8 @@ export class SyncNotifier {
       this.emitter.emit(userId);
       this.unpublishedUserIds.add(userId);
     }
-    if (!this.publishTimer) this.publish();
+    // Deferred, so that this process's own pulls reach the database first.
+    this.publishTimer ??= setTimeout(() => this.publish()).unref();
   }
 
   /** Never rejects: a failed connection is retried until `close`. */

@@ -1,19 +1,17 @@
-import { isDeepStrictEqual } from 'node:util';
-
-import { ENTITIES, ENTITY_NAMES, type EntityName, idSchema } from '@daymark/domain';
+import { idSchema } from '@daymark/domain';
+import type { Pool } from 'pg';
 
 import type { Session } from '../auth/sessions';
 import type { Dependencies } from '../dependencies';
-import { ApiError } from '../http/errors';
-import { deleteSurplusCursors, getNextVersions, storeCursor } from './cursors';
+import { deleteSurplusCursors, redeemCursor } from './cursors';
 import { type Page, type PageRequest, readPage } from './readPage';
 import type { PullQuery } from './schemas';
 
 /** Calls `listener` when the client disconnects. */
 type OnDisconnect = (listener: () => void) => void;
 
-function isUpToDate({ cursorVersions, currentVersions }: Page): boolean {
-  return isDeepStrictEqual(cursorVersions, currentVersions);
+async function readFirstPage(pool: Pool, request: PageRequest): Promise<Page> {
+  return (await redeemCursor(pool, request)) ?? readPage(pool, request);
 }
 
 /** Reads until there is something new, the timeout passes or the client leaves. It holds no connection meanwhile. */
@@ -38,12 +36,12 @@ async function waitForPage(
   const timeout = setTimeout(endWait, timeoutMs);
   onDisconnect(endWait);
   try {
-    let page = await readPage(pool, request);
-    while (isUpToDate(page) && !isEnded && !syncNotifier.isClosed) {
+    let page = await readFirstPage(pool, request);
+    while (page.cursor === request.cursorId && !isEnded && !syncNotifier.isClosed) {
       if (isNotified) {
         isNotified = false;
-        // The phone may have given this request up and moved on to a newer cursor, which must survive.
-        page = await readPage(pool, { ...request, shouldDeleteOtherCursors: false });
+        // The cursor is not redeemed again: the phone may have given this request up and moved on to a newer one.
+        page = await readPage(pool, request);
       } else {
         await new Promise<void>((resolve) => (resume = resolve));
       }
@@ -55,37 +53,19 @@ async function waitForPage(
   }
 }
 
-/** The text of a `PullResponse`. */
-function serializePage(page: Page, cursor: string, serverTime: string): string {
-  const { cursorVersions, currentVersions, sections, hasMore, lastChangeId } = page;
-  const listItems = (entity: EntityName | null) =>
-    sections.filter((section) => section.entity === entity).map((section) => section.items);
-  const collections = ENTITY_NAMES.map((entity) => `"${ENTITIES[entity].collection}":[${listItems(entity).join()}]`);
-  const scopeRemovals = Object.keys(cursorVersions ?? {})
-    .filter((scopeId) => !(scopeId in currentVersions))
-    .map((scopeId) => JSON.stringify({ entity: 'scope', entityId: scopeId, scopeId }));
-  const removals = [...scopeRemovals, ...listItems(null)];
-  const header = JSON.stringify({ cursor, hasMore, isReset: cursorVersions === null, lastChangeId, serverTime });
-  return `${header.slice(0, -1)},"records":{${collections.join()}},"removals":[${removals.join()}]}`;
-}
-
-/** Returns the next page as JSON text. */
 export async function pullChanges(
   dependencies: Dependencies,
   session: Session,
   { clientId, since, timeoutSeconds }: PullQuery,
   onDisconnect: OnDisconnect,
-): Promise<string> {
-  const { pool, clock } = dependencies;
+): Promise<Page> {
+  const { pool } = dependencies;
   const cursorId = idSchema.safeParse(since).data ?? null;
-  const request = { userId: session.userId, sessionId: session.id, clientId, cursorId, shouldDeleteOtherCursors: true };
+  const request = { userId: session.userId, sessionId: session.id, clientId, cursorId };
   const page =
     timeoutSeconds > 0
       ? await waitForPage(dependencies, request, timeoutSeconds * 1000, onDisconnect)
-      : await readPage(pool, request);
-  if (!page.isSessionActive) throw new ApiError(401, 'unauthorized', 'The session ended during the pull');
-
-  if (page.cursorVersions === null) await deleteSurplusCursors(pool, session.id);
-  const cursor = cursorId && isUpToDate(page) ? cursorId : await storeCursor(pool, session.id, getNextVersions(page));
-  return serializePage(page, cursor, clock.now());
+      : await readFirstPage(pool, request);
+  if (page.isReset) await deleteSurplusCursors(pool, session.id);
+  return page;
 }

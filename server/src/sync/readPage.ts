@@ -1,68 +1,52 @@
+import { randomUUID } from 'node:crypto';
+
 import { type EntityName, LIMITS } from '@daymark/domain';
 import type { Pool } from 'pg';
+
+import { createUnauthorizedError } from '../auth/sessions';
 
 const PAGE_ENTRY_LIMIT = LIMITS.pullPageRecordCount;
 /** A page ends with the record that passes this size, so that long notes cannot exhaust memory. */
 const PAGE_BYTE_LIMIT = 4_000_000;
-
-/** From scope id to a version in that scope. */
-export type ScopeVersions = Record<string, number>;
-
-/** The page's records of one entity in one scope, or its removals in one scope. */
-export interface PageSection {
-  scopeId: string;
-  /** `null` for removals. */
-  entity: EntityName | null;
-  lastVersion: number;
-  /** JSON objects, separated by commas. */
-  items: string;
-}
-
-export interface Page {
-  isSessionActive: boolean;
-  lastChangeId: number;
-  /** `null` when the cursor is unknown. */
-  cursorVersions: ScopeVersions | null;
-  /** The latest version of each scope that the user may see. */
-  currentVersions: ScopeVersions;
-  sections: PageSection[];
-  hasMore: boolean;
-}
 
 export interface PageRequest {
   userId: string;
   sessionId: string;
   clientId: string;
   cursorId: string | null;
-  /** A known cursor proves that the phone no longer needs the session's others. */
-  shouldDeleteOtherCursors: boolean;
 }
 
-interface PageRow extends Pick<Page, 'isSessionActive' | 'cursorVersions'> {
-  lastChangeId: string | null;
-  currentVersions: ScopeVersions | null;
-  scopeId: string | null;
+interface PageEntry {
+  /** `null` for a removal. */
   entity: EntityName | null;
-  lastVersion: string;
-  items: string;
-  isFull: boolean | null;
+  json: string;
+}
+
+interface PageHeader {
+  /** The request's own cursor when nothing is new. */
+  cursor: string;
+  hasMore: boolean;
+  isReset: boolean;
+  lastChangeId: number;
+}
+
+export interface Page extends PageHeader {
+  entries: PageEntry[];
 }
 
 // One statement reads one snapshot, so memberships, versions, records and lastChangeId agree with each other.
 // The lateral join yields each scope's entries in version order, so a limit keeps a prefix of every scope.
 // A scope read from version 0 needs no removals, because the phone holds nothing of it.
+// The commit does not wait for the disk, because a cursor that a crash loses causes only a reset.
 const READ_PAGE_SQL = `
   WITH stored_cursor AS (
-    SELECT versions::jsonb FROM sync_cursors WHERE session_id = $2 AND id = $4
-  ), deleted_cursors AS (
-    DELETE FROM sync_cursors WHERE $5 AND session_id = $2 AND id <> $4 AND EXISTS (SELECT FROM stored_cursor)
-    RETURNING set_config('synchronous_commit', 'off', true)
+    SELECT (SELECT versions::jsonb FROM sync_cursors WHERE session_id = $2 AND id = $4) AS versions
   ), visible_scopes AS (
     SELECT scope_id,
       (SELECT version FROM scopes WHERE id = scope_id) AS version,
       coalesce(((SELECT versions FROM stored_cursor) ->> scope_id::text)::bigint, 0) AS since
-    FROM scope_members WHERE user_id = $1
-  ), entries AS (
+    FROM scope_members WHERE user_id = $1 AND EXISTS (SELECT FROM sessions WHERE id = $2)
+  ), candidates AS (
     SELECT scope_id, entry.*, sum(byte_count) OVER (ROWS UNBOUNDED PRECEDING) AS total_byte_count
     FROM visible_scopes CROSS JOIN LATERAL (
       (SELECT version, entity, byte_count, data FROM records
@@ -75,37 +59,51 @@ const READ_PAGE_SQL = `
     ) AS entry
     WHERE visible_scopes.version > since
     LIMIT ${PAGE_ENTRY_LIMIT}
-  ), sections AS (
-    SELECT scope_id, entity, max(version) AS last_version, string_agg(data::text, ',') AS items,
-      sum(count(*)) OVER () >= ${PAGE_ENTRY_LIMIT} OR max(total_byte_count) >= ${PAGE_BYTE_LIMIT} AS is_full
-    FROM entries WHERE total_byte_count - byte_count < ${PAGE_BYTE_LIMIT}
-    GROUP BY scope_id, entity
+  ), entries AS (
+    SELECT * FROM candidates WHERE total_byte_count - byte_count < ${PAGE_BYTE_LIMIT}
+  ), page AS (
+    SELECT count(*) = ${PAGE_ENTRY_LIMIT} OR coalesce(max(total_byte_count), 0) >= ${PAGE_BYTE_LIMIT} AS is_full FROM entries
+  ), next_cursor AS (
+    SELECT CASE WHEN is_full THEN (SELECT jsonb_object_agg(scope_id, since) FROM visible_scopes)
+        || (SELECT jsonb_object_agg(scope_id, version)
+          FROM (SELECT scope_id, max(version) AS version FROM entries GROUP BY scope_id) AS latest)
+      ELSE (SELECT jsonb_object_agg(scope_id, version) FROM visible_scopes) END AS versions
+    FROM page
+  ), inserted_cursor AS (
+    INSERT INTO sync_cursors (session_id, id, versions)
+    SELECT id, $5, next_cursor.versions FROM sessions, stored_cursor, next_cursor
+    WHERE id = $2 AND next_cursor.versions IS DISTINCT FROM stored_cursor.versions FOR KEY SHARE OF sessions
+    RETURNING set_config('synchronous_commit', 'off', true)
   )
-  SELECT EXISTS (SELECT FROM sessions WHERE id = $2) AS "isSessionActive",
-    (SELECT last_change_id FROM sync_clients WHERE user_id = $1 AND client_id = $3) AS "lastChangeId",
-    (SELECT versions FROM stored_cursor) AS "cursorVersions",
-    (SELECT json_object_agg(scope_id, version) FROM visible_scopes) AS "currentVersions",
-    NULL AS "scopeId", NULL AS entity, NULL AS "lastVersion", NULL AS items, NULL AS "isFull"
+  SELECT entity, data::text AS json FROM entries
   UNION ALL
-  SELECT NULL, NULL, NULL, NULL, scope_id, entity, last_version, items, is_full FROM sections
+  SELECT NULL, json_build_object('entity', 'scope', 'entityId', scope_id, 'scopeId', scope_id)::text
+  FROM stored_cursor, next_cursor, jsonb_object_keys(stored_cursor.versions) AS scope_id
+  WHERE NOT next_cursor.versions ? scope_id
+  UNION ALL
+  SELECT 'header', json_build_object(
+    'cursor', CASE WHEN next_cursor.versions = stored_cursor.versions THEN $4 ELSE $5 END,
+    'hasMore', is_full,
+    'isReset', stored_cursor.versions IS NULL,
+    'lastChangeId', coalesce((SELECT last_change_id FROM sync_clients WHERE user_id = $1 AND client_id = $3), 0)
+  )::text
+  FROM stored_cursor, next_cursor, page WHERE next_cursor.versions IS NOT NULL
 `;
 
-/** Reads what the user's scopes gained after the cursor. The records stay JSON text from PostgreSQL to the response. */
-export async function readPage(pool: Pool, request: PageRequest): Promise<Page> {
-  const { rows } = await pool.query<PageRow>({
+/**
+ * Reads what the user's scopes gained and lost after the cursor, and stores the cursor that follows the page. The
+ * records stay JSON text from PostgreSQL to the response.
+ *
+ * @throws ApiError 401 when the session has ended.
+ */
+export async function readPage(pool: Pool, { userId, sessionId, clientId, cursorId }: PageRequest): Promise<Page> {
+  const { rows } = await pool.query<PageEntry | { entity: 'header'; json: string }>({
     name: 'sync_read_page',
     text: READ_PAGE_SQL,
-    values: [request.userId, request.sessionId, request.clientId, request.cursorId, request.shouldDeleteOtherCursors],
+    values: [userId, sessionId, clientId, cursorId, randomUUID()],
   });
-  const header = rows.find((row) => row.scopeId === null);
-  return {
-    isSessionActive: header?.isSessionActive ?? false,
-    lastChangeId: Number(header?.lastChangeId ?? 0),
-    cursorVersions: header?.cursorVersions ?? null,
-    currentVersions: header?.currentVersions ?? {},
-    sections: rows.flatMap(({ scopeId, entity, lastVersion, items }) =>
-      scopeId === null ? [] : [{ scopeId, entity, lastVersion: Number(lastVersion), items }],
-    ),
-    hasMore: rows.some((row) => row.isFull),
-  };
+  const headerRow = rows.find((row) => row.entity === 'header');
+  if (!headerRow) throw createUnauthorizedError();
+  const header = JSON.parse(headerRow.json) as PageHeader;
+  return { entries: rows.filter((row) => row.entity !== 'header'), ...header };
 }

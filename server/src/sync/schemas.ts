@@ -36,7 +36,6 @@ const pushedChangeSchema = z.object({
   createdAt: z.string().describe('An ISO 8601 instant.'),
   isEdit: z.boolean().optional().describe('Makes an unknown `entityId` a `not_found` instead of a new record.'),
 });
-export type PushedChange = z.infer<typeof pushedChangeSchema>;
 
 /** Runs before the items are validated, so that a million malformed ones cost nothing. */
 function assertChangeCount(changes: unknown): unknown {

@@ -1,0 +1,139 @@
+import { randomUUID } from 'node:crypto';
+
+import { draftCreation, draftEdit } from '@daymark/domain';
+import { beforeEach, expect, it } from 'vitest';
+
+import { addProjectMember, createProject, createRecord, createTask, pullRecords } from '../../test/support/sync';
+import { setUpTestServer, TEST_START_TIME } from '../../test/support/testServer';
+import { registerUser, type TestUser } from '../../test/support/users';
+import type { Session } from '../auth/sessions';
+import { runInTransaction } from '../database/transaction';
+import { parsePush } from './parsePush';
+import { lockScopes } from './scopes';
+
+// Each test submits its pushes in one turn of the event loop, which makes them one group.
+
+const server = setUpTestServer();
+let ada: TestUser & { session: Session };
+let grace: typeof ada;
+beforeEach(async () => {
+  [ada, grace] = await Promise.all([registerUserWithSession(), registerUserWithSession()]);
+});
+
+async function registerUserWithSession() {
+  const user = await registerUser(server);
+  const { rows } = await server.dependencies.pool.query('SELECT id FROM sessions WHERE user_id = $1', [user.id]);
+  return { ...user, session: { id: rows[0].id, kind: 'phone' as const, userId: user.id, accountId: user.accountId } };
+}
+
+function submitPush({ session }: typeof ada, draft: ReturnType<typeof draftEdit>, clientId = randomUUID()) {
+  const changes = [{ id: 1, createdAt: TEST_START_TIME, ...draft }];
+  return server.dependencies.pushQueue.submit(parsePush(session, { clientId, changes }));
+}
+
+function draftTask(name: string, taskId = randomUUID()) {
+  return draftCreation('task', taskId, { name });
+}
+
+async function pullTaskNames(user: TestUser): Promise<string[]> {
+  return (await pullRecords(user)).tasks.map(({ name }) => name);
+}
+
+it('commits the pushes of two users in one transaction', async () => {
+  const taskIds = [randomUUID(), randomUUID()];
+
+  await Promise.all([submitPush(ada, draftTask('Call', taskIds[0])), submitPush(grace, draftTask('Write', taskIds[1]))]);
+
+  const { rows } = await server.dependencies.pool.query(
+    'SELECT count(DISTINCT xmin::text)::int AS "transactionCount" FROM records WHERE id = ANY($1)',
+    [taskIds],
+  );
+  expect(rows).toEqual([{ transactionCount: 1 }]);
+});
+
+it('stores each task for the user who pushed it', async () => {
+  await Promise.all([submitPush(ada, draftTask('Call')), submitPush(grace, draftTask('Write'))]);
+
+  expect([await pullTaskNames(ada), await pullTaskNames(grace)]).toEqual([['Call'], ['Write']]);
+});
+
+it('hides a record that the group read for one user from another', async () => {
+  const taskId = await createTask(ada);
+
+  const responses = await Promise.all([
+    submitPush(ada, draftEdit('task', taskId, { starred: true })),
+    submitPush(grace, draftEdit('task', taskId, { name: 'Taken over' })),
+  ]);
+
+  expect(responses).toMatchObject([{ rejections: [] }, { rejections: [{ code: 'not_found' }] }]);
+});
+
+it('keeps both members’ edits of one shared task', async () => {
+  const projectId = await createProject(ada);
+  await addProjectMember(server, projectId, grace);
+  const taskId = await createTask(ada, { projectId });
+
+  await Promise.all([
+    submitPush(ada, draftEdit('task', taskId, { starred: true })),
+    submitPush(grace, draftEdit('task', taskId, { name: 'Renamed' })),
+  ]);
+
+  expect((await pullRecords(ada)).tasks).toMatchObject([{ starred: true, name: 'Renamed' }]);
+});
+
+it('applies a change id once when one client sends it twice', async () => {
+  const clientId = randomUUID();
+
+  await Promise.all([submitPush(ada, draftTask('First'), clientId), submitPush(ada, draftTask('Second'), clientId)]);
+
+  expect(await pullTaskNames(ada)).toEqual(['First']);
+});
+
+it('keeps the change ids of two users apart when their clients have one id', async () => {
+  const clientId = randomUUID();
+  await submitPush(ada, draftTask('Call'), clientId);
+
+  await Promise.all([submitPush(ada, draftTask('Call'), clientId), submitPush(grace, draftTask('Write'), clientId)]);
+
+  expect([await pullTaskNames(ada), await pullTaskNames(grace)]).toEqual([['Call'], ['Write']]);
+});
+
+it('gives an id that two users create to one of them', async () => {
+  const taskId = randomUUID();
+
+  const responses = await Promise.all([ada, grace].map((user) => submitPush(user, draftTask('Call', taskId))));
+
+  expect(responses.flatMap(({ rejections }) => rejections)).toMatchObject([{ code: 'not_found' }]);
+});
+
+it('embeds a category with the permissions of the user who used it', async () => {
+  const projectId = await createProject(grace);
+  const categoryIds = [await createRecord(grace, 'category', { name: 'Calls' })];
+
+  await Promise.all([
+    submitPush(ada, draftTask('Call')),
+    submitPush(grace, draftCreation('task', randomUUID(), { name: 'Write', projectId, categoryIds })),
+  ]);
+
+  expect((await pullRecords(grace)).projects).toMatchObject([{ categories: [{ name: 'Calls' }] }]);
+});
+
+it('fails only the push whose session has ended', async () => {
+  await ada.api.post('/auth/logout').expect(204);
+
+  const results = await Promise.allSettled([submitPush(ada, draftTask('Call')), submitPush(grace, draftTask('Write'))]);
+
+  expect(results).toMatchObject([{ reason: { status: 401 } }, { value: { lastChangeId: 1, rejections: [] } }]);
+});
+
+it('commits a push while another of its group waits for a lock', async () => {
+  const { blockedPush } = await runInTransaction(server.dependencies, async (transaction) => {
+    await lockScopes(transaction, [ada.id]);
+    const blockedPush = submitPush(ada, draftTask('Call'));
+    await submitPush(grace, draftTask('Write'));
+    return { blockedPush };
+  });
+  await blockedPush;
+
+  expect([await pullTaskNames(ada), await pullTaskNames(grace)]).toEqual([['Call'], ['Write']]);
+});

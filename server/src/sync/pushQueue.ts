@@ -1,0 +1,60 @@
+import DataLoader from 'dataloader';
+import type { Logger } from 'pino';
+
+import { runInTransaction } from '../database/transaction';
+import type { DatabaseDependencies } from '../dependencies';
+import { applyPushes } from './applyPushes';
+import type { Push } from './parsePush';
+import { IdConflictError } from './recordWrite';
+import type { PushResponse } from './schemas';
+
+const MAX_GROUP_SIZE = 50;
+/** A larger push gains little from a group, and would delay its other members. */
+const MAX_GROUPED_CHANGE_COUNT = 10;
+/** A group gives up on a lock early, so that a busy scope delays only the pushes that need it. */
+const GROUP_LOCK_TIMEOUT_MS = 50;
+
+/**
+ * Small pushes that arrive in one turn of the event loop share a transaction, so the busier the server is, the fewer
+ * statements each costs. A push that its group did not apply, for whatever reason, runs again in a transaction of its
+ * own, where an error affects no other.
+ */
+export class PushQueue {
+  private readonly groupLoader = new DataLoader((pushes: readonly Push[]) => this.applyGroup(pushes), {
+    cache: false,
+    maxBatchSize: MAX_GROUP_SIZE,
+    batchScheduleFn: setImmediate,
+  });
+
+  constructor(private readonly dependencies: DatabaseDependencies & { logger: Logger }) {}
+
+  /** Resolves once the push has committed. */
+  async submit(push: Push): Promise<PushResponse> {
+    const isSmall = push.changeIds.length <= MAX_GROUPED_CHANGE_COUNT;
+    const groupResponse = isSmall ? await this.groupLoader.load(push) : undefined;
+    if (groupResponse) return groupResponse;
+    return this.applyAlone(push).catch((error: unknown) => {
+      if (error instanceof IdConflictError) return this.applyAlone(push);
+      throw error;
+    });
+  }
+
+  private async applyGroup(pushes: readonly Push[]): Promise<(PushResponse | undefined)[]> {
+    if (pushes.length === 1) return [undefined];
+    try {
+      const responses = await runInTransaction(this.dependencies, async (transaction) => {
+        await transaction.client.query(`SET LOCAL lock_timeout = ${GROUP_LOCK_TIMEOUT_MS}`);
+        return applyPushes(transaction, pushes);
+      });
+      return pushes.map((push) => responses.get(push));
+    } catch (error) {
+      this.dependencies.logger.debug({ err: error, pushCount: pushes.length }, 'Push group failed');
+      return pushes.map(() => undefined);
+    }
+  }
+
+  private async applyAlone(push: Push): Promise<PushResponse> {
+    const responses = await runInTransaction(this.dependencies, (transaction) => applyPushes(transaction, [push]));
+    return responses.get(push)!;
+  }
+}
