@@ -4,6 +4,8 @@ export default defineConfig({
   // The linked domain package takes its peer dependencies from this package.
   resolve: { dedupe: ['uuid', 'zod'] },
   test: {
+    // As in the production entry.
+    setupFiles: ['zod/compile'],
     testTimeout: 30_000,
     hookTimeout: 60_000,
     projects: [

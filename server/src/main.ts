@@ -1,3 +1,6 @@
+// First, because it compiles only the schemas that are created after it.
+import 'zod/compile';
+
 import { createApp } from './app';
 import { loadConfig } from './config';
 import { assertDatabaseIsMigrated } from './database/startupErrors';

@@ -40,10 +40,13 @@ const YEAR_MESSAGE = 'Choose a date between the years 1900 and 8999.';
 /** `YYYY-MM-DD`, independent of any time zone. */
 export const calendarDateSchema = z.iso.date({ abort: true }).refine(isSupportedYear, YEAR_MESSAGE);
 
+/** In a valid instant, only `toISOString` form ends in three fraction digits and `Z`. */
+const NORMALIZED_INSTANT_END = /\.\d{3}Z$/;
+
 /** Normalised to `toISOString` form, so that instants compare as strings. */
 export const instantSchema = z.iso
   .datetime({ offset: true, abort: true })
-  .overwrite((instant) => new Date(instant).toISOString())
+  .overwrite((instant) => (NORMALIZED_INSTANT_END.test(instant) ? instant : new Date(instant).toISOString()))
   .refine(isSupportedYear, YEAR_MESSAGE);
 
 export const deadlineSchema = z.union([calendarDateSchema, instantSchema], 'Choose a valid date.');

@@ -32,7 +32,9 @@ export async function redeemCursor(pool: Pool, request: PageRequest): Promise<Pa
     text: REDEEM_CURSOR_SQL,
     values: [userId, sessionId, clientId, cursorId],
   });
-  return row && { cursor: cursorId, hasMore: false, isReset: false, lastChangeId: Number(row.lastChangeId), entries: [] };
+  return (
+    row && { cursor: cursorId, hasMore: false, isReset: false, lastChangeId: Number(row.lastChangeId), entries: [] }
+  );
 }
 
 /** Using a cursor deletes the session's others. This bounds a session that keeps resetting and uses none. */

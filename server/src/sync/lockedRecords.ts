@@ -91,7 +91,8 @@ export class LockedRecords {
       for (const id of request.ids) stored.loadedIds.add(id);
       for (const taskId of request.parentTaskIds) stored.childIdsByTask.set(taskId, new Set());
       for (const row of readResult.rows) if (row.index === index) stored.addRow(row, request.parentTaskIds);
-      if (request.needsProjectList) stored.projectList = await listVisibleRecords(transaction, stored.userId, 'project');
+      if (request.needsProjectList)
+        stored.projectList = await listVisibleRecords(transaction, stored.userId, 'project');
     }
   }
 

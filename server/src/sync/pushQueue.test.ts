@@ -42,7 +42,10 @@ async function pullTaskNames(user: TestUser): Promise<string[]> {
 it('commits the pushes of two users in one transaction', async () => {
   const taskIds = [randomUUID(), randomUUID()];
 
-  await Promise.all([submitPush(ada, draftTask('Call', taskIds[0])), submitPush(grace, draftTask('Write', taskIds[1]))]);
+  await Promise.all([
+    submitPush(ada, draftTask('Call', taskIds[0])),
+    submitPush(grace, draftTask('Write', taskIds[1])),
+  ]);
 
   const { rows } = await server.dependencies.pool.query(
     'SELECT count(DISTINCT xmin::text)::int AS "transactionCount" FROM records WHERE id = ANY($1)',
