@@ -6,12 +6,14 @@ class Group<Item extends { id: string }> {
   private unhashedItems: Item[] = [];
   private list: readonly Item[] | undefined;
 
-  isEmpty(): boolean {
-    return this.itemsById.size + this.unhashedItems.length === 0;
+  countItems(): number {
+    return this.itemsById.size + this.unhashedItems.length;
   }
 
   listItems(): readonly Item[] {
-    this.list ??= Array.from(this.itemsById.values()).concat(this.unhashedItems);
+    if (this.list) return this.list;
+    const hashedItems = Array.from(this.itemsById.values());
+    this.list = this.unhashedItems.length === 0 ? hashedItems : hashedItems.concat(this.unhashedItems);
     return this.list;
   }
 
@@ -51,6 +53,10 @@ export class GroupIndex<Item extends { id: string }> {
     return this.groups.get(groupKey)?.listItems() ?? NO_ITEMS;
   }
 
+  countItems(groupKey: string): number {
+    return this.groups.get(groupKey)?.countItems() ?? 0;
+  }
+
   /** The items of every group whose key is at most `maxKey`. The list keeps its identity until any group changes. */
   listItemsUpTo(maxKey: string): readonly Item[] {
     const cachedItems = this.listsByMaxKey.get(maxKey);
@@ -70,7 +76,7 @@ export class GroupIndex<Item extends { id: string }> {
     if (previous && previousKey !== undefined && previousKey !== nextKey) {
       const group = this.getGroupForUpdate(previousKey);
       group.removeItem(previous.id);
-      if (group.isEmpty()) this.groups.delete(previousKey);
+      if (group.countItems() === 0) this.groups.delete(previousKey);
     }
     if (next && nextKey !== undefined) {
       const group = this.getGroupForUpdate(nextKey);

@@ -64,3 +64,33 @@ describe('listTodayCandidates', () => {
     expect(view.listTodayCandidates(TODAY)).toBe(view.listTodayCandidates(TODAY));
   });
 });
+
+describe("a project's tasks", () => {
+  const projectId = buildProject().id;
+  const completedAt = '2027-01-04T10:00:00.000Z';
+  const tasks = [
+    buildTask({ name: 'Open', projectId }),
+    buildTask({ name: 'Completed', projectId, completedAt }),
+    buildTask({ name: 'Deleted', projectId, deleted: true }),
+    buildTask({ name: 'Completed and deleted', projectId, completedAt, deleted: true }),
+    buildTask({ name: 'In the Inbox' }),
+  ];
+
+  it('are listed as open unless they are completed or deleted', () => {
+    expect(createView(tasks).listOpenProjectTasks(projectId)).toMatchObject([{ name: 'Open' }]);
+  });
+
+  it('are counted as completed unless they are deleted', () => {
+    expect(createView(tasks).countCompletedProjectTasks(projectId)).toBe(1);
+  });
+
+  it('keep the identity of the open list while the history loads', () => {
+    const view = createView(tasks);
+    const openTasks = view.listOpenProjectTasks(projectId);
+    const oldTask = buildTask({ projectId, completedAt });
+
+    view.setRecord('task', oldTask.id, oldTask);
+
+    expect(view.listOpenProjectTasks(projectId)).toBe(openTasks);
+  });
+});

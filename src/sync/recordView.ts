@@ -49,6 +49,9 @@ export class RecordView extends RecordTable {
 
   private readonly tasksByState = new GroupIndex<Task>(getStateKey);
   private readonly tasksByProject = new GroupIndex<Task>(getProjectKey);
+  private readonly openTasksByProject = new GroupIndex<Task>((task) =>
+    task.completedAt === null ? getProjectKey(task) : undefined,
+  );
   private readonly openTasksByDueKey = new GroupIndex<Task>(getDueKey);
   private readonly tasksByCompletionDate = new GroupIndex<Task>((task) =>
     task.deleted ? undefined : task.completedAt?.slice(0, 10),
@@ -85,6 +88,15 @@ export class RecordView extends RecordTable {
     return this.tasksByProject.listItems(projectId ?? INBOX_KEY);
   }
 
+  /** `null` is the Inbox. */
+  listOpenProjectTasks(projectId: string | null): readonly Task[] {
+    return this.openTasksByProject.listItems(projectId ?? INBOX_KEY);
+  }
+
+  countCompletedProjectTasks(projectId: string): number {
+    return this.tasksByProject.countItems(projectId) - this.openTasksByProject.countItems(projectId);
+  }
+
   /** Indexed in UTC, so that the index survives a change of time zone. */
   listTasksCompletedOnUtcDate(date: string): readonly Task[] {
     return this.omitDeletedProjects(this.tasksByCompletionDate.listItems(date));
@@ -110,6 +122,7 @@ export class RecordView extends RecordTable {
     if (entity === 'task') {
       this.tasksByState.replaceItem(previous, record);
       this.tasksByProject.replaceItem(previous, record);
+      this.openTasksByProject.replaceItem(previous, record);
       this.openTasksByDueKey.replaceItem(previous, record);
       this.tasksByCompletionDate.replaceItem(previous, record);
       return;

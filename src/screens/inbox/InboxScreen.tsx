@@ -9,7 +9,7 @@ import { Screen } from '../../components/screen/Screen';
 import { SyncStatusLabel } from '../../components/SyncStatusLabel';
 import { TaskList, type TaskListHandle } from '../../components/tasks/TaskList';
 import { formatCount } from '../../format';
-import { useAccount, useHasLoaded, useProjectTasks, useServerNow, useUser } from '../../store/hooks';
+import { useAccount, useHasLoaded, useOpenProjectTasks, useServerNow, useUser } from '../../store/hooks';
 import { EmailInCard } from './EmailInCard';
 import { QuickAddBar } from './QuickAddBar';
 
@@ -27,8 +27,8 @@ export function InboxScreen() {
   const now = useServerNow();
   const hasLoaded = useHasLoaded();
   const listRef = useRef<TaskListHandle>(null);
-  const inboxTasks = useProjectTasks(null);
-  const tasks = useMemo(() => sortBySortKey(inboxTasks.filter((task) => task.completedAt === null)), [inboxTasks]);
+  const inboxTasks = useOpenProjectTasks(null);
+  const tasks = useMemo(() => sortBySortKey(inboxTasks), [inboxTasks]);
   const sections = useMemo(() => [{ key: 'inbox', tasks }], [tasks]);
 
   const openImport = () => navigation.navigate('ImportExport');

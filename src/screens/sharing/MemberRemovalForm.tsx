@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { AssigneePicker } from '../../components/pickers/AssigneePicker';
 import { Text } from '../../components/Text';
 import { formatCount } from '../../format';
-import { useProjectTasks } from '../../store/hooks';
+import { useOpenProjectTasks } from '../../store/hooks';
 import { ServerConfirmation } from './useServerConfirmation';
 
 interface MemberRemovalFormProps {
@@ -15,7 +15,7 @@ interface MemberRemovalFormProps {
 
 export function MemberRemovalForm({ project, member: { userId, displayName }, closeSheet }: MemberRemovalFormProps) {
   const [assigneeId, setAssigneeId] = useState<string | null>(project.ownerId);
-  const openTasks = useProjectTasks(project.id).filter((task) => task.assigneeId === userId && !task.completedAt);
+  const openTasks = useOpenProjectTasks(project.id).filter((task) => task.assigneeId === userId);
   const remainingMembers = project.members.filter((member) => member.userId !== userId);
   const isStillShared = remainingMembers.length > 1 || project.isSharedWithTeam;
   const taskCountText = formatCount(openTasks.length, 'open task');

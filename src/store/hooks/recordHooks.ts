@@ -47,9 +47,9 @@ export function useTodayCandidates(today: string): readonly Task[] {
   return useReader((reader) => reader.listTodayCandidates(today));
 }
 
-/** Open and completed tasks. `null` is the Inbox. */
-export function useProjectTasks(projectId: string | null): readonly Task[] {
-  return useReader((reader) => reader.listProjectTasks(projectId));
+/** `null` is the Inbox. */
+export function useOpenProjectTasks(projectId: string | null): readonly Task[] {
+  return useReader((reader) => reader.listOpenProjectTasks(projectId));
 }
 
 export function useCompletedTasks(): readonly Task[] {

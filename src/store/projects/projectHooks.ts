@@ -1,15 +1,19 @@
 import type { TagSummary } from '@daymark/domain';
 import { useMemo } from 'react';
 
-import { useDeviceZone, useProjectTasks, useRecords, useToday, useWorkspace } from '../hooks';
+import { useDeviceZone, useOpenProjectTasks, useReader, useRecords, useToday, useWorkspace } from '../hooks';
 import { type ProjectSummary, summarizeProject } from './projectSummary';
 import { sortByName } from './sortByName';
 
 export function useProjectSummary(projectId: string): ProjectSummary {
-  const tasks = useProjectTasks(projectId);
+  const openTasks = useOpenProjectTasks(projectId);
+  const completedCount = useReader((reader) => reader.countCompletedProjectTasks(projectId));
   const today = useToday();
   const zone = useDeviceZone();
-  return useMemo(() => summarizeProject(tasks, today, zone), [tasks, today, zone]);
+  return useMemo(
+    () => summarizeProject(openTasks, completedCount, today, zone),
+    [openTasks, completedCount, today, zone],
+  );
 }
 
 /** The labels on the user's projects, those of other members included, by name. */

@@ -7,14 +7,13 @@ const TODAY = '2027-01-11';
 
 describe('summarizeProject', () => {
   it('counts only open tasks as remaining, overdue or next', () => {
-    const tasks = [
-      buildTask({ deadline: '2027-01-04', timeNeededMin: 60, completedAt: '2027-01-04T10:00:00.000Z' }),
+    const openTasks = [
       buildTask({ deadline: TODAY, timeNeededMin: 30 }),
       buildTask({ name: 'Send the invoice', deadline: '2027-01-08', timeNeededMin: 20 }),
       buildTask(),
     ];
 
-    expect(summarizeProject(tasks, TODAY, zone)).toMatchObject({
+    expect(summarizeProject(openTasks, 1, TODAY, zone)).toMatchObject({
       openCount: 3,
       completedCount: 1,
       overdueCount: 1,
@@ -25,6 +24,6 @@ describe('summarizeProject', () => {
   });
 
   it('gives an empty project no progress', () => {
-    expect(summarizeProject([], TODAY, zone).progress).toBe(0);
+    expect(summarizeProject([], 0, TODAY, zone).progress).toBe(0);
   });
 });

@@ -11,14 +11,17 @@ export interface ProjectSummary {
   nextTask: Task | undefined;
 }
 
-export function summarizeProject(tasks: readonly Task[], today: string, zone: ZoneConverter): ProjectSummary {
-  const openTasks = tasks.filter((task) => task.completedAt === null);
-  const completedCount = tasks.length - openTasks.length;
+export function summarizeProject(
+  openTasks: readonly Task[],
+  completedCount: number,
+  today: string,
+  zone: ZoneConverter,
+): ProjectSummary {
   return {
     openCount: openTasks.length,
     completedCount,
     overdueCount: openTasks.filter((task) => isTaskOverdue(task, today, zone)).length,
-    progress: tasks.length === 0 ? 0 : completedCount / tasks.length,
+    progress: completedCount === 0 ? 0 : completedCount / (completedCount + openTasks.length),
     remainingMin: sumTimeNeeded(openTasks),
     nextTask: findFirstByDeadline(openTasks, zone),
   };
