@@ -1,5 +1,7 @@
 import { z } from 'zod';
 
+import { tlsEnvironmentSchema } from './inboundMail/tlsEnvironment';
+
 const portSchema = z.coerce.number().int().min(0).max(65_535);
 
 const commaSeparatedListSchema = z
@@ -50,6 +52,7 @@ export function loadDatabaseUrl(environment: Environment): string {
 
 export function loadConfig(environment: Environment) {
   const variables = parseEnvironment(environmentSchema, environment);
+  const hasTlsVariable = environment.INBOUND_SMTP_TLS_CERTIFICATE_FILE || environment.INBOUND_SMTP_TLS_KEY_FILE;
   return {
     databaseUrl: variables.DATABASE_URL,
     databasePoolSize: variables.DATABASE_POOL_SIZE,
@@ -58,6 +61,7 @@ export function loadConfig(environment: Environment) {
     host: variables.HOST,
     port: variables.PORT,
     inboundSmtpPort: variables.INBOUND_SMTP_PORT,
+    inboundSmtpTls: hasTlsVariable ? parseEnvironment(tlsEnvironmentSchema, environment) : undefined,
     googleClientIds: variables.GOOGLE_CLIENT_IDS,
     supportEmail: variables.SUPPORT_EMAIL,
     trustedProxies: variables.TRUSTED_PROXIES,

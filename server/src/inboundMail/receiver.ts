@@ -79,8 +79,10 @@ export async function startMailReceiver(dependencies: Dependencies): Promise<Mai
     name: config.inboundMailDomain,
     size: MAX_MAIL_BYTES,
     maxClients: MAX_CONNECTION_COUNT,
-    // The library's built-in TLS key is public, so STARTTLS with it would only appear to protect the mail.
-    disabledCommands: ['AUTH', 'STARTTLS'],
+    ...config.inboundSmtpTls,
+    minVersion: 'TLSv1.2',
+    // The library's default TLS key is public, so STARTTLS with it would only appear to protect the mail.
+    disabledCommands: config.inboundSmtpTls ? ['AUTH'] : ['AUTH', 'STARTTLS'],
     disableReverseLookup: true,
     closeTimeout: config.shutdownTimeoutMs,
     onRcptTo: ({ address }, _session, reply) => replyWhenSettled(acceptRecipient(dependencies, address), reply),
