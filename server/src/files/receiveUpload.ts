@@ -9,13 +9,21 @@ import { runInTransaction } from '../database/transaction';
 import type { Dependencies } from '../dependencies';
 import { ApiError, parseInput } from '../http/errors';
 import { attachFile, checkUpload } from './attachFile';
-import { discardStagedFile, stageFile } from './stagedFile';
+import { assertFileFits, discardStagedFile, stageFile } from './stagedFile';
 
 export const uploadFieldsSchema = z.object({
   attachmentId: idSchema,
   commentId: idSchema,
   fileName: z.string().optional().describe('Replaces the name of the file part'),
 });
+
+/** More than the fields and part headers of a valid body can take. */
+const MAX_FORM_OVERHEAD_BYTES = 1_000_000;
+
+/** A lower bound, which is 0 for a body without a declared length. */
+function getMinFileBytes(request: Request): number {
+  return Math.max(0, Number(request.headers['content-length'] ?? 0) - MAX_FORM_OVERHEAD_BYTES);
+}
 
 function createMalformedBodyError(): ApiError {
   return new ApiError(400, 'invalid', 'body must be complete multipart: attachmentId, commentId, then one file');
@@ -34,10 +42,10 @@ async function* readFilePart(stream: Readable): AsyncIterable<Uint8Array> {
 async function storeUpload(
   dependencies: Dependencies,
   userId: string,
-  fields: unknown,
+  request: Request,
   file: Express.Multer.File,
 ): Promise<Attachment> {
-  const { fileName = file.originalname, ...ids } = parseInput(uploadFieldsSchema, fields, 'body');
+  const { fileName = file.originalname, ...ids } = parseInput(uploadFieldsSchema, request.body, 'body');
   const target = { ...ids, userId };
   const check = await runInTransaction(dependencies, (transaction) => checkUpload(transaction, target));
   if ('existingAttachment' in check) {
@@ -45,6 +53,7 @@ async function storeUpload(
     return check.existingAttachment;
   }
 
+  assertFileFits(getMinFileBytes(request), check.availableBytes);
   const stagedFile = await stageFile(dependencies, readFilePart(file.stream), check.availableBytes);
   try {
     return await runInTransaction(dependencies, (transaction) =>
@@ -72,7 +81,7 @@ export async function receiveUpload(
     limits: { files: 1, fields: 10, fieldSize: 10_000 },
     storage: {
       _handleFile(_request, file, callback) {
-        storing = storeUpload(dependencies, userId, request.body, file);
+        storing = storeUpload(dependencies, userId, request, file);
         storing.then(() => callback(null, {}), callback);
       },
       // A stored attachment is complete, so it stays if a later part of the body is malformed.

@@ -3,7 +3,7 @@ import { request } from 'node:http';
 import { Readable } from 'node:stream';
 
 import { draftDeletion, type Attachment } from '@daymark/domain';
-import { describe, expect, it, vi } from 'vitest';
+import { describe, expect, it, onTestFinished, vi } from 'vitest';
 
 import { countStoredFiles, createComment, uploadFile } from '../../test/support/files';
 import { setUserPlan } from '../../test/support/plans';
@@ -101,6 +101,16 @@ describe('an upload', () => {
     const response = await uploadFile(user, await createComment(user), { content: Buffer.alloc(100_000_001) });
 
     expect(response).toMatchObject({ status: 413, body: { code: 'file_too_large' } });
+  });
+
+  it('is not written to the storage when its declared length exceeds the limit', async () => {
+    const user = await registerUser(server);
+    const writeFile = vi.spyOn(server.dependencies.fileStorage, 'writeFile');
+    onTestFinished(() => writeFile.mockRestore());
+
+    await uploadFile(user, await createComment(user), { content: Buffer.alloc(102_000_000) }).expect(413);
+
+    expect(writeFile).not.toHaveBeenCalled();
   });
 
   it('leaves no file when it is interrupted', async () => {

@@ -26,6 +26,11 @@ export function createStorageFullError(): ApiError {
   return new ApiError(413, 'storage_full', 'Storage full – upgrade or remove files.');
 }
 
+export function assertFileFits(sizeBytes: number, availableBytes: number): void {
+  if (sizeBytes > LIMITS.fileBytes) throw new ApiError(413, 'file_too_large', `file exceeds ${LIMITS.fileBytes} bytes`);
+  if (sizeBytes > availableBytes) throw createStorageFullError();
+}
+
 /** Streams `content` into the file storage, and stops as soon as it exceeds the file limit or `availableBytes`. */
 export async function stageFile(
   dependencies: Dependencies,
@@ -44,10 +49,7 @@ export async function stageFile(
   async function* measureContent() {
     for await (const chunk of content) {
       sizeBytes += chunk.length;
-      if (sizeBytes > LIMITS.fileBytes) {
-        throw new ApiError(413, 'file_too_large', `file exceeds ${LIMITS.fileBytes} bytes`);
-      }
-      if (sizeBytes > availableBytes) throw createStorageFullError();
+      assertFileFits(sizeBytes, availableBytes);
       yield chunk;
     }
   }

@@ -55,6 +55,8 @@ export async function startCluster() {
   const start = () => runProgram('pg_ctl', 'start', '--wait', '--log=postgres.log', '-o', serverOptions);
   /** Stops without a checkpoint, so the next start recovers from the write-ahead log. */
   const crash = () => runProgram('pg_ctl', 'stop', '--mode=immediate');
+  /** Stops as a planned restart does: each session receives an error before it is disconnected. */
+  const stop = () => runProgram('pg_ctl', 'stop', '--mode=fast');
 
   await runProgram('initdb', '--username=daymark', '--auth=trust', '--encoding=UTF8', '--no-sync');
   await start();
@@ -63,6 +65,7 @@ export async function startCluster() {
     url: `postgresql://daymark@127.0.0.1:${port}/postgres`,
     start,
     crash,
+    stop,
     /** Returns the function that restores the dump, which replaces the whole database. */
     async dumpDatabase(databaseUrl: string): Promise<() => Promise<unknown>> {
       await runProgram('pg_dump', '--format=custom', '--file=backup.dump', databaseUrl);

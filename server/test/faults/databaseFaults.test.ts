@@ -12,7 +12,7 @@ const deployment = setUpDeployment();
 
 const LISTENER_SESSIONS = `pg_stat_activity WHERE application_name = 'daymark sync listener' AND query <> '' AND datname = current_database()`;
 
-it('loses no change and applies none twice when PostgreSQL crashes under load', async () => {
+it.each(['crash', 'stop'] as const)('applies each change once across a PostgreSQL %s under load', async (fault) => {
   const instance = await deployment.startInstance();
   const ada = await registerUser(instance);
   const devices = await Promise.all([1, 2, 3].map(() => deployment.openDevice(instance, ada)));
@@ -28,7 +28,7 @@ it('loses no change and applies none twice when PostgreSQL crashes under load', 
   });
 
   await waitUntil(() => counts.synced >= 20);
-  await deployment.cluster.crash();
+  await deployment.cluster[fault]();
   await waitUntil(() => counts.failed >= 3);
   await deployment.cluster.start();
   counts.synced = 0;
@@ -91,4 +91,25 @@ it('keeps pending changes and converges after a restore from an older dump', asy
 
   await expectConvergence(phone, tablet);
   expect(phone.listOpenTaskNames()).toEqual(['Before the dump, renamed', 'Pending']);
+});
+
+it('rejects only the pending edit of a task that a restore lost', async () => {
+  const instance = await deployment.startInstance();
+  const phone = await deployment.openDevice(instance, await registerUser(instance));
+  const restoreDump = await deployment.cluster.dumpDatabase(deployment.databaseUrl);
+  const lostTaskId = phone.createTask('After the dump');
+  await syncInOrder(phone);
+  phone.editTask(lostTaskId, { name: 'After the dump, renamed' });
+  phone.createTask('Pending');
+
+  await instance.stop();
+  await restoreDump();
+  await deployment.startInstance(instance);
+
+  await syncInOrder(phone, phone);
+  expect(phone.listOpenTaskNames()).toEqual(['Pending']);
+  expect(phone.getState()).toMatchObject({
+    pendingCount: 0,
+    rejectedChanges: [{ subject: { name: 'After the dump, renamed' } }],
+  });
 });

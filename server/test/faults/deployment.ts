@@ -7,6 +7,7 @@ import { afterAll, afterEach, beforeAll, beforeEach, expect, vi } from 'vitest';
 
 import { SimulatedDevice } from '../../../src/testing/simulatedDevice';
 import { createTemporaryDatabase } from '../../dev/database';
+import type { Environment } from '../../src/config';
 import { syncInOrder } from '../devices/devices';
 import { buildProductionServer, type ProductionServer, startProductionServer } from '../support/productionServer';
 import { startSmtpSink } from '../support/smtpSink';
@@ -40,12 +41,13 @@ async function createDeployment(cluster: Cluster) {
   const devices: SimulatedDevice[] = [];
 
   /** Pass a stopped instance to start its replacement at the same address. */
-  async function startInstance(previous?: ProductionServer): Promise<ProductionServer> {
+  async function startInstance(previous?: ProductionServer, environment: Environment = {}): Promise<ProductionServer> {
     const instance = await startProductionServer({
       DATABASE_URL: databaseUrl,
       SMTP_URL: smtpSink.url,
       FILE_STORAGE_DIRECTORY: fileDirectory,
       PORT: String(previous?.port ?? 0),
+      ...environment,
     });
     instances.push(instance);
     return instance;

@@ -1,9 +1,11 @@
 import { beforeEach, expect, it } from 'vitest';
 
+import { createComment, uploadFile } from '../support/files';
 import type { ProductionServer } from '../support/productionServer';
-import { createTask } from '../support/sync';
-import { registerUser } from '../support/users';
-import { expectConvergence, setUpDeployment } from './deployment';
+import { openMailTransaction } from '../support/smtp';
+import { createTask, pullRecords } from '../support/sync';
+import { createAuthenticatedApi, logIn, registerUser } from '../support/users';
+import { expectConvergence, setUpDeployment, waitUntil } from './deployment';
 import { startLongPoll } from './longPoll';
 
 const deployment = setUpDeployment();
@@ -49,6 +51,37 @@ it('runs each job once', async () => {
   await deployment.waitForDueJobs();
 
   expect(deployment.mail.recipients.sort()).toEqual(users.map(({ email }) => email).sort());
+});
+
+it('serves a file from one instance that the other stored', async () => {
+  const ada = await registerUser(first);
+  const { body } = await uploadFile(ada, await createComment(ada), { content: Buffer.from('Agreed') });
+
+  const { text } = await createAuthenticatedApi(second.url, ada.token).get(`/files/${body.attachment.id}`);
+
+  expect(text).toBe('Agreed');
+});
+
+it('counts failed sign-ins across both instances', async () => {
+  const { email } = await registerUser(first);
+  await Promise.all(Array.from({ length: 10 }, () => logIn(first, email, 'incorrect')));
+
+  expect((await logIn(second, email)).status).toBe(429);
+});
+
+it('delivers a mail that is in transit when its instance shuts down', async () => {
+  const ada = await registerUser(first);
+  const { socket, readReplyCode } = await openMailTransaction(second.inboundSmtpPort, ada.emailInAddress);
+  const stopped = second.stop('SIGTERM');
+  await waitUntil(() => fetch(`${second.url}/health`).then(() => false, () => true));
+
+  socket.write('Subject: Call supplier\r\n\r\n.\r\n');
+  const replyCode = await readReplyCode();
+  socket.end();
+  await stopped;
+
+  expect(replyCode).toBe(250);
+  expect((await pullRecords(ada)).tasks).toMatchObject([{ name: 'Call supplier' }]);
 });
 
 it('answers a waiting pull when its instance shuts down', async () => {
