@@ -192,6 +192,14 @@ describe('the project limit', () => {
 
     expect(applyDraft(ADD_TASK)).toBe('accepted');
   });
+
+  it('refuses to move an existing task into a project that an import created archived', () => {
+    const { applyDraft } = setUpProjects(3, { status: 'archived', isArchivedByPlanLimit: true });
+    const taskId = createUuid();
+    applyDraft(draftCreation('task', taskId, { name: 'Call supplier' }));
+
+    expect(applyDraft(draftEdit('task', taskId, { projectId: PROJECT_ID }))).toBe('project_limit');
+  });
 });
 
 describe('team templates', () => {

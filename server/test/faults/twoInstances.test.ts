@@ -73,7 +73,12 @@ it('delivers a mail that is in transit when its instance shuts down', async () =
   const ada = await registerUser(first);
   const { socket, readReplyCode } = await openMailTransaction(second.inboundSmtpPort, ada.emailInAddress);
   const stopped = second.stop('SIGTERM');
-  await waitUntil(() => fetch(`${second.url}/health`).then(() => false, () => true));
+  await waitUntil(() =>
+    fetch(`${second.url}/health`).then(
+      () => false,
+      () => true,
+    ),
+  );
 
   socket.write('Subject: Call supplier\r\n\r\n.\r\n');
   const replyCode = await readReplyCode();

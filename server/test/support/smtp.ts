@@ -6,7 +6,11 @@ import type Mail from 'nodemailer/lib/mailer';
 import type SMTPTransport from 'nodemailer/lib/smtp-transport';
 
 /** Sends over a real connection to the receiver on loopback, and returns the reply code. */
-export async function sendInboundMail(port: number, message: Mail.Options, transportOptions: SMTPTransport.Options = {}): Promise<number> {
+export async function sendInboundMail(
+  port: number,
+  message: Mail.Options,
+  transportOptions: SMTPTransport.Options = {},
+): Promise<number> {
   try {
     const { response } = await createTransport({ ...transportOptions, host: '127.0.0.1', port }).sendMail({
       from: 'sam@example.com',
