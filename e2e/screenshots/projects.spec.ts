@@ -1,4 +1,6 @@
-import { draftDeletion, type Project } from '@daymark/domain';
+import { randomUUID } from 'node:crypto';
+
+import { draftCreation, draftDeletion, type Project } from '@daymark/domain';
 
 import {
   captureScreen,
@@ -86,6 +88,20 @@ test('projects with limited access', async ({ server, openDevice }) => {
   await openTab(freePage, 'Projects');
   await getButton(freePage, /^Archived/).click();
   await captureScreen(freePage, 'projects/free-plan');
+});
+
+test('a long menu of projects', async ({ server, openDevice }) => {
+  const user = await server.registerUser();
+  await user.pushChanges(
+    Array.from({ length: 40 }, (_, index) =>
+      draftCreation('project', randomUUID(), { name: `Client ${index + 10}`, color: 'teal' }),
+    ),
+  );
+  const page = await openDevice({ user });
+  await openMoreEntry(page, 'Templates');
+  await getButton(page, 'New template').click();
+  await getButton(page, 'From a project').click();
+  await captureScreen(page, 'templates/long-project-menu');
 });
 
 test('categories, labels and templates', async ({ server, openDevice }) => {

@@ -59,6 +59,21 @@ test('task detail and its pickers', async ({ server, openDevice }) => {
   await captureScreen(page, 'pickers/reminder-custom');
 });
 
+test('task with a long checklist', async ({ server, openDevice }) => {
+  const user = await server.registerUser();
+  const taskId = randomUUID();
+  await user.pushChanges([
+    draftCreation('task', taskId, { name: 'Count the stock' }),
+    ...Array.from({ length: 62 }, (_, index) =>
+      draftCreation('checklistItem', randomUUID(), { taskId, name: `Shelf ${index + 1}`, sortKey: `b${index + 10}` }),
+    ),
+  ]);
+  const page = await openDevice({ user });
+  await openTask(page, 'Count the stock');
+  await getButton(page, 'Show 12 more items').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'task/long-checklist');
+});
+
 test('task detail states', async ({ server, openDevice }) => {
   const user = await server.registerUser();
   await createOverdueRepeat(user);
