@@ -11,14 +11,15 @@ const PARENT_ID_FIELDS = ['projectId', 'taskId', 'teamId'];
 /** What the changes name directly. That covers every scope that they usually write to, so one statement locks all. */
 export function createInitialRequest(actor: Actor, changes: readonly ChangeDraft[]): RecordRequest {
   const ids = new Set([actor.accountId]);
-  for (const { entityId, payload } of changes) {
-    ids.add(entityId);
+  const newIds = new Set<string>();
+  for (const { entityId, op, isEdit, payload } of changes) {
+    (op === 'upsert' && !isEdit ? newIds : ids).add(entityId);
     for (const field of PARENT_ID_FIELDS) {
       const parentId = payload[field] ? idSchema.safeParse(payload[field]).data : undefined;
       if (parentId) ids.add(parentId);
     }
   }
-  return { ids, parentTaskIds: new Set(), needsProjectList: false };
+  return { ids, newIds, parentTaskIds: new Set(), needsProjectList: false };
 }
 
 /** Applies `changes` in memory, loading more and starting again until the reducer has had all that it asked for. */

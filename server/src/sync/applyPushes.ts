@@ -43,11 +43,15 @@ async function evaluatePush(push: Push, stored: LockedRecords, state: ClientStat
   };
 }
 
+function isDependentOn(stored: LockedRecords, { actorId, writes }: PushOutcome): boolean {
+  return stored.userId === actorId || writes.some((write) => stored.isOutdatedBy(write));
+}
+
 /**
  * Applies each change exactly once: a client's `lastChangeId` commits together with its records.
  *
- * All of `pushes` are read before any is written, so a push that shares a scope with an earlier one would not see
- * that one's writes. It is left unapplied, and has no entry in the result.
+ * All of `pushes` are read before any is written, so a push would not see what an earlier one wrote. If it read any
+ * of that, or has the same user, it is left unapplied and has no entry in the result.
  */
 export async function applyPushes(transaction: Transaction, pushes: readonly Push[]): Promise<Map<Push, PushResponse>> {
   const loads = pushes.map((push) => ({
@@ -65,13 +69,11 @@ export async function applyPushes(transaction: Transaction, pushes: readonly Pus
 
   const outcomes: PushOutcome[] = [];
   const responses = new Map<Push, PushResponse>();
-  const usedScopeIds = new Set<string>();
   for (const [index, { push, stored }] of loads.entries()) {
     const state = states[index];
     if (!state || !stored.lockedScopeIds.has(push.session.userId)) throw createUnauthorizedError();
     const outcome = await evaluatePush(push, stored, state, transaction.now);
-    if ([...stored.lockedScopeIds].some((scopeId) => usedScopeIds.has(scopeId))) continue;
-    for (const scopeId of stored.lockedScopeIds) usedScopeIds.add(scopeId);
+    if (outcomes.some((earlier) => isDependentOn(stored, earlier))) continue;
     outcomes.push(outcome);
     responses.set(push, outcome.response);
   }

@@ -1,9 +1,16 @@
 import { randomUUID } from 'node:crypto';
 
-import { draftCreation, draftEdit } from '@daymark/domain';
-import { beforeEach, expect, it } from 'vitest';
+import { draftCreation, draftDeletion, draftEdit } from '@daymark/domain';
+import { beforeEach, describe, expect, it } from 'vitest';
 
-import { addProjectMember, createProject, createRecord, createTask, pullRecords } from '../../test/support/sync';
+import {
+  addProjectMember,
+  createProject,
+  createRecord,
+  createSyncClient,
+  createTask,
+  pullRecords,
+} from '../../test/support/sync';
 import { setUpTestServer, TEST_START_TIME } from '../../test/support/testServer';
 import { registerUser, type TestUser } from '../../test/support/users';
 import type { Session } from '../auth/sessions';
@@ -31,7 +38,7 @@ function submitPush({ session }: typeof ada, draft: ReturnType<typeof draftEdit>
   return server.dependencies.pushQueue.submit(parsePush(session, { clientId, changes }));
 }
 
-function draftTask(name: string, taskId = randomUUID()) {
+function draftTask(name: string, taskId: string = randomUUID()) {
   return draftCreation('task', taskId, { name });
 }
 
@@ -71,17 +78,58 @@ it('hides a record that the group read for one user from another', async () => {
   expect(responses).toMatchObject([{ rejections: [] }, { rejections: [{ code: 'not_found' }] }]);
 });
 
-it('keeps both members’ edits of one shared task', async () => {
-  const projectId = await createProject(ada);
-  await addProjectMember(server, projectId, grace);
-  const taskId = await createTask(ada, { projectId });
+describe('two members of one project', () => {
+  let projectId: string;
+  let taskId: string;
+  beforeEach(async () => {
+    projectId = await createProject(ada);
+    await addProjectMember(server, projectId, grace);
+    taskId = await createTask(ada, { projectId });
+  });
 
-  await Promise.all([
-    submitPush(ada, draftEdit('task', taskId, { starred: true })),
-    submitPush(grace, draftEdit('task', taskId, { name: 'Renamed' })),
-  ]);
+  it('keeps both edits of one task', async () => {
+    await Promise.all([
+      submitPush(ada, draftEdit('task', taskId, { starred: true })),
+      submitPush(grace, draftEdit('task', taskId, { name: 'Renamed' })),
+    ]);
 
-  expect((await pullRecords(ada)).tasks).toMatchObject([{ starred: true, name: 'Renamed' }]);
+    expect((await pullRecords(ada)).tasks).toMatchObject([{ starred: true, name: 'Renamed' }]);
+  });
+
+  it('delivers both new tasks to a device that is up to date', async () => {
+    const device = createSyncClient(ada);
+    await device.pull();
+
+    await Promise.all(
+      [ada, grace].map((user) => submitPush(user, draftCreation('task', randomUUID(), { name: 'Call', projectId }))),
+    );
+
+    expect((await device.pull()).records.tasks).toMatchObject([{ createdById: ada.id }, { createdById: grace.id }]);
+  });
+
+  it('moves a task with the comment that the other member adds first', async () => {
+    await Promise.all([
+      submitPush(grace, draftCreation('comment', randomUUID(), { taskId, body: 'Sent' })),
+      submitPush(ada, draftEdit('task', taskId, { projectId: null })),
+    ]);
+
+    expect((await pullRecords(ada)).comments).toMatchObject([{ scopeId: ada.id }]);
+  });
+
+  it('rejects a task for the project that its owner deletes first', async () => {
+    const [, response] = await Promise.all([
+      submitPush(ada, draftDeletion('project', projectId)),
+      submitPush(grace, draftCreation('task', randomUUID(), { name: 'Call', projectId })),
+    ]);
+
+    expect(response.rejections).toMatchObject([{ code: 'not_found' }]);
+  });
+
+  it('merges a creation into the task that already has its id', async () => {
+    await submitPush(grace, draftTask('Renamed', taskId));
+
+    expect((await pullRecords(ada)).tasks).toMatchObject([{ name: 'Renamed', projectId }]);
+  });
 });
 
 it('applies a change id once when one client sends it twice', async () => {

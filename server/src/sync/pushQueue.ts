@@ -1,7 +1,7 @@
 import DataLoader from 'dataloader';
 import type { Logger } from 'pino';
 
-import { runInTransaction } from '../database/transaction';
+import { runInTransaction, type Transaction } from '../database/transaction';
 import type { DatabaseDependencies } from '../dependencies';
 import { applyPushes } from './applyPushes';
 import type { Push } from './parsePush';
@@ -11,11 +11,14 @@ import type { PushResponse } from './schemas';
 const MAX_GROUP_SIZE = 50;
 /** A larger push gains little from a group, and would delay its other members. */
 const MAX_GROUPED_CHANGE_COUNT = 10;
+/** While this many transactions are running, a new group collects pushes for `GROUP_DELAY_MS` before it starts. */
+const BUSY_TRANSACTION_COUNT = 2;
+const GROUP_DELAY_MS = 5;
 /** A group gives up on a lock early, so that a busy scope delays only the pushes that need it. */
 const GROUP_LOCK_TIMEOUT_MS = 50;
 
 /**
- * Small pushes that arrive in one turn of the event loop share a transaction, so the busier the server is, the fewer
+ * Small pushes that arrive together share a transaction, so the busier the server is, the fewer
  * statements each costs. A push that its group did not apply, for whatever reason, runs again in a transaction of its
  * own, where an error affects no other.
  */
@@ -23,8 +26,12 @@ export class PushQueue {
   private readonly groupLoader = new DataLoader((pushes: readonly Push[]) => this.applyGroup(pushes), {
     cache: false,
     maxBatchSize: MAX_GROUP_SIZE,
-    batchScheduleFn: setImmediate,
+    batchScheduleFn: (startGroup) =>
+      this.transactionCount < BUSY_TRANSACTION_COUNT
+        ? setImmediate(startGroup)
+        : setTimeout(startGroup, GROUP_DELAY_MS),
   });
+  private transactionCount = 0;
 
   constructor(private readonly dependencies: DatabaseDependencies & { logger: Logger }) {}
 
@@ -42,7 +49,7 @@ export class PushQueue {
   private async applyGroup(pushes: readonly Push[]): Promise<(PushResponse | undefined)[]> {
     if (pushes.length === 1) return [undefined];
     try {
-      const responses = await runInTransaction(this.dependencies, async (transaction) => {
+      const responses = await this.runTransaction(async (transaction) => {
         await transaction.client.query(`SET LOCAL lock_timeout = ${GROUP_LOCK_TIMEOUT_MS}`);
         return applyPushes(transaction, pushes);
       });
@@ -54,7 +61,12 @@ export class PushQueue {
   }
 
   private async applyAlone(push: Push): Promise<PushResponse> {
-    const responses = await runInTransaction(this.dependencies, (transaction) => applyPushes(transaction, [push]));
+    const responses = await this.runTransaction((transaction) => applyPushes(transaction, [push]));
     return responses.get(push)!;
+  }
+
+  private runTransaction<Result>(work: (transaction: Transaction) => Promise<Result>): Promise<Result> {
+    this.transactionCount++;
+    return runInTransaction(this.dependencies, work).finally(() => this.transactionCount--);
   }
 }
