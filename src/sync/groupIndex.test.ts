@@ -49,3 +49,20 @@ it('does not change a list that it has returned', () => {
 
   expect(list.map((item) => item.id)).toEqual(['1']);
 });
+
+describe('a group that is larger than one hashed batch', () => {
+  const items = Array.from({ length: 1200 }, (_, index): Item => ({ id: String(index), groupKey: 'a', revision: 0 }));
+  const editedItem = { id: '1100', groupKey: 'a', revision: 1 };
+
+  it.each([
+    ['replaces', editedItem, [editedItem]],
+    ['removes', undefined, []],
+  ])('%s an item beyond that batch and keeps the order', (_description, next, expectedItems) => {
+    const index = createIndex();
+    for (const item of items) index.replaceItem(undefined, item);
+
+    index.replaceItem(items[1100], next);
+
+    expect(index.listItems('a')).toEqual([...items.slice(0, 1100), ...expectedItems, ...items.slice(1101)]);
+  });
+});

@@ -1,9 +1,13 @@
 const NO_ITEMS: readonly never[] = [];
+const ITEMS_HASHED_PER_UPDATE = 500;
 
-/** Hashes its items only when one is replaced or removed, because most groups never change after they load. */
+/**
+ * Starts as an array, because most groups never change after they load. Each replacement or removal hashes one batch of
+ * it, so that a single edit never hashes a large group and many edits do not each search it.
+ */
 class Group<Item extends { id: string }> {
   private readonly itemsById = new Map<string, Item>();
-  private unhashedItems: Item[] = [];
+  private readonly unhashedItems: Item[] = [];
   private list: readonly Item[] | undefined;
 
   countItems(): number {
@@ -23,25 +27,25 @@ class Group<Item extends { id: string }> {
     this.list = undefined;
   }
 
-  replaceItem(item: Item): void {
-    this.hashItems();
-    this.itemsById.set(item.id, item);
+  replaceItem(previous: Item, next: Item): void {
+    this.hashNextBatch();
+    if (this.itemsById.has(previous.id)) this.itemsById.set(next.id, next);
+    else this.unhashedItems[this.unhashedItems.indexOf(previous)] = next;
     this.list = undefined;
   }
 
-  removeItem(id: string): void {
-    this.hashItems();
-    this.itemsById.delete(id);
+  removeItem(item: Item): void {
+    this.hashNextBatch();
+    if (!this.itemsById.delete(item.id)) this.unhashedItems.splice(this.unhashedItems.indexOf(item), 1);
     this.list = undefined;
   }
 
-  private hashItems(): void {
-    for (const item of this.unhashedItems) this.itemsById.set(item.id, item);
-    this.unhashedItems = [];
+  private hashNextBatch(): void {
+    for (const item of this.unhashedItems.splice(0, ITEMS_HASHED_PER_UPDATE)) this.itemsById.set(item.id, item);
   }
 }
 
-/** Groups items by a key. An update costs amortised O(1), and a group's list keeps its identity until it changes. */
+/** Groups items by a key. A group's list keeps its identity until it changes. */
 export class GroupIndex<Item extends { id: string }> {
   private readonly groups = new Map<string, Group<Item>>();
   private readonly listsByMaxKey = new Map<string, readonly Item[]>();
@@ -75,12 +79,12 @@ export class GroupIndex<Item extends { id: string }> {
     const nextKey = next && this.getGroupKey(next);
     if (previous && previousKey !== undefined && previousKey !== nextKey) {
       const group = this.getGroupForUpdate(previousKey);
-      group.removeItem(previous.id);
+      group.removeItem(previous);
       if (group.countItems() === 0) this.groups.delete(previousKey);
     }
     if (next && nextKey !== undefined) {
       const group = this.getGroupForUpdate(nextKey);
-      if (previousKey === nextKey) group.replaceItem(next);
+      if (previous && previousKey === nextKey) group.replaceItem(previous, next);
       else group.addItem(next);
     }
   }
