@@ -1,9 +1,8 @@
 import type { ChangeDraft } from '@daymark/domain';
 
-import { yieldToEventLoop } from '../../sync/slices';
+import { SLICE_DURATION_MS, yieldToEventLoop } from '../../sync/slices';
 import type { ImportPlan } from './planImport';
 
-const TARGET_BATCH_DURATION_MS = 12;
 const INITIAL_BATCH_SIZE = 20;
 
 /**
@@ -23,7 +22,7 @@ export async function commitImport(
 
     const startMs = Date.now();
     commitChanges(batch);
-    const growthFactor = Math.min(2, TARGET_BATCH_DURATION_MS / Math.max(1, Date.now() - startMs));
+    const growthFactor = Math.min(2, SLICE_DURATION_MS / Math.max(1, Date.now() - startMs));
     batchSize = Math.max(INITIAL_BATCH_SIZE, batchSize * growthFactor);
     batch = [];
     onProgress((index + 1) / draftGroups.length);
