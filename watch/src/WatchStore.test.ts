@@ -13,7 +13,7 @@ const TASK: WatchTask = {
 
 async function startPairedWatch() {
   const server = {
-    userId: 'ada',
+    userId: 'ada' as string | undefined,
     postStatus: 200,
     getStatus: 200,
     posts: [] as { path: string; body: Record<string, string> }[],
@@ -198,5 +198,33 @@ describe('with a queue that version 1.0 stored', () => {
     await watch.synchronize();
 
     expect(watch.store.getState()).toMatchObject({ suspendedActions: [], refusedActions: [{ text: 'Buy milk' }] });
+  });
+});
+
+describe('with a version 1.0 server, which names no user', () => {
+  async function startWatchWithoutUser() {
+    const { server, watch } = await startPairedWatch();
+    server.userId = undefined;
+    await watch.synchronize();
+    return { server, watch };
+  }
+
+  it('lists Today', async () => {
+    const { watch } = await startWatchWithoutUser();
+
+    expect(watch.store.getState()).toMatchObject({ tasks: [TASK], hasSyncFailed: false });
+  });
+
+  it('does not send an unsent dictation after the next pairing', async () => {
+    const { server, watch } = await startWatchWithoutUser();
+    server.postStatus = 401;
+    watch.createTask('Call the clinic');
+    await watch.synchronize();
+    Object.assign(server, { postStatus: 200, posts: [] });
+
+    await watch.startSession('other-token');
+    await watch.synchronize();
+
+    expect(server.posts).toEqual([]);
   });
 });

@@ -25,7 +25,7 @@ interface WatchData {
   queue: QueuedAction[];
   /** The actions that the server refused, until the user has seen them. */
   refusedActions: QueuedAction[];
-  /** The user of `tasks` and `queue`. `null` from pairing until the first download. */
+  /** The user of `tasks` and `queue`. `null` from pairing until a download names the user. */
   userId: string | null;
   /** The actions that were unsent at an unpairing. Each is queued again when its user pairs this watch. */
   suspendedActions: { userId: string; action: QueuedAction }[];
@@ -159,7 +159,7 @@ export class WatchStore {
   }
 
   /** Queues the suspended actions of `userId`, and returns whether there were any. */
-  private resumeActions(userId: string): boolean {
+  private resumeActions(userId: string | null): boolean {
     const { queue, suspendedActions } = this.store.getState();
     const resumedActions = suspendedActions.filter((entry) => entry.userId === userId).map(({ action }) => action);
     if (resumedActions.length === 0) return false;
@@ -188,7 +188,8 @@ export class WatchStore {
     try {
       for (const action of this.store.getState().queue) await this.deliverAction(api, action);
       const params = { query: { timeZone: this.services.getLocale().timeZone } };
-      const { tasks, userId } = await sendRequest((signal) => api.GET('/watch/today', { params, signal }));
+      // A version 1.0 server sends no `userId`.
+      const { tasks, userId = null } = await sendRequest((signal) => api.GET('/watch/today', { params, signal }));
       if (this.resumeActions(userId)) return await this.runSync();
       // A task ticked during the download must not reappear.
       const queuedIds = new Set(this.store.getState().queue.map(({ id }) => id));
