@@ -1,10 +1,11 @@
 import type { Project } from '../records/project';
-import { findHourHints } from './hourHints';
+import { findOpeningDayPart } from './openingDayPart';
 import { readDuration } from './readDuration';
 import { type NamedRecord, readReference } from './readReference';
 import { readSchedule, type Schedule, type SentenceContext } from './readSchedule';
 import { DAY_PART_TIMES } from './readTime';
 import { getWord, type Reading } from './tokens';
+import { createWordSet } from './vocabulary';
 
 export type QuickAddProject = Pick<Project, 'id' | 'name' | 'shared' | 'members'>;
 
@@ -31,6 +32,17 @@ const REFERENCE_SIGILS = new Map([
   ['@', { kind: 'assignee', collection: 'members' } as const],
 ]);
 
+const ADJUSTMENT_VERBS = createWordSet('increase decrease reduce raise lower');
+
+/** True where the schedule at `index` starts with an amount ("Raise the price by 5") or a verse ("Read Luke 2:14"). */
+function startsWithQuantity(words: readonly string[], index: number, { timeOfDay }: Schedule): boolean {
+  if (!timeOfDay?.requiresDate) return false;
+  const verb = getWord(words, 0);
+  const word = getWord(words, index);
+  if (verb === 'read') return word.includes(':');
+  return ADJUSTMENT_VERBS.has(verb) && word === 'by' && /^\d+$/.test(getWord(words, index + 1));
+}
+
 function readPhrase(words: readonly string[], index: number, context: PhraseContext): Reading<PhraseMeaning> | null {
   const word = getWord(words, index);
   if (word === '!') return { value: { kind: 'star' }, endIndex: index + 1 };
@@ -45,13 +57,14 @@ function readPhrase(words: readonly string[], index: number, context: PhraseCont
   // A day part follows its date. Before one, it ends a compound noun: "Movie night Friday".
   if (DAY_PART_TIMES.has(word)) return null;
   const schedule = readSchedule(words, index, context);
-  return schedule && { endIndex: schedule.endIndex, value: { kind: 'schedule', schedule: schedule.value } };
+  if (schedule === null || startsWithQuantity(words, index, schedule.value)) return null;
+  return { endIndex: schedule.endIndex, value: { kind: 'schedule', schedule: schedule.value } };
 }
 
 /** Every phrase that the grammar accepts, in text order and without overlaps, regardless of the words around it. */
 export function findPhrases(words: readonly string[], context: PhraseContext): Phrase[] {
   const phrases: Phrase[] = [];
-  const sentenceContext = Object.assign({ hourHints: findHourHints(words) }, context);
+  const sentenceContext = { ...context, openingDayPart: findOpeningDayPart(words) };
   let index = 0;
   while (index < words.length) {
     const reading = readPhrase(words, index, sentenceContext);

@@ -20,7 +20,7 @@ const QUANTITY_CONNECTORS = createWordSet('to and for - –');
 const ADVERBIAL_OPENERS = createWordSet('on by due at in next this every every! each');
 
 /** After one of these, "for 2 hours" is what is bought, not how long the task takes. */
-const PURCHASE_VERBS = createWordSet('pay buy invoice bill charge book rent reserve hire');
+const PURCHASE_VERBS = createWordSet('pay invoice bill charge book rent reserve hire');
 
 /** Two schedules in a row are a range or a rule that the grammar lacks: "Monday to Friday", "every 2nd Monday". */
 function areJoinedSchedules(first: Phrase | undefined, second: Phrase | undefined, tokens: readonly Token[]): boolean {

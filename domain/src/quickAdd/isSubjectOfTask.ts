@@ -7,17 +7,7 @@ import { createWordSet, parseOrdinalDay, PERIOD_UNITS, WEEKDAYS } from './vocabu
 const SUBJECT_MARKERS = createWordSet(
   'the a an my our your their his her that of for about from since to until till before after between and or than ' +
     'with not except past last first second third fourth every each other week weeks ' +
-    'black cyber good easter palm ash casual taco',
-);
-
-/** Names that look like a person or an object before a date, as in "Call Rosa Monday", so that only a list can tell. */
-const NAMES_ENDING_IN_DATE = new Set(
-  (
-    'blue monday,manic monday,meatless monday,whit monday,ruby tuesday,giving tuesday,shrove tuesday,' +
-    'pancake tuesday,fat tuesday,super tuesday,patch tuesday,throwback thursday,maundy thursday,holy thursday,' +
-    'freaky friday,tgi friday,flashback friday,holy saturday,business saturday,bowl sunday,mothering sunday,' +
-    'remembrance sunday,bloody sunday,selection sunday,psychology today,usa today,india today'
-  ).split(','),
+    'black cyber good easter palm ash casual taco shrove maundy mothering remembrance freaky',
 );
 
 /** "Twice daily" is not a daily repeat. */
@@ -32,10 +22,8 @@ const MAX_STATEMENT_WORD_COUNT = 10;
 
 /** After one of these opening verbs, a subject or a finite verb marks a statement too: "Tell Kim we leave on Sunday". */
 const REPORTING_VERBS = createWordSet('tell let ask remind inform warn text email message note confirm check find');
-const REPORTED_STATEMENT_MARKERS = createWordSet(
-  "i we he she they who i'll i’ll we'll we’ll he's he’s she's she’s it's it’s they're they’re " +
-    'opens closes starts begins arrives departs expires',
-);
+const SUBJECT_PRONOUN = /^(?:i|we|he|she|they|who)(?:['’]\w+)?$/;
+const FINITE_VERBS = createWordSet('opens closes starts begins arrives departs expires');
 
 const IRREGULAR_PARTICIPLES = createWordSet('sent taken bought made written given held sold');
 /** "Get the car fixed Friday" has a participle and a deadline. */
@@ -46,11 +34,14 @@ const DISTANCE_PATTERN = /^(?:\d+km?|km|miles?|laps|marathon)$/;
 
 function isInsideStatement(startIndex: number, tokens: readonly Token[]): boolean {
   const isReported = REPORTING_VERBS.has(tokens[0]?.word ?? '') && tokens[1]?.word !== 'me';
+  // A pronoun after such an object opens a relative clause: "Email the slides I promised tomorrow".
+  const hasDefiniteObject = tokens[1]?.word === 'the';
   for (let index = startIndex - 1; index >= startIndex - MAX_STATEMENT_WORD_COUNT; index -= 1) {
     const token = tokens[index];
     if (token === undefined || token.hasPunctuation) return false;
     if (STATEMENT_MARKERS.has(token.word) || (token.word === 'am' && tokens[index - 1]?.word === 'i')) return true;
-    if (isReported && REPORTED_STATEMENT_MARKERS.has(token.word)) return true;
+    if (isReported && FINITE_VERBS.has(token.word)) return true;
+    if (isReported && !hasDefiniteObject && SUBJECT_PRONOUN.test(token.word)) return true;
   }
   return false;
 }
@@ -58,12 +49,6 @@ function isInsideStatement(startIndex: number, tokens: readonly Token[]): boolea
 /** "The order placed on 4 January". A capital marks a name, such as Ahmed. */
 function isPastParticiple({ word, isCapitalized }: Token): boolean {
   return !isCapitalized && (IRREGULAR_PARTICIPLES.has(word) || (word.length > 4 && word.endsWith('ed')));
-}
-
-/** "Super Bowl Sunday", but not "salad bowl Sunday", where only the date has a capital. */
-function isListedName(previous: Token, token: Token | undefined): boolean {
-  if (token === undefined || (token.isCapitalized && !previous.isCapitalized)) return false;
-  return NAMES_ENDING_IN_DATE.has(`${previous.word} ${token.word}`);
 }
 
 /** "USA Today", "Tomorrow Never Dies", "Around the World in 80 Days". */
@@ -92,7 +77,6 @@ export function isSubjectOfTask(phrase: Phrase, tokens: readonly Token[]): boole
   const isCausative = CAUSATIVE_VERBS.has(tokens[0]?.word ?? '');
   return (
     SUBJECT_MARKERS.has(previous.word) ||
-    isListedName(previous, tokens[startIndex]) ||
     (isOffset && DISTANCE_PATTERN.test(previous.word)) ||
     (isRepeat && MULTIPLIERS.has(previous.word)) ||
     (startIndex === 1 && SCHEDULING_VERBS.has(previous.word)) ||

@@ -1,4 +1,4 @@
-import type { HourHints } from './hourHints';
+import type { OpeningDayPart } from './openingDayPart';
 import { type DateContext, readDate } from './readDate';
 import { readMinutes } from './readDuration';
 import { readRepeat, type RepeatPattern } from './readRepeat';
@@ -17,7 +17,7 @@ export interface Schedule {
 }
 
 export interface SentenceContext extends DateContext {
-  hourHints?: HourHints;
+  openingDayPart?: OpeningDayPart;
 }
 
 const DATE_PREPOSITIONS = createWordSet('on by due');
@@ -65,7 +65,7 @@ function readPart(words: readonly string[], index: number, context: SentenceCont
     wrapReading(offset, (offsetMin) => ({ offsetMin })) ??
     wrapReading(readRepeat(words, index, context), (pattern) => ({ pattern })) ??
     readDatePart(words, index, context, schedule) ??
-    wrapReading(readTime(words, index, context.hourHints), (timeOfDay) => ({ timeOfDay }))
+    wrapReading(readTime(words, index, context.openingDayPart), (timeOfDay) => ({ timeOfDay }))
   );
 }
 

@@ -1,4 +1,4 @@
-import type { HourHints } from './hourHints';
+import type { OpeningDayPart } from './openingDayPart';
 import { getWord, type Reading } from './tokens';
 import { createWordSet } from './vocabulary';
 
@@ -32,10 +32,6 @@ const AFTER_MIDNIGHT_HOUR_TEXTS = ['12', '1', '2', '3', '4'];
 const TIME_ZONE_NAMES = createWordSet(
   'utc gmt bst cet cest ist jst aest et est edt ct cst cdt mst mdt pt pst pdt eastern pacific',
 );
-/** After one of these opening verbs, "by 5" is an amount. */
-const ADJUSTMENT_VERBS = createWordSet('increase decrease reduce raise lower multiply divide');
-/** After one of these opening verbs, a bare "2:14" is a chapter and verse. */
-const READING_VERBS = createWordSet('read memorise memorize');
 
 function getDayPartMeridiem(word: string): string | undefined {
   if (word === 'morning') return 'a';
@@ -53,16 +49,16 @@ function readSuffix(words: readonly string[], index: number): Reading<string | u
 }
 
 /** The hour of the day for an hour without am or pm, or `null` where it could be either. */
-function inferHour(hourText: string, hourHints: HourHints | undefined): number | null {
+function inferHour(hourText: string, dayPart: OpeningDayPart | undefined): number | null {
   const hour = Number(hourText);
   if (hourText.startsWith('0')) return hour;
   if (AMBIGUOUS_HOUR_TEXTS.includes(hourText)) return null;
-  const hintedHour = hourHints?.[hour];
-  if (hintedHour !== undefined) return hintedHour;
-  return hour <= LAST_ASSUMED_AFTERNOON_HOUR ? hour + 12 : hour;
+  if (dayPart === 'night' && AFTER_MIDNIGHT_HOUR_TEXTS.includes(hourText)) return null;
+  const isAfterNoon = dayPart === undefined ? hour <= LAST_ASSUMED_AFTERNOON_HOUR : dayPart !== 'morning';
+  return isAfterNoon && hour < 12 ? hour + 12 : hour;
 }
 
-function readClockTime(words: readonly string[], startIndex: number, hourHints?: HourHints): Reading<TimeOfDay> | null {
+function readClockTime(words: readonly string[], startIndex: number, dayPart?: OpeningDayPart): Reading<TimeOfDay> | null {
   const firstWord = getWord(words, startIndex);
   const hasPreposition = firstWord === 'at' || firstWord === 'by' || firstWord === '@';
   const index = hasPreposition ? startIndex + 1 : startIndex;
@@ -79,8 +75,7 @@ function readClockTime(words: readonly string[], startIndex: number, hourHints?:
     : readSuffix(words, index + 1);
   const hasMarker = statedMeridiem !== undefined || endIndex > index + 1;
   const hasColon = separator === ':';
-  if (!hasMarker && !hasPreposition && (!hasColon || READING_VERBS.has(getWord(words, 0)))) return null;
-  if (!hasMarker && !hasColon && firstWord === 'by' && ADJUSTMENT_VERBS.has(getWord(words, 0))) return null;
+  if (!hasMarker && !hasColon && !hasPreposition) return null;
   if (TIME_ZONE_NAMES.has(getWord(words, endIndex))) return null;
 
   const writtenHour = Number(hourText);
@@ -95,7 +90,7 @@ function readClockTime(words: readonly string[], startIndex: number, hourHints?:
   const hour =
     meridiem !== undefined && isTwelveHourValue
       ? (writtenHour % 12) + (meridiem === 'p' ? 12 : 0)
-      : inferHour(hourText, hourHints);
+      : inferHour(hourText, dayPart);
   if (hour === null) return null;
 
   const time = `${String(hour).padStart(2, '0')}:${minuteText}`;
@@ -103,9 +98,9 @@ function readClockTime(words: readonly string[], startIndex: number, hourHints?:
 }
 
 /** `at 3pm`, `15:30`, `noon`, `evening` or `evening at 7`. */
-export function readTime(words: readonly string[], index: number, hourHints?: HourHints): Reading<TimeOfDay> | null {
+export function readTime(words: readonly string[], index: number, dayPart?: OpeningDayPart): Reading<TimeOfDay> | null {
   const dayPartTime = DAY_PART_TIMES.get(getWord(words, index));
-  if (dayPartTime === undefined) return readClockTime(words, index, hourHints);
+  if (dayPartTime === undefined) return readClockTime(words, index, dayPart);
   const clockTime = readClockTime(words, index + 1);
   const hasUnreadableHour = getWord(words, index + 1) === 'at' && CLOCK_PATTERN.test(getWord(words, index + 2));
   if (clockTime === null && hasUnreadableHour) return null;
