@@ -70,6 +70,8 @@ test('task with a long checklist', async ({ server, openDevice }) => {
   ]);
   const page = await openDevice({ user });
   await openTask(page, 'Count the stock');
+  await getTextbox(page, 'New checklist item').fill('Back room');
+  await page.keyboard.press('Enter');
   await getButton(page, 'Show 12 more items').scrollIntoViewIfNeeded();
   await captureScreen(page, 'task/long-checklist');
 });

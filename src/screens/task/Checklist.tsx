@@ -16,6 +16,7 @@ import { GrowingTextInput } from '../../components/form/GrowingTextInput';
 import { Icon } from '../../components/Icon';
 import { IconButton } from '../../components/IconButton';
 import { SortableList } from '../../components/reorder/SortableList';
+import { usePaging } from '../../components/reorder/usePaging';
 import { useCommit } from '../../hooks/useCommit';
 import { useUnsavedText } from '../../hooks/useUnsavedText';
 import { useServices } from '../../services/ServicesContext';
@@ -79,8 +80,14 @@ function ChecklistRow({ item: { id, name, isChecked }, canEdit, dragHandle }: Ch
   );
 }
 
+interface NewItemRowProps {
+  taskId: string;
+  sortedItems: readonly ChecklistItem[];
+  onAdd: (items: readonly { id: string }[]) => void;
+}
+
 /** Adds an item on the return key and on blur. Pasted lines become one item each. */
-function NewItemRow({ taskId, sortedItems }: { taskId: string; sortedItems: readonly ChecklistItem[] }) {
+function NewItemRow({ taskId, sortedItems, onAdd }: NewItemRowProps) {
   const commit = useCommit();
   const { createUuid } = useServices();
   const [text, setText] = useUnsavedText(taskId, 'newChecklistItem');
@@ -95,7 +102,9 @@ function NewItemRow({ taskId, sortedItems }: { taskId: string; sortedItems: read
       items.push({ id: createUuid(), createdAt: '', name, sortKey });
     }
     const drafts = items.map(({ id, name, sortKey }) => draftCreation('checklistItem', id, { taskId, name, sortKey }));
-    if (commit(drafts)) setText('');
+    if (!commit(drafts)) return;
+    setText('');
+    onAdd(items);
   }
 
   return (
@@ -122,18 +131,20 @@ function NewItemRow({ taskId, sortedItems }: { taskId: string; sortedItems: read
 
 export function Checklist({ taskId, canEdit }: { taskId: string; canEdit: boolean }) {
   const sortedItems = [...useTaskChildren('checklistItem', taskId)].sort(compareBySortKey);
+  const paging = usePaging(sortedItems);
   const canReorder = canEdit && sortedItems.length > 1;
   return (
     <View style={styles.checklist}>
       <SortableList
         entity="checklistItem"
         items={sortedItems}
+        paging={paging}
         getLabel={(item) => item.name}
         renderItem={(item, dragHandle) => (
           <ChecklistRow item={item} canEdit={canEdit} dragHandle={canReorder && dragHandle} />
         )}
       />
-      {canEdit && <NewItemRow taskId={taskId} sortedItems={sortedItems} />}
+      {canEdit && <NewItemRow taskId={taskId} sortedItems={sortedItems} onAdd={paging.pinItems} />}
     </View>
   );
 }
