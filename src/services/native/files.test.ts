@@ -64,6 +64,14 @@ describe('shared text', () => {
 
     expect(await file.text()).toBe('Task\r\nCafé');
   });
+
+  it('does not interleave two exports with the same name', async () => {
+    const request = { fileName: 'export.json', mime: 'application/json', chunks: ['[1,', '2]'] };
+
+    await Promise.all([files.shareTextAsFile(request), files.shareTextAsFile(request)]);
+
+    expect(await new File(Paths.cache, 'export.json').text()).toBe('[1,2]');
+  });
 });
 
 describe('upload', () => {

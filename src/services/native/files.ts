@@ -9,6 +9,8 @@ import { pickFiles } from './filePickers';
 
 const FLAG_GRANT_READ_URI_PERMISSION = 1;
 
+let exportCount = 0;
+
 /** One directory per file, so that it keeps the name that an upload and a share sheet display. */
 function getStoredDirectory(fileId: string): Directory {
   return new Directory(Paths.document, 'attachments', fileId);
@@ -69,9 +71,12 @@ export const files: Files = {
     }).catch(() => shareFile(file));
   },
   async shareTextAsFile({ fileName, mime, chunks }) {
+    // An export outlives its screen, so a second one with the same `fileName` can start between two chunks.
+    const temporaryFile = new File(Paths.cache, `export-${++exportCount}.partial`);
+    temporaryFile.create({ overwrite: true });
+    for await (const chunk of chunks) temporaryFile.write(chunk, { append: true });
     const file = new File(Paths.cache, toSafeFileName(fileName));
-    file.create({ overwrite: true });
-    for await (const chunk of chunks) file.write(chunk, { append: true });
+    await temporaryFile.move(file, { overwrite: true });
     await shareFile({ uri: file.uri, mime });
   },
 };
