@@ -9,6 +9,12 @@ export interface Option extends SettingsRowProps {
 }
 
 const MAX_UNVIRTUALIZED_COUNT = 12;
+const ROW_HEIGHT = sizes.touchTarget + spacing.xs;
+
+/** About half the window. It ends in the middle of a row, which shows that the list scrolls. */
+function getListHeight(windowHeight: number): number {
+  return (Math.floor(windowHeight / 2 / ROW_HEIGHT) + 0.5) * ROW_HEIGHT;
+}
 
 /** The rows of a picker or a menu. A short list takes only the height that it needs; a long one is virtualised. */
 export function OptionList({ options }: { options: Option[] }) {
@@ -17,7 +23,7 @@ export function OptionList({ options }: { options: Option[] }) {
 
   if (options.length <= MAX_UNVIRTUALIZED_COUNT) return <View style={styles.list}>{options.map(renderOption)}</View>;
   return (
-    <View style={[styles.list, { height: height / 2 }]}>
+    <View style={[styles.list, { height: getListHeight(height) }]}>
       <FlashList
         data={options}
         keyExtractor={(option) => option.id}
