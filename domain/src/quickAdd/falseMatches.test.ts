@@ -19,7 +19,7 @@ describe('an hour without am or pm', () => {
     ['Tonight call mum at 9:30', 'Call mum', '2027-01-11T21:30:00.000Z'],
     ['Tomorrow morning leave at 5:30', 'Leave', '2027-01-12T05:30:00.000Z'],
     ['This evening watch the match at 9:45', 'Watch the match', '2027-01-11T21:45:00.000Z'],
-      ['On Friday morning leave at 5:30', 'Leave', '2027-01-15T05:30:00.000Z'],
+    ['On Friday morning leave at 5:30', 'Leave', '2027-01-15T05:30:00.000Z'],
   ])('follows the opening words in "%s"', (text, name, deadline) => {
     expect(parseNameAndDeadline(text)).toEqual([name, deadline]);
   });

@@ -58,7 +58,11 @@ function inferHour(hourText: string, dayPart: OpeningDayPart | undefined): numbe
   return isAfterNoon && hour < 12 ? hour + 12 : hour;
 }
 
-function readClockTime(words: readonly string[], startIndex: number, dayPart?: OpeningDayPart): Reading<TimeOfDay> | null {
+function readClockTime(
+  words: readonly string[],
+  startIndex: number,
+  dayPart?: OpeningDayPart,
+): Reading<TimeOfDay> | null {
   const firstWord = getWord(words, startIndex);
   const hasPreposition = firstWord === 'at' || firstWord === 'by' || firstWord === '@';
   const index = hasPreposition ? startIndex + 1 : startIndex;

@@ -75,12 +75,36 @@ describe('the free plan’s project limit', () => {
 });
 
 describe('New project', () => {
-  async function typeProjectName(name: string) {
-    await renderApp();
+  async function openNewProject() {
     await pressTab('Projects');
     await pressButton('New project');
-    await typeInto('Name', name);
   }
+
+  async function typeProjectName(name: string) {
+    const app = await renderApp();
+    await openNewProject();
+    await typeInto('Name', name);
+    return app;
+  }
+
+  it('restores a typed name after an app kill', async () => {
+    const { restartApp } = await typeProjectName('Garden');
+
+    await restartApp();
+    await openNewProject();
+
+    expect(await screen.findByLabelText('Name')).toHaveDisplayValue('Garden');
+  });
+
+  it('does not restore the name of a created project', async () => {
+    const { restartApp } = await typeProjectName('Garden');
+    await pressButton('Create project');
+
+    await restartApp();
+    await openNewProject();
+
+    expect(await screen.findByLabelText('Name')).toHaveDisplayValue('');
+  });
 
   it('explains a name over the limit', async () => {
     await typeProjectName('x'.repeat(101));

@@ -132,6 +132,29 @@ describe('after an app kill', () => {
     expect(listTasks()).toMatchObject([{ name: 'Buy seeds', projectId: null }]);
   });
 
+  it('does not restore values that were picked without text', async () => {
+    const { listTasks, restartApp } = await renderQuickAdd();
+    await pressButton('Star');
+    await restartApp();
+    await pressButton('Add task');
+
+    await typeInto('Task', 'Buy seeds');
+    await pressButton('Save task');
+
+    expect(listTasks()).toMatchObject([{ starred: false }]);
+  });
+
+  it('does not restore a saved task', async () => {
+    const { restartApp } = await renderQuickAdd();
+    await typeInto('Task', 'Buy seeds');
+    await pressButton('Save task');
+
+    await restartApp();
+    await pressButton('Add task');
+
+    expect(await screen.findByLabelText('Task')).toHaveDisplayValue('');
+  });
+
   it('restores a draft that version 1.0 stored as text alone', async () => {
     const { workspace } = await renderApp();
     workspace.preferences.setString('unsavedText:newTask:name', 'Half a thought');

@@ -41,11 +41,10 @@ function restoreDraft(preferences: KeyValueStore, params: QuickAddParams | undef
   return { ...draft, text, source: params?.source ?? draft.source };
 }
 
-/** A draft that equals `emptyDraft` removes the entries. */
-function storeDraft(preferences: KeyValueStore, { text, ...values }: QuickAddDraft, emptyDraft: QuickAddDraft) {
-  const isEmpty = text.trim() === '' && JSON.stringify(values.pickedFields) === JSON.stringify(emptyDraft.pickedFields);
+/** A draft without text removes the entries, so that its chips do not replace the next opening screen's defaults. */
+function storeDraft(preferences: KeyValueStore, { text, ...values }: QuickAddDraft) {
   writeUnsavedText(preferences, NEW_TASK_ID, 'name', text);
-  writeUnsavedValues(preferences, NEW_TASK_ID, isEmpty ? undefined : values);
+  writeUnsavedValues(preferences, NEW_TASK_ID, text.trim() === '' ? undefined : values);
 }
 
 /** The card's state, which is there again if the system ends the app while the card is open. */
@@ -53,7 +52,7 @@ export function useQuickAddDraft(params: QuickAddParams | undefined, records: Av
   const { preferences } = useWorkspace();
   const [draft, setDraft] = useState<QuickAddDraft>(() => restoreDraft(preferences, params, records));
 
-  useEffect(() => storeDraft(preferences, draft, createEmptyDraft(params)), [preferences, draft, params]);
+  useEffect(() => storeDraft(preferences, draft), [preferences, draft]);
 
   // A link can arrive while the card is open. Its text joins what was typed.
   const [appliedParams, setAppliedParams] = useState(params);
@@ -66,6 +65,6 @@ export function useQuickAddDraft(params: QuickAddParams | undefined, records: Av
     draft,
     setDraft,
     resetDraft: () => setDraft(createEmptyDraft(params)),
-    forgetDraft: () => storeDraft(preferences, createEmptyDraft(), createEmptyDraft()),
+    forgetDraft: () => storeDraft(preferences, createEmptyDraft()),
   };
 }

@@ -65,17 +65,48 @@ it("gives a removed member's open tasks to the chosen member", async () => {
   await waitFor(() => expect(assigneeIds).toEqual([TARIQ_ID]));
 });
 
-it('asks before discarding a message to support', async () => {
-  const { server } = await renderApp({ account: { plan: 'team', team: TEAM } });
-  server.setRoute('GET /team', () =>
-    createJsonResponse({ ...TEAM, seats: 10, usedSeats: 1, members: [], invitations: [] }),
-  );
-  await openMoreEntry('Team');
-  await pressButton('Priority support');
-  await typeInto('Message', 'Our invoice is wrong');
+describe('a message to support', () => {
+  async function openSupport() {
+    await openMoreEntry('Team');
+    await pressButton('Priority support');
+  }
 
-  await pressButton('Back');
-  await pressButton('Keep editing');
+  async function typeMessage() {
+    const app = await renderApp({ account: { plan: 'team', team: TEAM } });
+    app.server.setRoute('GET /team', () =>
+      createJsonResponse({ ...TEAM, seats: 10, usedSeats: 1, members: [], invitations: [] }),
+    );
+    await openSupport();
+    await typeInto('Message', 'Our invoice is wrong');
+    return app;
+  }
 
-  expect(await screen.findByDisplayValue('Our invoice is wrong')).toBeOnTheScreen();
+  it('is discarded only after a question', async () => {
+    await typeMessage();
+
+    await pressButton('Back');
+    await pressButton('Keep editing');
+
+    expect(await screen.findByDisplayValue('Our invoice is wrong')).toBeOnTheScreen();
+  });
+
+  it('is restored after an app kill', async () => {
+    const { restartApp } = await typeMessage();
+
+    await restartApp();
+    await openSupport();
+
+    expect(await screen.findByLabelText('Message')).toHaveDisplayValue('Our invoice is wrong');
+  });
+
+  it('is not restored after it was sent', async () => {
+    const { server } = await typeMessage();
+    server.setRoute('POST /team/support', () => new Response(null, { status: 204 }));
+    await typeInto('Subject', 'Invoice');
+    await pressButton(/^Send/);
+
+    await pressButton('Priority support');
+
+    expect(await screen.findByLabelText('Message')).toHaveDisplayValue('');
+  });
 });
