@@ -46,6 +46,36 @@ it('refuses the 51st file before it reads the rest of the message', async () => 
   expect(await readMailTask(Buffer.from(source), '')).toMatchObject({ refusal: { responseCode: 552 } });
 });
 
+it.each([
+  ['CR', 'Subject: Call\r\rFirst\rSecond\r\n'],
+  ['CR after a relay’s CRLF header', 'Received: by relay\r\nSubject: Call\r\rFirst\rSecond\r\n\r\n'],
+  ['CR CR LF', 'Subject: Call\r\r\n\r\r\nFirst\r\r\nSecond\r\r\n'],
+  ['LF', 'Subject: Call\n\nFirst\nSecond\r\n'],
+])('reads a message whose lines end in %s', async (_lineEnding, source) => {
+  expect(await readMailTask(Buffer.from(source), '')).toEqual({
+    task: { name: 'Call', note: 'First\nSecond', files: [] },
+  });
+});
+
+it('keeps the CRs of a binary file', async () => {
+  const source = formatMultipart([formatEntity(['Content-Disposition: attachment'], 'a\r\rb')]);
+
+  expect(await readMailTask(Buffer.from(source), '')).toMatchObject({
+    task: { files: [{ content: Buffer.from('a\r\rb') }] },
+  });
+});
+
+it.each(['multipart/mixed', 'multipart/mixed; boundary=absent'])(
+  'attaches the original of a %s message that has no parts',
+  async (contentType) => {
+    const source = Buffer.from(formatEntity([`Content-Type: ${contentType}`], 'The order is late'));
+
+    expect(await readMailTask(source, '')).toMatchObject({
+      task: { files: [{ fileName: 'Full message.eml', content: source }] },
+    });
+  },
+);
+
 it('turns any malformed message into a storable task or a refusal', async () => {
   const property = fc.asyncProperty(fc.oneof(message, truncatedMessage), async (source) => {
     const result = await readMailTask(Buffer.from(source), 'sam@example.com');

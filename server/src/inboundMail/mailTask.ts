@@ -46,7 +46,7 @@ function createMailTask(mail: InboundMail): MailTask {
 }
 
 /** Everything whose cost depends on the message's content. It runs in a worker process. */
-export async function readMailTask(source: Uint8Array, envelopeSender: string): Promise<MailTaskResult> {
+export async function readMailTask(source: Buffer, envelopeSender: string): Promise<MailTaskResult> {
   try {
     return { task: createMailTask(await parseMail(source, envelopeSender)) };
   } catch (error) {

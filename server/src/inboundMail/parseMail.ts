@@ -2,11 +2,12 @@ import { once } from 'node:events';
 import { Readable } from 'node:stream';
 import { buffer } from 'node:stream/consumers';
 
-import { type AttachmentStream, MailParser, type MessageText } from 'mailparser';
+import { type AttachmentStream, MailParser, type MessageText, type StructuredHeader } from 'mailparser';
 
 import { sanitizeFileName, sanitizeMime } from '../files/fileName';
 import { convertHtmlToText } from './htmlToText';
 import { SmtpError } from './smtpError';
+import { createSourceFile } from './sourceFile';
 
 export interface MailFile {
   fileName: string;
@@ -40,6 +41,24 @@ const PARSER_OPTIONS = {
 /** Removes NUL and lone surrogates, which PostgreSQL cannot store. */
 function toStorableText(text: string): string {
   return text.replace(/[\0\p{Cs}]/gu, '').trim();
+}
+
+/**
+ * The parser ends a line only at LF, so it would read a message with CR line endings as one header. A message whose
+ * headers end in a regular empty line stays as it is, because a CR can be part of a binary file.
+ */
+function normalizeLineEndings(source: Buffer): Buffer {
+  const text = source.toString('latin1');
+  const firstEmptyLine = /\n\r?\n|\r\r/.exec(text)?.[0];
+  if (firstEmptyLine?.endsWith('\n')) return source;
+  return Buffer.from(text.replace(/\r?\r\n|\r/g, '\r\n'), 'latin1');
+}
+
+/** The parser discards the body of a multipart message whose boundary never occurs. */
+function isBoundaryMissing({ headers }: MailParser, source: Buffer): boolean {
+  const contentType = headers ? (headers.get('content-type') as StructuredHeader | undefined) : undefined;
+  if (!contentType?.value?.toLowerCase().startsWith('multipart/')) return false;
+  return !source.includes(`--${contentType.params.boundary}`);
 }
 
 /** In chunks, backpressure keeps the parser from running ahead of the file limit. */
@@ -89,8 +108,9 @@ async function readParts(parser: MailParser) {
 }
 
 /** @throws SmtpError as soon as it reaches a file beyond the limit, or the parser's error for unreadable MIME. */
-export async function parseMail(source: Uint8Array, envelopeSender: string): Promise<InboundMail> {
-  const parser = Readable.from(splitIntoChunks(source), { objectMode: false }).pipe(new MailParser(PARSER_OPTIONS));
+export async function parseMail(source: Buffer, envelopeSender: string): Promise<InboundMail> {
+  const chunks = splitIntoChunks(normalizeLineEndings(source));
+  const parser = Readable.from(chunks, { objectMode: false }).pipe(new MailParser(PARSER_OPTIONS));
   // `once` rejects on the parser's error, after which the file that `readParts` is reading would never end.
   const [{ files, messageText }] = await Promise.all([readParts(parser), once(parser, 'end')]);
   return {
@@ -99,6 +119,6 @@ export async function parseMail(source: Uint8Array, envelopeSender: string): Pro
     // An encoded word can hold line breaks.
     subject: toStorableText(parser.subject ?? '').replace(/[\r\n]+/g, ' '),
     ...getBody(messageText),
-    files,
+    files: isBoundaryMissing(parser, source) ? [...files, createSourceFile(source)] : files,
   };
 }

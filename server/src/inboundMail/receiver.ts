@@ -24,9 +24,9 @@ async function acceptRecipient(dependencies: Dependencies, address: string): Pro
 }
 
 /** SMTP allows a reply only after the whole message, so an oversized one is read to its end and discarded. */
-async function readMessage(stream: SMTPServerDataStream): Promise<Uint8Array> {
+async function readMessage(stream: SMTPServerDataStream): Promise<Buffer> {
   // Only the pages that are written take memory, whereas a list of chunks would cost more the smaller they arrive.
-  const source = new Uint8Array(MAX_MAIL_BYTES);
+  const source = Buffer.alloc(MAX_MAIL_BYTES);
   let byteCount = 0;
   try {
     for await (const chunk of stream as AsyncIterable<Buffer>) {

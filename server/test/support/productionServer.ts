@@ -1,4 +1,4 @@
-import { execFileSync, spawn } from 'node:child_process';
+import { execFileSync, spawn, spawnSync } from 'node:child_process';
 import { once } from 'node:events';
 import { createInterface } from 'node:readline';
 import { fileURLToPath } from 'node:url';
@@ -28,6 +28,11 @@ export function buildProductionServer(): void {
   execFileSync('npm', ['run', '--silent', 'build'], { cwd: SERVER_DIRECTORY, stdio: 'inherit' });
 }
 
+function listChildPids(parentPid: number): number[] {
+  const { stdout } = spawnSync('pgrep', ['-P', String(parentPid)], { encoding: 'utf8' });
+  return stdout.split('\n').filter(Boolean).map(Number);
+}
+
 /** Runs the last `buildProductionServer` result in a child process on loopback, with the default log level. */
 export async function startProductionServer(environment: RequiredEnvironment & Environment) {
   const child = spawn(process.execPath, ['dist/main.js'], {
@@ -52,6 +57,7 @@ export async function startProductionServer(environment: RequiredEnvironment & E
       inboundSmtpPort,
       isRunning: () => child.exitCode === null && child.signalCode === null,
       getResidentBytes: () => 1024 * Number(execFileSync('ps', ['-o', 'rss=', '-p', String(pid)])),
+      listWorkerPids: () => listChildPids(pid),
       /** SIGTERM shuts down gracefully; SIGKILL is a crash. */
       async stop(signal: 'SIGTERM' | 'SIGKILL' = 'SIGTERM'): Promise<void> {
         child.kill(signal);
