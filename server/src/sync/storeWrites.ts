@@ -11,9 +11,11 @@ const RESERVE_VERSIONS_SQL = `
   FROM unnest($2::uuid[], $3::int[]) AS reservation (scope_id, row_count) WHERE id = ANY($2) AND id = scope_id
   RETURNING scope_id, version - row_count AS base_version`;
 
+// One subquery for each scope: with `scope_id = ANY($2)`, a plan made for a small table scans its whole primary key.
 const RESULT_SQL = `
-  SELECT (SELECT count(*)::int FROM stored) AS "storedCount",
-    ARRAY(SELECT DISTINCT user_id FROM scope_members WHERE scope_id = ANY($2)) AS "memberIds"`;
+  SELECT (SELECT count(*)::int FROM stored) AS "storedCount", ARRAY(
+    SELECT DISTINCT unnest(ARRAY(SELECT user_id FROM scope_members WHERE scope_id = reserved.scope_id)) FROM reserved
+  ) AS "memberIds"`;
 
 // `$4` has each record's JSON on its own line. Inside `$1`, PostgreSQL would parse it three times instead of once.
 const INSERT_RECORDS_SQL = `
