@@ -5,7 +5,7 @@ import type { Page, PageRequest } from './readPage';
 const MAX_UNUSED_CURSOR_COUNT = 20;
 
 // A session's cursors are deleted with it, so a row in the result also proves that the session has not ended.
-const REDEEM_CURSOR_SQL = `
+const ACKNOWLEDGE_CURSOR_SQL = `
   WITH stored_cursor AS (
     SELECT versions::jsonb FROM sync_cursors WHERE session_id = $2 AND id = $4
   ), deleted_cursors AS (
@@ -22,14 +22,14 @@ const REDEEM_CURSOR_SQL = `
  * Deletes the session's other cursors, which a phone that sends a known one no longer needs. Returns the empty page
  * when the cursor is up to date, for a fraction of the cost of `readPage`.
  */
-export async function redeemCursor(pool: Pool, request: PageRequest): Promise<Page | undefined> {
+export async function acknowledgeCursor(pool: Pool, request: PageRequest): Promise<Page | undefined> {
   const { userId, sessionId, clientId, cursorId } = request;
   if (cursorId === null) return undefined;
   const {
     rows: [row],
   } = await pool.query<{ lastChangeId: string | null }>({
-    name: 'sync_redeem_cursor',
-    text: REDEEM_CURSOR_SQL,
+    name: 'sync_acknowledge_cursor',
+    text: ACKNOWLEDGE_CURSOR_SQL,
     values: [userId, sessionId, clientId, cursorId],
   });
   return (

@@ -3,15 +3,15 @@ import type { Pool } from 'pg';
 
 import type { Session } from '../auth/sessions';
 import type { Dependencies } from '../dependencies';
-import { deleteSurplusCursors, redeemCursor } from './cursors';
+import { deleteSurplusCursors, acknowledgeCursor } from './cursors';
 import { type Page, type PageRequest, readPage } from './readPage';
 import type { PullQuery } from './schemas';
 
 /** Calls `listener` when the client disconnects. */
 type OnDisconnect = (listener: () => void) => void;
 
-async function readFirstPage(pool: Pool, request: PageRequest): Promise<Page> {
-  return (await redeemCursor(pool, request)) ?? readPage(pool, request);
+async function acknowledgeAndReadPage(pool: Pool, request: PageRequest): Promise<Page> {
+  return (await acknowledgeCursor(pool, request)) ?? readPage(pool, request);
 }
 
 /** Reads until there is something new, the timeout passes or the client leaves. It holds no connection meanwhile. */
@@ -36,11 +36,11 @@ async function waitForPage(
   const timeout = setTimeout(endWait, timeoutMs);
   onDisconnect(endWait);
   try {
-    let page = await readFirstPage(pool, request);
+    let page = await acknowledgeAndReadPage(pool, request);
     while (page.cursor === request.cursorId && !isEnded && !syncNotifier.isClosed) {
       if (isNotified) {
         isNotified = false;
-        // The cursor is not redeemed again: the phone may have given this request up and moved on to a newer one.
+        // The cursor is not acknowledged again: the phone may have given this request up and moved on to a newer one.
         page = await readPage(pool, request);
       } else {
         await new Promise<void>((resolve) => (resume = resolve));
@@ -65,7 +65,7 @@ export async function pullChanges(
   const page =
     timeoutSeconds > 0
       ? await waitForPage(dependencies, request, timeoutSeconds * 1000, onDisconnect)
-      : await readFirstPage(pool, request);
+      : await acknowledgeAndReadPage(pool, request);
   if (page.isReset) await deleteSurplusCursors(pool, session.id);
   return page;
 }
