@@ -1,4 +1,3 @@
-import { createUnauthorizedError } from '../auth/sessions';
 import type { Transaction } from '../database/transaction';
 import { createInitialRequest, evaluateChanges } from './applyChanges';
 import { type ClientKey, type ClientState, readClientStates, storeClientStates } from './clientState';
@@ -50,10 +49,16 @@ function isDependentOn(stored: LockedRecords, { actorId, writes }: PushOutcome):
 /**
  * Applies each change exactly once: a client's `lastChangeId` commits together with its records.
  *
- * All of `pushes` are read before any is written, so a push would not see what an earlier one wrote. If it read any
- * of that, or has the same user, it is left unapplied and has no entry in the result.
+ * A push is left unapplied, and has no entry in the result, when:
+ * - its session has ended;
+ * - it would write more than `maxWriteCount` records;
+ * - an earlier push has the same user or writes something that it read, because all are read before any is written.
  */
-export async function applyPushes(transaction: Transaction, pushes: readonly Push[]): Promise<Map<Push, PushResponse>> {
+export async function applyPushes(
+  transaction: Transaction,
+  pushes: readonly Push[],
+  maxWriteCount = Infinity,
+): Promise<Map<Push, PushResponse>> {
   const loads = pushes.map((push) => ({
     push,
     stored: new LockedRecords(transaction, push.session.userId),
@@ -71,8 +76,9 @@ export async function applyPushes(transaction: Transaction, pushes: readonly Pus
   const responses = new Map<Push, PushResponse>();
   for (const [index, { push, stored }] of loads.entries()) {
     const state = states[index];
-    if (!state || !stored.lockedScopeIds.has(push.session.userId)) throw createUnauthorizedError();
+    if (!state || !stored.lockedScopeIds.has(push.session.userId)) continue;
     const outcome = await evaluatePush(push, stored, state, transaction.now);
+    if (outcome.writes.length > maxWriteCount) continue;
     if (outcomes.some((earlier) => isDependentOn(stored, earlier))) continue;
     outcomes.push(outcome);
     responses.set(push, outcome.response);

@@ -10,9 +10,10 @@ import {
   createSyncClient,
   createTask,
   pullRecords,
+  pushDrafts,
 } from '../../test/support/sync';
 import { setUpTestServer, TEST_START_TIME } from '../../test/support/testServer';
-import { registerUser, type TestUser } from '../../test/support/users';
+import { readSession, registerUser, type TestUser } from '../../test/support/users';
 import type { Session } from '../auth/sessions';
 import { runInTransaction } from '../database/transaction';
 import { parsePush } from './parsePush';
@@ -29,8 +30,7 @@ beforeEach(async () => {
 
 async function registerUserWithSession() {
   const user = await registerUser(server);
-  const { rows } = await server.dependencies.pool.query('SELECT id FROM sessions WHERE user_id = $1', [user.id]);
-  return { ...user, session: { id: rows[0].id, kind: 'phone' as const, userId: user.id, accountId: user.accountId } };
+  return { ...user, session: await readSession(server, user) };
 }
 
 function submitPush({ session }: typeof ada, draft: ReturnType<typeof draftEdit>, clientId = randomUUID()) {
@@ -46,6 +46,12 @@ async function pullTaskNames(user: TestUser): Promise<string[]> {
   return (await pullRecords(user)).tasks.map(({ name }) => name);
 }
 
+/** The number of transactions that last wrote the records. */
+async function countTransactions(recordIds: string[]): Promise<number> {
+  const statement = 'SELECT count(DISTINCT xmin::text)::int FROM records WHERE id = ANY($1)';
+  return (await server.dependencies.pool.query(statement, [recordIds])).rows[0].count;
+}
+
 it('commits the pushes of two users in one transaction', async () => {
   const taskIds = [randomUUID(), randomUUID()];
 
@@ -54,11 +60,35 @@ it('commits the pushes of two users in one transaction', async () => {
     submitPush(grace, draftTask('Write', taskIds[1])),
   ]);
 
-  const { rows } = await server.dependencies.pool.query(
-    'SELECT count(DISTINCT xmin::text)::int AS "transactionCount" FROM records WHERE id = ANY($1)',
-    [taskIds],
-  );
-  expect(rows).toEqual([{ transactionCount: 1 }]);
+  expect(await countTransactions(taskIds)).toBe(1);
+});
+
+it('keeps a group together when one of its sessions has ended', async () => {
+  const signedOutUser = await registerUserWithSession();
+  await signedOutUser.api.post('/auth/logout').expect(204);
+  const taskIds = [randomUUID(), randomUUID()];
+
+  await Promise.allSettled([
+    submitPush(signedOutUser, draftTask('Plan')),
+    submitPush(ada, draftTask('Call', taskIds[0])),
+    submitPush(grace, draftTask('Write', taskIds[1])),
+  ]);
+
+  expect(await countTransactions(taskIds)).toBe(1);
+});
+
+it('moves a task with 100 children outside its group', async () => {
+  const [projectId, taskId, otherTaskId] = [await createProject(ada), await createTask(ada), randomUUID()];
+  const draftItem = () => draftCreation('checklistItem', randomUUID(), { taskId, name: 'Dial' });
+  await pushDrafts(ada, ...Array.from({ length: 100 }, draftItem));
+
+  await Promise.all([
+    submitPush(ada, draftEdit('task', taskId, { projectId })),
+    submitPush(grace, draftTask('Write', otherTaskId)),
+  ]);
+
+  expect((await pullRecords(ada)).tasks).toMatchObject([{ projectId }]);
+  expect(await countTransactions([taskId, otherTaskId])).toBe(2);
 });
 
 it('stores each task for the user who pushed it', async () => {

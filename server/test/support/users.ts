@@ -3,6 +3,9 @@ import { randomUUID } from 'node:crypto';
 import type { Account, User } from '@daymark/domain';
 import supertest from 'supertest';
 
+import type { Session } from '../../src/auth/sessions';
+import type { TestServer } from './testServer';
+
 export const TEST_PASSWORD = 'correct horse battery';
 
 export function createTestEmail(): string {
@@ -34,4 +37,10 @@ export function logIn({ url }: { url: string }, email: string, password = TEST_P
 
 export async function getAccount({ api }: Pick<TestUser, 'api'>): Promise<Account> {
   return (await api.get('/account').expect(200)).body.account;
+}
+
+/** The session that `registerUser` created. */
+export async function readSession({ dependencies }: TestServer, { id, accountId }: TestUser): Promise<Session> {
+  const { rows } = await dependencies.pool.query('SELECT id FROM sessions WHERE user_id = $1', [id]);
+  return { id: rows[0].id, kind: 'phone', userId: id, accountId };
 }
