@@ -27,6 +27,8 @@ describe('an hour without am or pm', () => {
   it.each([
     ['Book flight tomorrow at 5', 'Book flight', '2027-01-12T17:00:00.000Z'],
     ['Book dinner tomorrow at 9', 'Book dinner', '2027-01-12T09:00:00.000Z'],
+    ['Dinner shopping tomorrow at 10', 'Dinner shopping', '2027-01-12T10:00:00.000Z'],
+    ['Holiday night train tomorrow at 3', 'Holiday night train', '2027-01-12T15:00:00.000Z'],
     ['Alarm engineer tomorrow at 4:30', 'Alarm engineer', '2027-01-12T16:30:00.000Z'],
     ['Send the morning report tomorrow at 3', 'Send the morning report', '2027-01-12T15:00:00.000Z'],
   ])('ignores the other words in "%s"', (text, name, deadline) => {

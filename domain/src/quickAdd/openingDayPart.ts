@@ -1,11 +1,12 @@
 export type OpeningDayPart = 'morning' | 'evening' | 'night';
 
-const LEADING_DATE = /^(?:on )?(?:this|tomorrow|\w+day) /;
+const LEADING_DATE = /^(?:on )?(?:this|tomorrow|(?:mon|tues|wednes|thurs|fri|satur|sun)day) /;
 const MAX_OPENING_WORD_COUNT = 5;
 
 const OPENINGS: [RegExp, OpeningDayPart][] = [
   [/^(?:morning|wake up|get up)\b/, 'morning'],
-  [/^(?:evening|dinner)\b/, 'evening'],
+  // "Dinner with Sam" is the meal, and "Dinner shopping" is not.
+  [/^(?:evening|dinner (?:at|on|with|tomorrow|\w+day))\b/, 'evening'],
   [/^(?:night|tonight|go to bed)\b/, 'night'],
 ];
 
