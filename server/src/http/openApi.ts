@@ -41,7 +41,7 @@ export function createOpenApiDocument(routes: Route[]): object {
   }
   return createDocument({
     openapi: '3.1.0',
-    info: { title: 'Daymark API', version: '1.0.0' },
+    info: { title: 'Daymark API', version: '1.1.0' },
     components: { securitySchemes: { sessionToken: { type: 'http', scheme: 'bearer' } } },
     paths,
   });
