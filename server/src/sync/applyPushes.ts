@@ -2,6 +2,7 @@ import type { Transaction } from '../database/transaction';
 import { createInitialRequest, evaluateChanges } from './applyChanges';
 import { type ClientKey, type ClientState, readClientStates, storeClientStates } from './clientState';
 import { type ActorWrites, commitActorWrites } from './commitWrites';
+import { lockDependentScopes } from './dependentScopes';
 import { LockedRecords } from './lockedRecords';
 import { createRejection, type Push } from './parsePush';
 import { awaitPipeline, sendInOneWrite } from './pipeline';
@@ -59,6 +60,7 @@ export async function applyPushes(
   pushes: readonly Push[],
   maxWriteCount = Infinity,
 ): Promise<Map<Push, PushResponse>> {
+  for (const { session, changes } of pushes) await lockDependentScopes(transaction, session, changes);
   const loads = pushes.map((push) => ({
     push,
     stored: new LockedRecords(transaction, push.session.userId),
