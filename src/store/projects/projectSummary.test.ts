@@ -6,7 +6,7 @@ import { summarizeProject } from './projectSummary';
 const TODAY = '2027-01-11';
 
 describe('summarizeProject', () => {
-  it('counts only open tasks as remaining, overdue or next', () => {
+  it('summarises the open tasks together with the completed count', () => {
     const openTasks = [
       buildTask({ deadline: TODAY, timeNeededMin: 30 }),
       buildTask({ name: 'Send the invoice', deadline: '2027-01-08', timeNeededMin: 20 }),

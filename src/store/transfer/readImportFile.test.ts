@@ -87,6 +87,13 @@ describe('readImportFiles', () => {
     await expect(readImportFiles([input], IMPORT_ENVIRONMENT)).rejects.toThrow('up to 100 MB');
   });
 
+  it('names the task limit for one task too many', async () => {
+    const text = `TYPE,CONTENT\n${'task,A\n'.repeat(200_001)}`;
+    const input = { fileName: 'Big.csv', sizeBytes: text.length, readText: async () => text };
+
+    await expect(readImportFiles([input], IMPORT_ENVIRONMENT)).rejects.toThrow('up to 200,000 tasks');
+  });
+
   it.each([
     ['TYPE,CONTENT', 'task,A'],
     ['List Name,Title', 'Inbox,A'],
